@@ -18,16 +18,28 @@ export interface TypesetEpubResult {
     partFileNames: string[];
 }
 
+export interface TypesetPdfResult {
+    /** Name of the PDF in `outputDirectory`. */
+    fileName: string;
+    /** The error of each article that was set in a simpler form instead, for the log. */
+    fallbackErrors: string[];
+}
+
+export interface CoverRequest {
+    number: number;
+    /** As YYYY-MM-DD. */
+    date: string;
+    itemCount: number;
+    /** Set on the parts of a split EPUB; 1-based. */
+    partNumber?: number;
+}
+
 /** The functions that the typesetting worker process exposes. File names suit attachments. */
 export interface TypesettingTasks {
     typesetEpub: (request: TypesetEpubRequest) => Promise<TypesetEpubResult>;
-    typesetPdf: (request: TypesetRequest) => Promise<{ fileName: string }>;
+    typesetPdf: (request: TypesetRequest) => Promise<TypesetPdfResult>;
     /** Returns the cover as a JPEG. */
-    renderCoverImage: (cover: {
-        number: number;
-        date: string;
-        itemCount: number;
-    }) => Promise<Uint8Array>;
+    renderCoverImage: (request: CoverRequest) => Promise<Uint8Array>;
     /** Returns the one-page EPUB that checks a new mail-in device. */
     typesetTestPage: () => Promise<Uint8Array>;
 }

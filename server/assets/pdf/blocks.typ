@@ -1,0 +1,97 @@
+#import "figure.typ": render-caption, render-figure
+#import "inlines.typ": render-code, render-inlines
+#import "math.typ": render-display-math
+#import "theme.typ": *
+
+#let heading-styles = (
+  "2": (size: 1.35em, weight: 700),
+  "3": (size: 1.13em, weight: 700),
+  "4": (size: 1em, weight: 700),
+)
+
+#let render-heading(node) = block(above: 2.1em, below: 1em, sticky: true, {
+  set text(..heading-styles.at(str(node.level)))
+  par(justify: false, leading: 0.6em, render-inlines(node.children))
+})
+
+// Each line is a paragraph, so that its continuation is indented under it.
+#let render-code-block(node) = block(
+  width: 100%,
+  spacing: block-spacing,
+  inset: 0.8em,
+  radius: 2pt,
+  fill: luma(242),
+  text(size: 0.86em, render-code({
+    set par(justify: false, first-line-indent: 0pt, leading: 0.75em, spacing: 0.75em)
+    for line in node.lines {
+      let indent = line.indent * 0.6em
+      par(hanging-indent: indent + 1.2em, box(width: indent, height: 0.7em) + line.text)
+    }
+  })),
+)
+
+#let render-table(node, render-blocks) = block(spacing: block-spacing, {
+  if node.caption.len() > 0 { block(below: 8pt, sticky: true, render-caption(node.caption)) }
+  set text(font: sans-fonts, size: node.fontScale * body-size, hyphenate: false)
+  set par(justify: false, first-line-indent: 0pt, leading: 0.65em, spacing: 1em)
+  let render-cell(cell) = table.cell(
+    x: cell.columnIndex,
+    y: cell.rowIndex,
+    colspan: cell.columnSpan,
+    rowspan: cell.rowSpan,
+    align: if cell.isNumeric { end } else { start },
+    text(weight: if cell.isHeader { 600 } else { 400 })[#render-blocks(cell.blocks)],
+  )
+  let header-cells = node.cells.filter(cell => cell.rowIndex < node.headerRowCount)
+  let body-cells = node.cells.filter(cell => cell.rowIndex >= node.headerRowCount)
+  table(
+    columns: node.columnWidthsEm.map(width => width * 1fr),
+    inset: (x: 0.5em, y: 0.75em),
+    stroke: (_, y) => (top: if y in (0, node.headerRowCount) { rule } else { hairline }),
+    ..if header-cells.len() > 0 { (table.header(..header-cells.map(render-cell)),) },
+    ..body-cells.map(render-cell),
+    table.hline(y: node.rowCount, stroke: rule),
+  )
+})
+
+#let render-list(node, render-blocks) = block(spacing: 1.2em, {
+  set par(first-line-indent: 0pt, spacing: 1.1em)
+  let items = node.items.map(item => [#render-blocks(item)])
+  let options = (tight: false, spacing: 1.1em, indent: 0.3em, body-indent: 0.65em)
+  if node.ordered {
+    enum(start: node.start, ..options, ..items)
+  } else {
+    list(marker: ([•], [–]), ..options, ..items)
+  }
+})
+
+#let render-quote(body) = context {
+  let side = if text.dir == rtl { "right" } else { "left" }
+  set text(style: "italic")
+  block(spacing: block-spacing, stroke: ((side): 1.2pt + accent), inset: ((side): 1.4em, y: 0.3em), body)
+}
+
+#let render-blocks(blocks) = for node in blocks {
+  if node.type == "paragraph" {
+    par[#render-inlines(node.children)]
+  } else if node.type == "lineGroup" {
+    block(spacing: 1.3em, par[#render-inlines(node.children)])
+  } else if node.type == "heading" {
+    render-heading(node)
+  } else if node.type == "quote" {
+    render-quote(render-blocks(node.blocks))
+  } else if node.type == "list" {
+    render-list(node, render-blocks)
+  } else if node.type == "codeBlock" {
+    render-code-block(node)
+  } else if node.type == "figure" {
+    render-figure(node)
+  } else if node.type == "table" {
+    render-table(node, render-blocks)
+  } else if node.type == "mathBlock" {
+    render-display-math(node.nodes)
+  } else if node.type == "thematicBreak" {
+    let dots = stack(dir: ltr, spacing: 9pt, ..(circle(radius: 1.2pt, fill: accent),) * 3)
+    block(width: 100%, spacing: 18pt, sticky: true, align(center, dots))
+  }
+}

@@ -1,0 +1,46 @@
+#import "cover.typ": render-art
+#import "runningHead.typ": render-running-head
+#import "theme.typ": *
+
+#let render-entry(article) = {
+  let target = label(article.id)
+  let title = text(size: 11.5pt, weight: 600, lang: article.language, article.title)
+  let page-number = text(font: sans-fonts, size: 9pt, weight: 600, context str(locate(target).page()))
+  set par(leading: 0.75em)
+  let entry = grid(
+    columns: (1fr, 36pt),
+    align: (left, right),
+    row-gutter: 7pt,
+    title, pad(top: 1.7pt, page-number),
+    render-detail(article.byline),
+  )
+  block(breakable: false, spacing: 0pt, link(target, box(inset: (y: 8pt), entry)))
+}
+
+#let render-contents(issue) = page({
+  [#heading(level: 1, text(size: 30pt, "Contents")) <contents>]
+  block(above: 14pt, below: 28pt, render-detail(issue.summary))
+  for section in issue.sections {
+    block(
+      width: 100%,
+      above: 10pt,
+      below: 3pt,
+      inset: (top: 10pt),
+      stroke: (top: hairline),
+      sticky: true,
+      breakable: false,
+      link(label(section.id), render-label(section.title)),
+    )
+    section.articles.map(render-entry).join()
+  }
+})
+
+#let render-divider(section) = page(header: render-running-head(none), {
+  v(56pt)
+  block(below: 30pt, render-art(section.artSvg, 128pt))
+  show heading: set par(leading: 15pt)
+  [#heading(level: 1, text(size: 30pt, section.title)) #label(section.id)]
+  block(above: 16pt, below: 24pt, render-label(section.summary))
+  block(below: 8pt, line(length: 100%, stroke: rule))
+  section.articles.map(render-entry).join()
+})

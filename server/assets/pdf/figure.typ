@@ -1,0 +1,26 @@
+#import "inlines.typ": render-inlines
+#import "theme.typ": *
+
+#let points-per-pixel = 0.6pt
+#let max-image-height = 0.62 * text-height
+
+#let render-caption(caption) = {
+  set text(font: sans-fonts, size: 7.8pt, fill: muted)
+  par(justify: false, leading: 0.7em, render-inlines(caption))
+}
+
+#let render-figure(node) = {
+  let (path, width, height) = node.image
+  let printed-width = calc.min(
+    width * points-per-pixel,
+    node.maxWidthEm * body-size,
+    max-image-height * width / height,
+  )
+  let body = block(width: 100%, spacing: block-spacing, {
+    let has-caption = node.caption.len() > 0
+    let picture = image(path, width: printed-width, height: printed-width * height / width)
+    block(width: 100%, below: 8pt, sticky: has-caption, align(center, picture))
+    if has-caption { align(start, render-caption(node.caption)) }
+  })
+  if node.isFloating { place(auto, float: true, clearance: 18pt, body) } else { body }
+}

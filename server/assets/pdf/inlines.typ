@@ -1,0 +1,39 @@
+#import "math.typ": render-inline-math
+#import "theme.typ": *
+
+#let render-code(body) = text(
+  font: monospace-fonts,
+  size: 0.86em,
+  hyphenate: false,
+  // JetBrains Mono would otherwise join `!=` and `->` into single signs.
+  features: (calt: 0),
+  body,
+)
+
+#let style-functions = (
+  strong: text.with(weight: 700),
+  em: emph,
+  code: render-code,
+  sub: sub.with(typographic: false),
+  sup: super.with(typographic: false),
+  s: strike,
+)
+
+#let render-inlines(inlines) = for inline in inlines {
+  if type(inline) == str {
+    [#inline]
+  } else if inline.type == "styled" {
+    style-functions.at(inline.style)([#render-inlines(inline.children)])
+  } else if inline.type == "link" {
+    link(inline.href, underline(stroke: hairline, offset: 2pt, evade: false)[#render-inlines(inline.children)])
+  } else if inline.type == "footnote" {
+    let note = footnote(numbering: _ => str(inline.number), h(0.25em) + render-inlines(inline.children))
+    [#note#label(inline.id)]
+  } else if inline.type == "noteReference" {
+    link(label(inline.id), super(str(inline.number)))
+  } else if inline.type == "inlineMath" {
+    render-inline-math(inline.nodes, inline.maxWidthEm * 1em)
+  } else if inline.type == "lineBreak" {
+    linebreak()
+  }
+}

@@ -1,0 +1,16 @@
+#import "theme.typ": *
+
+// The whole line links to the contents. `overhang` extends it over the handwriting margin.
+#let render-running-head(title, overhang: 0pt) = {
+  set text(font: sans-fonts, size: 7pt, fill: muted, lang: "en", dir: ltr)
+  set par(justify: false)
+  let page-number = text(weight: 600, fill: ink, context str(here().page()))
+  let head = grid(
+    columns: (1fr, auto, 24pt),
+    align: (left, right, right),
+    inset: (y: 12pt),
+    title, "Contents", page-number,
+  )
+  // The inset and the negative padding enlarge the link to the size of a fingertip.
+  pad(right: -overhang, y: -12pt, link(<contents>, box(head)))
+}

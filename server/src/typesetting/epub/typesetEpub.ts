@@ -1,0 +1,66 @@
+import { writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import pMap from 'p-map';
+import sharp from 'sharp';
+import { renderDividerArtSvg } from '../coverArt.js';
+import type { IssueContent } from '../issueContent.js';
+import { normalizeContent } from '../normalizeContent.js';
+import type { TypesetEpubRequest, TypesetEpubResult } from '../typesettingTasks.js';
+import { assembleIssue } from './assembleIssue.js';
+import { createChapter } from './chapter.js';
+import type { EpubSection } from './issuePages.js';
+import { getMaxChapterBytes, splitSections } from './splitSections.js';
+
+/** The archive is built in memory, so images are downscaled beyond this size. */
+const MAX_ISSUE_BYTES = 400_000_000;
+const DIVIDER_ART_WIDTH_PIXELS = 400;
+
+export async function typesetEpub(request: TypesetEpubRequest): Promise<TypesetEpubResult> {
+    const { outputDirectory, maxPartBytes } = request;
+    const content = normalizeContent(request.content);
+    const sections = await createSections(content, maxPartBytes);
+    const { fileName, bytes } = await assembleIssue(content, sections);
+    await writeFile(join(outputDirectory, fileName), bytes);
+
+    const parts = splitSections(sections, maxPartBytes);
+    if (bytes.length <= maxPartBytes || parts.length === 1) {
+        return { fileName, partFileNames: [fileName] };
+    }
+    const partFileNames: string[] = [];
+    for (const [index, partSections] of parts.entries()) {
+        const part = await assembleIssue(content, partSections, {
+            number: index + 1,
+            count: parts.length,
+        });
+        await writeFile(join(outputDirectory, part.fileName), part.bytes);
+        partFileNames.push(part.fileName);
+    }
+    return { fileName, partFileNames };
+}
+
+async function createSections(content: IssueContent, maxPartBytes: number): Promise<EpubSection[]> {
+    const { imagePathsBySrc } = content;
+    const articleCount = content.sections.flatMap(({ articles }) => articles).length;
+    const maxBytes = Math.min(getMaxChapterBytes(maxPartBytes), MAX_ISSUE_BYTES / articleCount);
+    const sections: EpubSection[] = [];
+    for (const [sectionIndex, { title, articles }] of content.sections.entries()) {
+        const sectionId = `section-${sectionIndex + 1}`;
+        const requests = articles.map((article, articleIndex) => {
+            const id = `${sectionId}-article-${articleIndex + 1}`;
+            return { id, article, sectionTitle: title, imagePathsBySrc, maxBytes };
+        });
+        sections.push({
+            title,
+            dividerName: `${sectionId}.xhtml`,
+            art: { name: `${sectionId}.png`, bytes: await renderDividerArt(content, sectionIndex) },
+            chapters: await pMap(requests, createChapter, { concurrency: 1 }),
+        });
+    }
+    return sections;
+}
+
+/** Kindle does not show SVG reliably. */
+function renderDividerArt(content: IssueContent, sectionIndex: number): Promise<Buffer> {
+    const svg = renderDividerArtSvg(content.number, sectionIndex);
+    return sharp(Buffer.from(svg)).resize(DIVIDER_ART_WIDTH_PIXELS).removeAlpha().png().toBuffer();
+}

@@ -1,0 +1,33 @@
+import { sanitizeText } from '../articles/safeValues.js';
+import type { IssueContent } from './issueContent.js';
+
+const MAX_TITLE_LENGTH = 300;
+const MAX_NAME_LENGTH = 120;
+const DEFAULT_TITLE = 'Untitled';
+
+/** Returns `content` with every title and author as one printable line that fits an opener. */
+export function normalizeContent(content: IssueContent): IssueContent {
+    const sections = content.sections.map((section) => ({
+        title: normalizeLine(section.title, MAX_NAME_LENGTH) || DEFAULT_TITLE,
+        articles: section.articles.map((article) => ({
+            ...article,
+            title: normalizeLine(article.title, MAX_TITLE_LENGTH) || DEFAULT_TITLE,
+            author: article.author && normalizeLine(article.author, MAX_NAME_LENGTH),
+        })),
+    }));
+    return { ...content, sections };
+}
+
+/** Returns at most `maxLength` code points, the last an ellipsis if `text` has more. */
+export function truncateText(text: string, maxLength: number): string {
+    const codePoints = [...text];
+    if (codePoints.length <= maxLength) return text;
+    return `${codePoints
+        .slice(0, maxLength - 1)
+        .join('')
+        .trimEnd()}…`;
+}
+
+function normalizeLine(text: string, maxLength: number): string {
+    return truncateText(sanitizeText(text).replace(/\s+/g, ' ').trim(), maxLength);
+}

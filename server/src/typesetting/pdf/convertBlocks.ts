@@ -1,0 +1,137 @@
+import { getInlineText } from '../../articles/articleText.js';
+import type { Block, Inline } from '../../articles/articleTree.js';
+import { convertInlines, convertMath, type InlineContext } from './convertInlines.js';
+import { addLineBreaks, LINE_WIDTH_EM } from './lineBreaks.js';
+import type { CodeLine, PdfBlock, PdfImage } from './pdfTree.js';
+import { getCellWidthEm, layOutTable } from './tableLayout.js';
+
+const CONTAINER_INDENT_EM = 2.5;
+const HEADING_SCALE = 1.45;
+const MAX_BOLD_HEADING_LENGTH = 90;
+const MAX_CODE_INDENT = 32;
+const TAB_SPACES = '    ';
+/** About the text that a figure passes when it moves to the top or bottom of its page. */
+const FLOAT_CLEARANCE_CHARACTERS = 600;
+
+export interface BlockContext extends InlineContext {
+    imagesBySrc: Map<string, PdfImage>;
+}
+
+type BlockOfType<Type> = Extract<Block, { type: Type }>;
+
+export function convertBlocks(blocks: Block[], context: BlockContext): PdfBlock[] {
+    return blocks.flatMap((block) => convertBlock(block, context));
+}
+
+/** Also lets a figure amid running text float, so that it leaves no gap at the end of a page. */
+export function convertTopLevelBlocks(blocks: Block[], context: BlockContext): PdfBlock[] {
+    return blocks.flatMap((block, index) =>
+        block.type === 'figure'
+            ? convertFigure(block, context, isAmidText(blocks, index))
+            : convertBlock(block, context),
+    );
+}
+
+function convertBlock(block: Block, context: BlockContext): PdfBlock | PdfBlock[] {
+    const nestedContext = { ...context, lineWidthEm: context.lineWidthEm - CONTAINER_INDENT_EM };
+    switch (block.type) {
+        case 'paragraph':
+            return convertParagraph(block.children, context);
+        case 'heading': {
+            const lineWidthEm = context.lineWidthEm / HEADING_SCALE;
+            return {
+                ...block,
+                children: convertInlines(block.children, { ...context, lineWidthEm }),
+            };
+        }
+        case 'quote':
+            return { ...block, blocks: convertBlocks(block.blocks, nestedContext) };
+        case 'list':
+            return {
+                ...block,
+                items: block.items.map((item) => convertBlocks(item, nestedContext)),
+            };
+        case 'codeBlock': {
+            const lines = block.text
+                .split('\n')
+                .map((line) => convertCodeLine(line, nestedContext));
+            return { type: 'codeBlock', lines };
+        }
+        case 'figure':
+            return convertFigure(block, context, false);
+        case 'table':
+            return convertTable(block, context);
+        case 'mathBlock':
+            return { type: 'mathBlock', nodes: convertMath(block.math) };
+        case 'thematicBreak':
+            return block;
+    }
+}
+
+function convertParagraph(inlines: Inline[], context: BlockContext): PdfBlock {
+    const children = convertInlines(inlines, context);
+    const text = getInlineText(inlines);
+    // Many authors write a heading as a bold paragraph; it too must stay with the text below.
+    const isBold = inlines.every((inline) => inline.type === 'styled' && inline.style === 'strong');
+    if (isBold && text.length <= MAX_BOLD_HEADING_LENGTH)
+        return { type: 'heading', level: 4, children };
+    return { type: text.includes('\n') ? 'lineGroup' : 'paragraph', children };
+}
+
+function convertCodeLine(line: string, { lineWidthEm }: BlockContext): CodeLine {
+    const expandedLine = line.replaceAll('\t', TAB_SPACES).trimEnd();
+    const text = expandedLine.trimStart();
+    const maxIndent = Math.max(0, (MAX_CODE_INDENT * lineWidthEm) / LINE_WIDTH_EM);
+    const indent = Math.min(expandedLine.length - text.length, maxIndent);
+    // The greatest indent leaves half of the line.
+    return { indent, text: addLineBreaks(text, lineWidthEm / 2) };
+}
+
+function convertFigure(
+    figure: BlockOfType<'figure'>,
+    context: BlockContext,
+    isFloating: boolean,
+): PdfBlock {
+    const image = context.imagesBySrc.get(figure.image.src);
+    if (!image) throw new Error(`No image is loaded for src=${figure.image.src}`);
+    const caption = convertInlines(figure.caption, context);
+    return {
+        type: 'figure',
+        image,
+        caption,
+        maxWidthEm: Math.max(context.lineWidthEm, 1),
+        isFloating,
+    };
+}
+
+function convertTable(table: BlockOfType<'table'>, context: BlockContext): PdfBlock[] {
+    return layOutTable(table.rows, context.lineWidthEm).map((layout, index) => ({
+        ...layout,
+        type: 'table',
+        caption: index === 0 ? convertInlines(table.caption, context) : [],
+        cells: layout.cells.map((cell) => ({
+            ...cell,
+            blocks: convertBlocks(cell.blocks, {
+                ...context,
+                lineWidthEm: getCellWidthEm(cell, layout),
+                isRepeated: context.isRepeated || cell.rowIndex < layout.headerRowCount,
+            }),
+        })),
+    }));
+}
+
+function isAmidText(blocks: Block[], figureIndex: number): boolean {
+    return [-1, 1].every((step) => {
+        let textLength = 0;
+        for (
+            let index = figureIndex + step;
+            textLength < FLOAT_CLEARANCE_CHARACTERS;
+            index += step
+        ) {
+            const block = blocks[index];
+            if (block?.type !== 'paragraph') return false;
+            textLength += getInlineText(block.children).length;
+        }
+        return true;
+    });
+}

@@ -1,0 +1,49 @@
+/** Equals `line-width` in assets/pdf/theme.typ. */
+export const LINE_WIDTH_EM = 31;
+
+const ZERO_WIDTH_SPACE = '\u200B';
+/** Text in which Typst may find no break: no space, and no script that breaks without spaces. */
+const TOKEN_PATTERN =
+    /[^ \n\u200B\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}\p{sc=Hangul}\p{sc=Thai}]+/gu;
+/** Wider tokens, such as URLs, leave gaps in justified text unless they break at separators. */
+const MAX_UNBROKEN_WIDTH_EM = 12;
+const AFTER_SEPARATOR_PATTERN = /(?<=[/\\._=&?:,(\u00A0])(?=\p{Letter})/u;
+/** Between characters, except inside a combining sequence or a joined emoji. */
+const CHARACTER_BOUNDARY_PATTERN = /(?<!\u200D)(?!\p{Mark}|\p{Emoji_Modifier}|\u200D)/u;
+
+const NARROW_CHARACTER_PATTERN = /[ !"'(),./:;[\]a-ln-vx-z-]/;
+const WIDE_CHARACTER_PATTERN = /[mwMW@%—ЖШЩЮжшщю\u2100-\u{10FFFF}]/u;
+const CHARACTER_WIDTHS_EM = { narrow: 0.6, regular: 0.72, wide: 1.15 };
+
+/** Returns an estimate that is rarely below the printed width, in any of the fonts. */
+export function estimateWidthEm(text: string): number {
+    let widthEm = 0;
+    for (const character of text) widthEm += estimateCharacterWidthEm(character);
+    return widthEm;
+}
+
+export function estimateLongestTokenWidthEm(text: string): number {
+    const tokens: string[] = text.match(TOKEN_PATTERN) ?? [];
+    return tokens.reduce((widthEm, token) => Math.max(widthEm, estimateWidthEm(token)), 0);
+}
+
+/** Inserts zero-width spaces, because Typst lets a token wider than the line run off the page. */
+export function addLineBreaks(text: string, lineWidthEm: number): string {
+    return text.replace(TOKEN_PATTERN, (token) => {
+        if (estimateWidthEm(token) <= Math.min(MAX_UNBROKEN_WIDTH_EM, lineWidthEm)) return token;
+        return token
+            .split(AFTER_SEPARATOR_PATTERN)
+            .flatMap((part) =>
+                estimateWidthEm(part) <= lineWidthEm
+                    ? part
+                    : part.split(CHARACTER_BOUNDARY_PATTERN),
+            )
+            .join(ZERO_WIDTH_SPACE);
+    });
+}
+
+function estimateCharacterWidthEm(character: string): number {
+    if (NARROW_CHARACTER_PATTERN.test(character)) return CHARACTER_WIDTHS_EM.narrow;
+    if (WIDE_CHARACTER_PATTERN.test(character)) return CHARACTER_WIDTHS_EM.wide;
+    return CHARACTER_WIDTHS_EM.regular;
+}
