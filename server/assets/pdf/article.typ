@@ -2,6 +2,8 @@
 #import "runningHead.typ": render-running-head
 #import "theme.typ": *
 
+#let head-overhang = handwriting-margin - side-margin
+
 #let render-opener(article, section) = {
   let title-size = if article.title.clusters().len() > 70 { 18pt } else { 23pt }
   set par(justify: false)
@@ -23,13 +25,19 @@
   }
 }
 
-#let render-address(address) = block(above: 18pt, breakable: false, {
-  set par(justify: false, leading: 0.5em)
-  set text(lang: "en", dir: ltr, features: (calt: 0))
-  let body = render-detail(address.text)
-  block(below: 9pt, line(length: 28pt, stroke: 1.5pt + accent))
-  block(if address.href == none { body } else { link(address.href, body) })
-})
+// The address is the footer of the last page, so it never gets a page to itself.
+#let render-address(address) = {
+  set par(justify: false, leading: 0.55em)
+  set text(font: sans-fonts, size: 7pt, fill: muted, lang: "en", dir: ltr, features: (calt: 0))
+  pad(right: -head-overhang, link(address.href, address.text))
+}
+
+#let append-end-mark(blocks) = {
+  if blocks.len() > 0 and blocks.last().type == "paragraph" {
+    blocks.last().children.push((type: "endMark"))
+  }
+  blocks
+}
 
 #let render-original-preview(original) = block(height: 1fr, layout(size => box(
   stroke: hairline,
@@ -48,7 +56,11 @@
   let header = context {
     let is-opener = here().page() == locate(label(article.id)).page()
     let title = if not is-opener { article.runningTitle }
-    render-running-head(title, overhang: handwriting-margin - side-margin)
+    render-running-head(title, overhang: head-overhang)
+  }
+  let end-label = label(article.id + "-end")
+  let footer = if article.address != none {
+    context if here().page() == locate(end-label).page() { render-address(article.address) }
   }
   set text(
     lang: article.language,
@@ -60,12 +72,12 @@
   show footnote.entry: set text(size: 8pt, weight: 400, style: "normal")
   show footnote.entry: set par(justify: false, leading: 0.65em)
   show math.equation: set text(font: math-fonts, size: 1.1em)
-  set page(margin: (left: side-margin, right: handwriting-margin), header: header)
+  set page(margin: (left: side-margin, right: handwriting-margin), header: header, footer: footer)
 
   render-opener(article, section)
   if article.originalPdf != none { render-original-preview(article.originalPdf) }
-  render-blocks(article.blocks)
+  render-blocks(append-end-mark(article.blocks))
   if article.endnotes.len() > 0 { render-endnotes(article.endnotes) }
-  if article.address != none { render-address(article.address) }
+  [#metadata(none)#end-label]
   if article.originalPdf != none { render-original-pages(article.originalPdf, article.runningTitle) }
 }

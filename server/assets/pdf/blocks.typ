@@ -39,7 +39,7 @@
     y: cell.rowIndex,
     colspan: cell.columnSpan,
     rowspan: cell.rowSpan,
-    align: if cell.isNumeric { end } else { start },
+    align: if cell.isHeader and cell.columnSpan > 1 { center } else if cell.isNumeric { end } else { start },
     text(weight: if cell.isHeader { 600 } else { 400 })[#render-blocks(cell.blocks)],
   )
   let header-cells = node.cells.filter(cell => cell.rowIndex < node.headerRowCount)

@@ -35,5 +35,7 @@
     render-inline-math(inline.nodes, inline.maxWidthEm * 1em)
   } else if inline.type == "lineBreak" {
     linebreak()
+  } else if inline.type == "endMark" {
+    sym.space.nobreak + sym.wj + box(square(size: 0.5em, fill: accent))
   }
 }

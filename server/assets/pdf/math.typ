@@ -41,6 +41,10 @@
   else { math.op(variant(value)) }
 }
 
+#let render-space(width) = {
+  h(if width.ends-with("em") { calc.min(float(width.slice(0, -2)), 4) * 1em } else { 0.25em })
+}
+
 #let render-over(base, mark, mark-text) = {
   if mark-text in combining-accents { math.accent(base, combining-accents.at(mark-text)) }
   else if mark-text in over-functions { over-functions.at(mark-text)(base) }
@@ -57,10 +61,9 @@
   let (tag, attributes, children) = node
   if tag in ("mi", "mo") { return render-token(node) }
   if tag in ("mn", "mtext", "ms") { return [#get-text(node)] }
-  if tag in ("annotation", "annotation-xml") { return [] }
-  if tag == "mspace" { return h(if attributes.at("width", default: "0").starts-with(regex("[1-9]")) { 1em } else { 0.1em }) }
+  if tag == "mspace" { return render-space(attributes.at("width", default: "0em")) }
   if tag == "mtable" {
-    let rows = children.filter(row => type(row) != str and row.children.len() > 0)
+    let rows = children.filter(row => row.children.len() > 0)
     return math.mat(delim: none, row-gap: 0.45em, column-gap: 0.8em, ..rows.map(row => row.children.map(render-node)))
   }
 

@@ -19,7 +19,7 @@ export function getArticleLocale(languageTag: string | null, text: string): Arti
     return { tag: baseName, language, region: region ?? null, direction: getDirection(text) };
 }
 
-function getDirection(text: string): ArticleLocale['direction'] {
+export function getDirection(text: string): ArticleLocale['direction'] {
     const letters = text.slice(0, DIRECTION_SAMPLE_LENGTH).match(/\p{Letter}/gu) ?? [];
     const rightToLeftCount = letters.filter((letter) => RIGHT_TO_LEFT_PATTERN.test(letter)).length;
     return rightToLeftCount > letters.length / 2 ? 'rtl' : 'ltr';

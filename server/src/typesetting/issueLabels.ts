@@ -1,6 +1,8 @@
+import { getDirection } from './articleLocale.js';
 import type { IssueArticle, IssueContent } from './issueContent.js';
 
 const MINUTES_PER_HOUR = 60;
+const LEFT_TO_RIGHT_MARK = '\u200E';
 
 /** "9 Jan" */
 export function formatShortDate(date: string): string {
@@ -32,7 +34,10 @@ export function formatArticleCount(articleCount: number): string {
 
 /** "Ada Marsh · 18 min" */
 export function formatByline({ author, minutes }: IssueArticle): string {
-    return author ? `${author} · ${formatDuration(minutes)}` : formatDuration(minutes);
+    if (!author) return formatDuration(minutes);
+    // Digits after a right-to-left name would otherwise be ordered as part of it.
+    const directionMark = getDirection(author) === 'rtl' ? LEFT_TO_RIGHT_MARK : '';
+    return `${author} · ${directionMark}${formatDuration(minutes)}`;
 }
 
 function formatDuration(totalMinutes: number): string {

@@ -2,7 +2,7 @@ import { sanitizeLinkUrl } from '../articles/safeValues.js';
 import type { IssueArticle } from './issueContent.js';
 import { truncateText } from './normalizeContent.js';
 
-const MAX_PRINTED_LENGTH = 300;
+const MAX_PRINTED_LENGTH = 180;
 
 export interface OriginalAddress {
     href: string;
