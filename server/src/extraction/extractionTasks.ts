@@ -44,6 +44,20 @@ export interface ExtractedMail {
     webUrl: string | null;
 }
 
+export interface FetchedPage {
+    bytes: Uint8Array;
+    url: string;
+    contentType: string | null;
+}
+
+export interface HtmlFragment {
+    html: string;
+    baseUrl: string | null;
+    title: string;
+}
+
+export type ImageSize = 'article' | 'thumbnail';
+
 export interface ConvertedImage {
     bytes: Uint8Array;
     extension: 'jpg' | 'png';
@@ -54,17 +68,9 @@ export interface ConvertedImage {
 /** The functions that the extraction worker process exposes. */
 export interface ExtractionTasks {
     /** Extracts a fetched HTML page, PDF or text; fails with `no_article` under 150 words. */
-    extractPage: (page: {
-        bytes: Uint8Array;
-        url: string;
-        contentType: string | null;
-    }) => Promise<ExtractionResult<ExtractedArticle>>;
+    extractPage: (page: FetchedPage) => Promise<ExtractionResult<ExtractedArticle>>;
     /** Converts HTML that is already the article (a feed entry, an export) and keeps all of it. */
-    extractFragment: (fragment: {
-        html: string;
-        baseUrl: string | null;
-        title: string;
-    }) => Promise<ExtractionResult<ExtractedArticle>>;
+    extractFragment: (fragment: HtmlFragment) => Promise<ExtractionResult<ExtractedArticle>>;
     /** Identifies an upload by content, quickly enough to run during the request. */
     detectDocumentFormat: (bytes: Uint8Array) => Promise<ExtractionResult<DocumentFormat>>;
     extractDocument: (document: {
@@ -74,8 +80,5 @@ export interface ExtractionTasks {
     /** Returns one entry per newsletter: several if the mail forwards several as attachments. */
     extractMail: (rawMessage: Uint8Array) => Promise<ExtractionResult<ExtractedMail[]>>;
     /** Returns null for an undecodable image, a tracking pixel, or one over 100 megapixels. */
-    convertImage: (image: {
-        bytes: Uint8Array;
-        size: 'article' | 'thumbnail';
-    }) => Promise<ConvertedImage | null>;
+    convertImage: (image: { bytes: Uint8Array; size: ImageSize }) => Promise<ConvertedImage | null>;
 }

@@ -1,0 +1,4 @@
+import workerpool from 'workerpool';
+import { extractors } from './extractors.js';
+
+workerpool.worker({ ...extractors });

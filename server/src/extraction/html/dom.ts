@@ -1,0 +1,60 @@
+import { parseHTML } from 'linkedom';
+import {
+    getAttribute,
+    isElement,
+    parseHtmlNodes,
+    type HtmlElement,
+    type HtmlNode,
+} from '../../articles/htmlNodes.js';
+
+const OMITTED_TAGS = new Set(['link', 'select', 'style', 'svg', 'template', 'textarea']);
+/** Scripts that hold metadata or TeX. */
+const DATA_SCRIPT_TYPE_PATTERN = /^(?:application\/ld\+json|math\/tex)/;
+
+/**
+ * Returns a linkedom document without the nodes that hold no content. parse5 builds the tree,
+ * because linkedom's own parser does not repair malformed markup as a browser does.
+ */
+export function parseDocument(html: string): Document {
+    const { document } = parseHTML('');
+    appendNodes(document, document, parseHtmlNodes(html));
+    return document;
+}
+
+export function selectAll(root: ParentNode, selector: string): Element[] {
+    return [...root.querySelectorAll(selector)];
+}
+
+/** Returns the text of `node` with collapsed whitespace. */
+export function getText(node: Node | null): string {
+    return (node?.textContent ?? '').replace(/\s+/g, ' ').trim();
+}
+
+/** Replaces `element` with a new `tagName` element that holds `children`, by default its own. */
+export function replaceElement(
+    element: Element,
+    tagName: string,
+    children: (Node | string)[] = [...element.childNodes],
+): Element {
+    const replacement = element.ownerDocument.createElement(tagName);
+    for (const child of children) replacement.append(child);
+    element.replaceWith(replacement);
+    return replacement;
+}
+
+function appendNodes(document: Document, parent: Node, nodes: HtmlNode[]): void {
+    for (const node of nodes) {
+        if ('value' in node) parent.appendChild(document.createTextNode(node.value));
+        if (!isElement(node) || isOmitted(node)) continue;
+        const element = document.createElement(node.tagName);
+        for (const { name, value } of node.attrs) element.setAttribute(name, value);
+        parent.appendChild(element);
+        appendNodes(document, element, node.childNodes);
+    }
+}
+
+function isOmitted(element: HtmlElement): boolean {
+    return element.tagName === 'script'
+        ? !DATA_SCRIPT_TYPE_PATTERN.test(getAttribute(element, 'type'))
+        : OMITTED_TAGS.has(element.tagName);
+}

@@ -1,0 +1,60 @@
+import { getText, replaceElement, selectAll } from './dom.js';
+
+const LINE_NUMBER_SELECTOR = [
+    '.gutter',
+    '.hljs-ln-numbers',
+    '.line-number',
+    '.line-numbers-rows',
+    '.lineno',
+    '.linenos',
+    '.linenumber',
+    '.ln',
+    '.lnt',
+].join(', ');
+const LINE_TAGS = ['div', 'li', 'p', 'tr'];
+
+/**
+ * Reduces highlighted code to plain text, so that no later step mistakes a token's class, such as
+ * `comment`, for page clutter.
+ */
+export function normalizeCode(root: Element): void {
+    for (const table of selectAll(root, 'table')) unwrapLineNumberTable(table);
+    for (const code of selectAll(root, 'code')) {
+        if (isUnwrappedCodeBlock(code)) replaceElement(code, 'pre');
+    }
+    for (const pre of selectAll(root, 'pre')) {
+        for (const element of selectAll(pre, `button, ${LINE_NUMBER_SELECTOR}`)) {
+            if (element.localName === 'button' || isNumeric(element)) element.remove();
+        }
+        replaceElement(pre, 'pre', [getCodeText(pre)]);
+    }
+}
+
+/** Several highlighters write line numbers and code as the two cells of a table. */
+function unwrapLineNumberTable(table: Element): void {
+    const pre = selectAll(table, 'pre').at(-1);
+    if (!pre) return;
+    const [gutter, ...otherCells] = selectAll(table, 'td');
+    if (gutter && otherCells.length === 1 && isNumeric(gutter)) table.replaceWith(pre);
+}
+
+function isUnwrappedCodeBlock(code: Element): boolean {
+    return (
+        code.textContent.trim().includes('\n') &&
+        !code.closest('pre') &&
+        getText(code) === getText(code.parentElement)
+    );
+}
+
+function isNumeric(element: Element): boolean {
+    return /^[\d\s]*$/.test(element.textContent);
+}
+
+function getCodeText(node: Node): string {
+    const tagName = node.nodeName.toLowerCase();
+    if (tagName === 'br') return '\n';
+    if (tagName === '#text') return (node.textContent ?? '').replaceAll('\u00A0', ' ');
+    const text = [...node.childNodes].map(getCodeText).join('');
+    const hasLineEnd = text.endsWith('\n') || node.nextSibling?.nodeValue?.startsWith('\n');
+    return LINE_TAGS.includes(tagName) && !hasLineEnd ? `${text}\n` : text;
+}

@@ -1,0 +1,24 @@
+import { detachFootnotes } from './detachFootnotes.js';
+import { normalizeCode } from './normalizeCode.js';
+import { normalizeImages } from './normalizeImages.js';
+import { replaceVideoEmbeds, resolveLinks } from './normalizeLinks.js';
+import { normalizeMath } from './normalizeMath.js';
+import { normalizeEmphasis, removePermalinks } from './normalizeStyles.js';
+
+/**
+ * Rewrites the many ways in which publishers mark up code, math, images, videos and footnotes as
+ * the one way that `parseArticleHtml` reads. The footnotes leave `root` and are returned.
+ */
+export async function normalizeContent(
+    root: Element,
+    baseUrl?: string,
+): Promise<{ endnotesHtml: string }> {
+    resolveLinks(root, baseUrl);
+    normalizeCode(root);
+    await normalizeMath(root);
+    normalizeImages(root, baseUrl);
+    replaceVideoEmbeds(root, baseUrl);
+    normalizeEmphasis(root);
+    removePermalinks(root);
+    return { endnotesHtml: detachFootnotes(root) };
+}

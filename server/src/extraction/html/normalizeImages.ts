@@ -1,0 +1,126 @@
+import { parseWebUrl } from '../../articles/safeValues.js';
+import { getText, replaceElement, selectAll } from './dom.js';
+
+const TARGET_WIDTH_PIXELS = 1200;
+/** The assumed layout width of an image whose `srcset` gives pixel densities. */
+const LAYOUT_WIDTH_PIXELS = 600;
+/** Icons, avatars, spacers and tracking pixels declare a width of at most this. */
+const MAX_ICON_WIDTH_PIXELS = 50;
+const MAX_SPACER_HEIGHT_PIXELS = 3;
+
+const LAZY_SRCSET_PATTERN = /^data-.*srcset$/;
+const LAZY_SRC_PATTERN = /-src$|^data-(?:original|lazy|lazyload)$/;
+const SRCSET_CANDIDATE_PATTERN = /([^\s,]\S*?)(?:\s+([\d.]+)([wx])\s*(?:,|$)|\s*,\s|\s*$)/g;
+const EMOJI_PATTERN = /^(?:\p{Extended_Pictographic}|\p{Regional_Indicator})[^\p{L}\s]{0,10}$/u;
+const CAPTION_SELECTOR = '[class*="caption" i]';
+const MAX_CAPTION_LENGTH = 600;
+
+/** Gives every image one absolute `src` of a useful size, and removes icons and pixels. */
+export function normalizeImages(root: Element, baseUrl: string | undefined): void {
+    for (const noscript of selectAll(root, 'noscript')) promoteNoscriptImage(noscript);
+    for (const image of selectAll(root, 'img, amp-img')) normalizeImage(image, baseUrl);
+    for (const caption of selectAll(root, `figcaption, ${CAPTION_SELECTOR}`)) {
+        attachCaption(caption);
+    }
+}
+
+/** A lazy loader's `<noscript>` holds the real image, and the element beside it a placeholder. */
+function promoteNoscriptImage(noscript: Element): void {
+    const image = noscript.querySelector('img');
+    if (!image || isIcon(image) || getText(noscript) !== '') return;
+    const placeholder = [noscript.previousElementSibling, noscript.nextElementSibling]
+        .filter((sibling) => getText(sibling) === '')
+        .map((sibling) => (sibling?.localName === 'img' ? sibling : sibling?.querySelector('img')))
+        .find(Boolean);
+    placeholder?.remove();
+    noscript.replaceWith(image);
+}
+
+function normalizeImage(image: Element, baseUrl: string | undefined): void {
+    const alt = image.getAttribute('alt')?.trim() ?? '';
+    const src = listSources(image)
+        .map((source) => resolveSource(source.trim(), baseUrl))
+        .find(Boolean);
+    if (EMOJI_PATTERN.test(alt)) {
+        image.replaceWith(alt);
+    } else if (!src || isIcon(image)) {
+        image.remove();
+    } else {
+        const replacement = replaceElement(image, 'img', []);
+        replacement.setAttribute('src', src);
+        replacement.setAttribute('alt', alt);
+    }
+}
+
+/** Returns candidate URLs, best first. A lazy image's `src` is only a placeholder. */
+function listSources(image: Element): string[] {
+    const picture = image.closest('picture');
+    const sources = [image, ...(picture ? selectAll(picture, 'source') : [])].flatMap((element) => [
+        ...listAttributeValues(element, LAZY_SRCSET_PATTERN).map(selectSrcsetUrl),
+        ...listAttributeValues(element, LAZY_SRC_PATTERN),
+        selectSrcsetUrl(element.getAttribute('srcset') ?? ''),
+        element.getAttribute('src') ?? '',
+    ]);
+    return sources
+        .filter((source) => source.trim() !== '')
+        .sort(
+            (left, right) => Number(left.startsWith('data:')) - Number(right.startsWith('data:')),
+        );
+}
+
+function listAttributeValues(element: Element, namePattern: RegExp): string[] {
+    return [...element.attributes]
+        .filter(({ name, value }) => namePattern.test(name) && /[./]/.test(value))
+        .map(({ value }) => value);
+}
+
+/** Returns the smallest candidate of at least `TARGET_WIDTH_PIXELS`, else the largest. */
+function selectSrcsetUrl(srcset: string): string {
+    if (srcset.startsWith('data:')) return '';
+    const candidates = [...srcset.matchAll(SRCSET_CANDIDATE_PATTERN)]
+        .map(([, url = '', size = '1', unit]) => ({
+            url,
+            width: Number(size) * (unit === 'w' ? 1 : LAYOUT_WIDTH_PIXELS),
+        }))
+        .sort((left, right) => left.width - right.width);
+    const candidate = candidates.find(({ width }) => width >= TARGET_WIDTH_PIXELS);
+    return (candidate ?? candidates.at(-1))?.url ?? '';
+}
+
+function resolveSource(source: string, baseUrl: string | undefined): string | undefined {
+    return /^(?:cid:|data:image\/)/.test(source) ? source : parseWebUrl(source, baseUrl)?.href;
+}
+
+function isIcon(image: Element): boolean {
+    return (
+        getDeclaredPixels(image, 'width') <= MAX_ICON_WIDTH_PIXELS ||
+        getDeclaredPixels(image, 'height') <= MAX_SPACER_HEIGHT_PIXELS
+    );
+}
+
+/** Returns NaN if `dimension` is not declared in pixels. The style overrides the attribute. */
+function getDeclaredPixels(image: Element, dimension: 'width' | 'height'): number {
+    const stylePattern = new RegExp(`(?:^|;)\\s*${dimension}\\s*:([^;!]+)`);
+    const value =
+        stylePattern.exec(image.getAttribute('style') ?? '')?.[1] ?? image.getAttribute(dimension);
+    return value ? Number(value.replace('px', '')) : NaN;
+}
+
+/** Makes a `<figure>` of an image and the caption that shares a wrapper with it. */
+function attachCaption(caption: Element): void {
+    const captionLength = getText(caption).length;
+    const isNested = Boolean(caption.parentElement?.closest('figcaption'));
+    if (captionLength === 0 || isNested || caption.querySelector('img')) return;
+    let wrapper = caption.parentElement;
+    while (wrapper && !wrapper.matches('figure') && !wrapper.querySelector('img')) {
+        wrapper = wrapper.parentElement;
+    }
+    if (!wrapper || (caption.matches('figure > figcaption') && wrapper === caption.parentElement)) {
+        return;
+    }
+    if (getText(wrapper).length > MAX_CAPTION_LENGTH) return;
+    const image = selectAll(wrapper, 'img').at(-1);
+    if (!image) return;
+    const figure = image.closest('figure') ?? replaceElement(image, 'figure', [image.cloneNode()]);
+    figure.append(replaceElement(caption, 'figcaption'));
+}

@@ -1,0 +1,50 @@
+import { getBlockText } from '../../articles/articleText.js';
+import type { ArticleTree, Block } from '../../articles/articleTree.js';
+
+/** A repeated title may follow a logo, a lead image, a section label or a date. */
+const MAX_TITLE_INDEX = 5;
+const HEADING_LEVELS = [2, 3, 4] as const;
+
+/** Removes a repeated `title`, repeated images and stray rules, and starts headings at level 2. */
+export function tidyTree(tree: ArticleTree, title: string | null): ArticleTree {
+    const blocks = removeRepeatedTitle(tree.blocks, title ?? '');
+    return { ...tree, blocks: promoteHeadings(removeRedundantBlocks(blocks)) };
+}
+
+/** Returns only the lowercase letters and digits of `text`, for comparing titles. */
+export function getComparisonKey(text: string): string {
+    return text.toLowerCase().replace(/[^\p{L}\p{N}]/gu, '');
+}
+
+function removeRepeatedTitle(blocks: Block[], title: string): Block[] {
+    const titleKey = getComparisonKey(title);
+    if (titleKey === '') return blocks;
+    const remainingBlocks = blocks.filter(
+        (block, index) =>
+            index > MAX_TITLE_INDEX ||
+            !('children' in block) ||
+            getComparisonKey(getBlockText(block)) !== titleKey,
+    );
+    return remainingBlocks.length > 0 ? remainingBlocks : blocks;
+}
+
+function removeRedundantBlocks(blocks: Block[]): Block[] {
+    const lastContentIndex = blocks.findLastIndex(({ type }) => type !== 'thematicBreak');
+    return blocks.slice(0, lastContentIndex + 1).filter((block, index) => {
+        const [previous, next] = [blocks[index - 1], blocks[index + 1]];
+        if (block.type === 'thematicBreak') return previous && previous.type !== 'thematicBreak';
+        if (block.type !== 'figure' || next?.type !== 'figure') return true;
+        return block.image.src !== next.image.src || block.caption.length > 0;
+    });
+}
+
+function promoteHeadings(blocks: Block[]): Block[] {
+    const usedLevels = HEADING_LEVELS.filter((level) =>
+        blocks.some((block) => block.type === 'heading' && block.level === level),
+    );
+    return blocks.map((block) =>
+        block.type === 'heading'
+            ? { ...block, level: HEADING_LEVELS[usedLevels.indexOf(block.level)] ?? block.level }
+            : block,
+    );
+}

@@ -1,0 +1,45 @@
+import type { ParsedMail } from 'mailparser';
+import type { ArticleTree } from '../../articles/articleTree.js';
+import { parseWebUrl } from '../../articles/safeValues.js';
+import { parsePlainText } from '../documents/parsePlainText.js';
+import { getText, parseDocument, selectAll } from '../html/dom.js';
+import { convertVisibleContent } from '../html/extractFragment.js';
+import { selectByStyle } from '../html/normalizeStyles.js';
+
+const PREHEADER_SELECTOR = '.preheader, #preheader, .preview-text, .mcnPreviewText';
+/** On a page these styles start an animation. Mail has no scripts, so the text stays invisible. */
+const INVISIBLE_STYLE_PATTERN = /(?:^|;)\s*opacity\s*:\s*0(?![.\d])/i;
+const WEB_LINK_PATTERN =
+    /\b(?:view|read|open|see)\b.{0,30}\b(?:browser|online|on the web|web ?page)\b|\b(?:web|online) version\b|im browser|dans (?:le|votre) navigateur|en (?:el|tu|su) navegador/i;
+const MAX_WEB_LINK_LENGTH = 50;
+
+interface MailBody {
+    tree: ArticleTree;
+    language: string | null;
+    webUrl: string | null;
+}
+
+/** Converts the HTML part of `mail`, or its text part if the HTML is missing or shows nothing. */
+export async function readMailBody(mail: ParsedMail): Promise<MailBody> {
+    const htmlBody = mail.html ? await readHtmlBody(mail.html) : null;
+    if (htmlBody && htmlBody.tree.blocks.length > 0) return htmlBody;
+    return { tree: parsePlainText(mail.text ?? ''), language: null, webUrl: null };
+}
+
+async function readHtmlBody(html: string): Promise<MailBody> {
+    const { body, documentElement } = parseDocument(html);
+    const webLink = selectAll(body, 'a[href]').find(isWebLink);
+    const webUrl = parseWebUrl(webLink?.getAttribute('href') ?? '')?.href ?? null;
+    const preheaders = [
+        ...selectAll(body, PREHEADER_SELECTOR),
+        ...selectByStyle(body, '', INVISIBLE_STYLE_PATTERN),
+    ];
+    for (const preheader of preheaders) preheader.remove();
+    const tree = await convertVisibleContent(body);
+    return { tree, language: documentElement.getAttribute('lang'), webUrl };
+}
+
+function isWebLink(link: Element): boolean {
+    const text = getText(link);
+    return text.length <= MAX_WEB_LINK_LENGTH && WEB_LINK_PATTERN.test(text);
+}

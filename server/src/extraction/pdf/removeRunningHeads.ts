@@ -1,0 +1,40 @@
+import type { PdfLine, PdfPage } from './readPdf.js';
+
+/** The share of the page's height, at the top and at the bottom, that can hold a running head. */
+const MARGIN_RATIO = 0.14;
+/** A running head is further than this from the text. */
+const MIN_SEPARATION_EM = 1.7;
+const PAGE_NUMBER_PATTERN =
+    /^[-–— ]*(?:page )?(?:\d{1,4}|[ivx]{1,6})(?: ?(?:of|\/) ?\d{1,4})?[-–— ]*$/i;
+
+/** Returns the lines of each page without page numbers, headers and footers. */
+export function removeRunningHeads(pages: PdfPage[]): PdfLine[][] {
+    const countsByKey = new Map<string, number>();
+    for (const key of pages.flatMap(listMarginLines).map(getRepetitionKey)) {
+        countsByKey.set(key, (countsByKey.get(key) ?? 0) + 1);
+    }
+    return pages.map((page) => {
+        const candidates = listMarginLines(page).filter(
+            (line) =>
+                PAGE_NUMBER_PATTERN.test(line.text) ||
+                countsByKey.get(getRepetitionKey(line)) !== 1,
+        );
+        const textLines = page.lines.filter((line) => !candidates.includes(line));
+        return page.lines.filter((line) => textLines.some((textLine) => isNear(line, textLine)));
+    });
+}
+
+function listMarginLines({ lines, height }: PdfPage): PdfLine[] {
+    return lines.filter(
+        ({ baseline }) => Math.min(baseline, height - baseline) < height * MARGIN_RATIO,
+    );
+}
+
+/** A running head repeats its text, apart from numbers, at the same height. */
+function getRepetitionKey({ text, baseline }: PdfLine): string {
+    return `${Math.round(baseline)} ${text.replace(/\d+/g, '')}`;
+}
+
+function isNear(line: PdfLine, otherLine: PdfLine): boolean {
+    return Math.abs(line.baseline - otherLine.baseline) <= line.fontSize * MIN_SEPARATION_EM;
+}
