@@ -1,0 +1,44 @@
+import cors from 'cors';
+import { Router } from 'express';
+import pretty from 'pino-pretty';
+import { runEntryPoint, waitForShutdownSignal } from '../src/config/runEntryPoint.js';
+import { createLogger } from '../src/logger.js';
+import { startServer } from '../src/startServer.js';
+import { createStoreControlRouter } from './fakes/purchaseVerifiers.fake.js';
+import { createPushControlRouter } from './fakes/pushSender.fake.js';
+import { createTabletControlRouter } from './fakes/tabletClient.fake.js';
+import { createLocalDependencies } from './localSetup.js';
+import { createMailLogRouter, logMessage } from './mailLog.js';
+import { prepareDevConfig } from './prepareDevConfig.js';
+import { startSmtpSink } from './smtpSink.js';
+
+await runEntryPoint(async () => {
+    const sink = await startSmtpSink();
+    const config = await prepareDevConfig(sink.url);
+    sink.onMessage = (message) => logMessage(config, message);
+
+    const dependencies = createLocalDependencies(
+        config,
+        createLogger('warn', pretty({ ignore: 'pid,hostname' })),
+    );
+    const controlRouter = Router();
+    const server = await startServer(config, {
+        ...dependencies,
+        httpMiddleware: [
+            cors({ exposedHeaders: ['Content-Disposition', 'Retry-After'], maxAge: 600 }),
+            controlRouter,
+        ],
+    });
+    controlRouter.use(
+        '/dev',
+        createMailLogRouter(sink, config),
+        createStoreControlRouter(dependencies.purchaseVerifiers, server.context),
+        createTabletControlRouter(dependencies.tabletClient, server.context),
+        createPushControlRouter(dependencies.pushSender, server.context),
+    );
+    console.log(`API: ${config.publicUrl}`);
+
+    await waitForShutdownSignal();
+    await server.close();
+    process.exit(0);
+});

@@ -1,0 +1,164 @@
+CREATE TYPE "public"."auth_provider" AS ENUM('google', 'apple', 'email');--> statement-breakpoint
+CREATE TYPE "public"."file_format" AS ENUM('pdf', 'docx', 'text');--> statement-breakpoint
+CREATE TYPE "public"."item_origin" AS ENUM('link', 'share', 'newsletter', 'file', 'feed', 'assistant', 'import');--> statement-breakpoint
+CREATE TYPE "public"."item_state" AS ENUM('inbox', 'queued', 'archived');--> statement-breakpoint
+CREATE TYPE "public"."item_status" AS ENUM('processing', 'ready', 'failed');--> statement-breakpoint
+CREATE TYPE "public"."source_kind" AS ENUM('rss', 'atom', 'json', 'newsletter');--> statement-breakpoint
+CREATE TYPE "public"."subscription_plan" AS ENUM('none', 'trial', 'monthly', 'annual', 'complimentary');--> statement-breakpoint
+CREATE TYPE "public"."subscription_status" AS ENUM('active', 'trial', 'expired', 'grace');--> statement-breakpoint
+CREATE TABLE "users" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"email" text NOT NULL,
+	"auth_provider" "auth_provider" NOT NULL,
+	"forwarding_address" text NOT NULL,
+	"sender_address" text NOT NULL,
+	"timezone" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "users_email_unique" UNIQUE("email"),
+	CONSTRAINT "users_forwardingAddress_unique" UNIQUE("forwarding_address"),
+	CONSTRAINT "users_senderAddress_unique" UNIQUE("sender_address")
+);
+--> statement-breakpoint
+CREATE TABLE "sessions" (
+	"token_hash" text PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "sign_in_codes" (
+	"email" text PRIMARY KEY NOT NULL,
+	"code_hash" text NOT NULL,
+	"attempt_count" integer NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "rate_limits" (
+	"key" text PRIMARY KEY NOT NULL,
+	"points" integer DEFAULT 0 NOT NULL,
+	"expire" bigint
+);
+--> statement-breakpoint
+CREATE TABLE "issues" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"number" integer NOT NULL,
+	"item_ids" uuid[] NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "issues_userId_number_unique" UNIQUE("user_id","number")
+);
+--> statement-breakpoint
+CREATE TABLE "item_contents" (
+	"item_id" uuid NOT NULL,
+	"supplied_html" text,
+	"html" text,
+	"text" text DEFAULT '' NOT NULL,
+	CONSTRAINT "item_contents_item_id_pk" PRIMARY KEY("item_id")
+);
+--> statement-breakpoint
+CREATE TABLE "item_urls" (
+	"user_id" uuid NOT NULL,
+	"url_hash" text NOT NULL,
+	"item_id" uuid NOT NULL,
+	CONSTRAINT "item_urls_user_id_url_hash_pk" PRIMARY KEY("user_id","url_hash")
+);
+--> statement-breakpoint
+CREATE TABLE "items" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"source_id" uuid,
+	"source_title" text,
+	"origin" "item_origin" NOT NULL,
+	"url" text,
+	"file_format" "file_format",
+	"pdf_page_count" integer,
+	"title" text NOT NULL,
+	"author" text,
+	"language" text,
+	"published_at" timestamp (3) with time zone,
+	"thumbnail_image_id" text,
+	"word_count" integer DEFAULT 0 NOT NULL,
+	"minutes" integer DEFAULT 0 NOT NULL,
+	"is_summary" boolean DEFAULT false NOT NULL,
+	"is_deferred" boolean DEFAULT false NOT NULL,
+	"status" "item_status" DEFAULT 'processing' NOT NULL,
+	"failure_cause" text,
+	"state" "item_state" DEFAULT 'inbox' NOT NULL,
+	"queue_position" integer,
+	"reserved_issue_id" uuid,
+	"is_read" boolean DEFAULT false NOT NULL,
+	"read_progress" double precision DEFAULT 0 NOT NULL,
+	"read_position" double precision DEFAULT 0 NOT NULL,
+	"saved_at" timestamp (3) with time zone NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "items_queue_position_check" CHECK ((state = 'queued') = (queue_position is not null)),
+	CONSTRAINT "items_failure_cause_check" CHECK ((status = 'failed') = (failure_cause is not null)),
+	CONSTRAINT "items_read_progress_check" CHECK (read_progress between 0 and 1)
+);
+--> statement-breakpoint
+CREATE TABLE "job_heartbeats" (
+	"job_id" text PRIMARY KEY NOT NULL,
+	"recorded_at" timestamp (3) with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "search_documents" (
+	"item_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"saved_at" timestamp (3) with time zone NOT NULL,
+	"terms" "tsvector" NOT NULL,
+	CONSTRAINT "search_documents_item_id_pk" PRIMARY KEY("item_id")
+);
+--> statement-breakpoint
+CREATE TABLE "folders" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"sort_order" integer NOT NULL,
+	CONSTRAINT "folders_userId_name_unique" UNIQUE("user_id","name")
+);
+--> statement-breakpoint
+CREATE TABLE "sources" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"folder_id" uuid,
+	"kind" "source_kind" NOT NULL,
+	"url" text NOT NULL,
+	"title" text NOT NULL,
+	"muted" boolean DEFAULT false NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "sources_userId_url_unique" UNIQUE("user_id","url")
+);
+--> statement-breakpoint
+CREATE TABLE "subscriptions" (
+	"user_id" uuid NOT NULL,
+	"plan" "subscription_plan" NOT NULL,
+	"status" "subscription_status" NOT NULL,
+	"trial_ends_at" timestamp (3) with time zone,
+	"period_ends_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "subscriptions_user_id_pk" PRIMARY KEY("user_id")
+);
+--> statement-breakpoint
+ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "issues" ADD CONSTRAINT "issues_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "item_contents" ADD CONSTRAINT "item_contents_item_id_items_id_fk" FOREIGN KEY ("item_id") REFERENCES "public"."items"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "item_urls" ADD CONSTRAINT "item_urls_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "item_urls" ADD CONSTRAINT "item_urls_item_id_items_id_fk" FOREIGN KEY ("item_id") REFERENCES "public"."items"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "items" ADD CONSTRAINT "items_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "items" ADD CONSTRAINT "items_source_id_sources_id_fk" FOREIGN KEY ("source_id") REFERENCES "public"."sources"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "items" ADD CONSTRAINT "items_reserved_issue_id_issues_id_fk" FOREIGN KEY ("reserved_issue_id") REFERENCES "public"."issues"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "search_documents" ADD CONSTRAINT "search_documents_item_id_items_id_fk" FOREIGN KEY ("item_id") REFERENCES "public"."items"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "search_documents" ADD CONSTRAINT "search_documents_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "folders" ADD CONSTRAINT "folders_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sources" ADD CONSTRAINT "sources_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sources" ADD CONSTRAINT "sources_folder_id_folders_id_fk" FOREIGN KEY ("folder_id") REFERENCES "public"."folders"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "subscriptions" ADD CONSTRAINT "subscriptions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "item_urls_item_id_index" ON "item_urls" USING btree ("item_id");--> statement-breakpoint
+CREATE INDEX "items_inbox_index" ON "items" USING btree ("user_id","saved_at","id") WHERE state <> 'archived';--> statement-breakpoint
+CREATE INDEX "items_origin_index" ON "items" USING btree ("user_id","origin","saved_at","id") WHERE state <> 'archived';--> statement-breakpoint
+CREATE INDEX "items_unread_index" ON "items" USING btree ("user_id","saved_at","id","source_id") WHERE state <> 'archived' and not is_read;--> statement-breakpoint
+CREATE INDEX "items_state_index" ON "items" USING btree ("user_id","state","saved_at","id");--> statement-breakpoint
+CREATE INDEX "items_source_index" ON "items" USING btree ("source_id","saved_at","id");--> statement-breakpoint
+CREATE INDEX "items_reservation_index" ON "items" USING btree ("reserved_issue_id") WHERE reserved_issue_id is not null;--> statement-breakpoint
+CREATE INDEX "search_documents_terms_index" ON "search_documents" USING gin ("terms");--> statement-breakpoint
+CREATE INDEX "search_documents_user_id_saved_at_index" ON "search_documents" USING btree ("user_id","saved_at");--> statement-breakpoint
+CREATE INDEX "sources_folder_id_index" ON "sources" USING btree ("folder_id");

@@ -1,0 +1,107 @@
+import { fetch, type Headers, type RequestInit, type Response } from 'undici';
+import type { ServerConfig } from '../config/serverConfig.js';
+import { parseWebUrl } from '../items/parseLink.js';
+import { BYTES_PER_MEGABYTE } from '../storage/dataFiles.js';
+import { classifyErrorStatus, convertToFetchError, FetchError } from './fetchError.js';
+import { createGuardedAgent } from './guardedAgent.js';
+
+const MAX_BODY_BYTES = 20 * BYTES_PER_MEGABYTE;
+const MAX_REDIRECT_COUNT = 10;
+const TIMEOUT_MS = 30_000;
+const REDIRECT_STATUSES = [301, 302, 303, 307, 308];
+const PERMANENT_REDIRECT_STATUSES = [301, 308];
+
+export interface FetchedResource {
+    /** 2xx, or 304 for a conditional request. */
+    status: number;
+    /** The URL after redirects. */
+    url: string;
+    /** Whether there was a redirect and every redirect was permanent. */
+    hasMovedPermanently: boolean;
+    headers: Pick<Headers, 'get'>;
+    bytes: Buffer;
+}
+
+/** The one client for URLs that users supply. It rejects only with a `FetchError`. */
+export type UrlFetcher = (
+    url: string,
+    headers?: Record<string, string>,
+) => Promise<FetchedResource>;
+
+async function readBody(response: Response): Promise<Buffer> {
+    const chunks: Uint8Array[] = [];
+    let byteCount = 0;
+    for await (const chunk of (response.body ?? []) as AsyncIterable<Uint8Array>) {
+        byteCount += chunk.length;
+        if (byteCount > MAX_BODY_BYTES)
+            throw new FetchError(
+                'too_large',
+                `Response body exceeds maxBytes=${MAX_BODY_BYTES} for url=${response.url}`,
+            );
+        chunks.push(chunk);
+    }
+    return Buffer.concat(chunks);
+}
+
+async function rejectErrorStatus({ status, headers, body, url }: Response): Promise<void> {
+    if (status < 300 || status === 304) return;
+    await body?.cancel();
+    throw new FetchError(classifyErrorStatus(status), `Received status=${status} for url=${url}`, {
+        status,
+        retryAfter: headers.get('retry-after'),
+    });
+}
+
+function resolveRedirect(location: string, baseUrl: string): string {
+    // Header values arrive as Latin-1, and servers write unescaped locations in UTF-8.
+    const url = parseWebUrl(Buffer.from(location, 'latin1').toString(), baseUrl);
+    if (!url)
+        throw new FetchError(
+            'blocked',
+            `Unsupported redirect location=${location} from url=${baseUrl}`,
+        );
+    return url;
+}
+
+async function fetchFollowingRedirects(
+    initialUrl: string,
+    requestInit: RequestInit,
+): Promise<FetchedResource> {
+    const redirectStatuses: number[] = [];
+    let url = initialUrl;
+    while (redirectStatuses.length <= MAX_REDIRECT_COUNT) {
+        const response = await fetch(url, { ...requestInit, redirect: 'manual' });
+        const { status, headers } = response;
+        const location = headers.get('location');
+        if (location === null || !REDIRECT_STATUSES.includes(status)) {
+            await rejectErrorStatus(response);
+            const hasMovedPermanently =
+                redirectStatuses.length > 0 &&
+                redirectStatuses.every((code) => PERMANENT_REDIRECT_STATUSES.includes(code));
+            return { status, url, hasMovedPermanently, headers, bytes: await readBody(response) };
+        }
+        await response.body?.cancel();
+        redirectStatuses.push(status);
+        url = resolveRedirect(location, url);
+    }
+    throw new FetchError(
+        'too_many_redirects',
+        `More than ${MAX_REDIRECT_COUNT} redirects for url=${initialUrl}`,
+    );
+}
+
+export function createUrlFetcher(
+    config: Pick<ServerConfig, 'fetchAllowedCidrs' | 'publicUrl'>,
+    timeoutMs: number = TIMEOUT_MS,
+): UrlFetcher {
+    const dispatcher = createGuardedAgent(config.fetchAllowedCidrs);
+    const userAgent = `Mozilla/5.0 (compatible; Inkfold/1.0; +${config.publicUrl})`;
+    return (url, headers) =>
+        fetchFollowingRedirects(url, {
+            dispatcher,
+            headers: { 'user-agent': userAgent, ...headers },
+            signal: AbortSignal.timeout(timeoutMs),
+        }).catch((error: Error) => {
+            throw convertToFetchError(error, url);
+        });
+}

@@ -1,0 +1,53 @@
+import { getTableName, lt } from 'drizzle-orm';
+import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
+import { computeSha256 } from '../security/secrets.js';
+import type { CronTask } from '../jobs/jobDefinition.js';
+import type { ServerContext } from '../serverContext.js';
+import { ApiError, type ErrorCode } from './apiError.js';
+import { rateLimits } from './rateLimitTables.js';
+
+export interface RateLimit {
+    /** Completes "The limit is 5 …", for example "sign-in codes per address". */
+    name: string;
+    maxCount: number;
+    windowSeconds: number;
+    errorCode: ErrorCode;
+}
+
+/** Counts one use of `limit` by `subject`, across server processes, and throws above the limit. */
+export async function consumeRateLimit(
+    { database }: ServerContext,
+    limit: RateLimit,
+    subject: string,
+): Promise<void> {
+    const limiter = new RateLimiterPostgres({
+        storeClient: database.$client,
+        storeType: 'pool',
+        tableName: getTableName(rateLimits),
+        tableCreated: true,
+        clearExpiredByTimeout: false,
+        keyPrefix: limit.name,
+        points: limit.maxCount,
+        duration: limit.windowSeconds,
+    });
+    try {
+        await limiter.consume(computeSha256(subject));
+    } catch (rejection) {
+        if (!(rejection instanceof RateLimiterRes)) throw rejection;
+        throw new ApiError(
+            limit.errorCode,
+            `The limit is ${limit.maxCount} ${limit.name} in ${limit.windowSeconds} seconds`,
+            {
+                'Retry-After': String(Math.ceil(rejection.msBeforeNext / 1000)),
+            },
+        );
+    }
+}
+
+export const deleteExpiredRateLimitsTask: CronTask = {
+    name: 'deleteExpiredRateLimits',
+    cronPattern: '0 * * * *',
+    runTask: async ({ database }) => {
+        await database.delete(rateLimits).where(lt(rateLimits.expire, Date.now()));
+    },
+};

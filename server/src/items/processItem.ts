@@ -1,0 +1,82 @@
+import { and, eq } from 'drizzle-orm';
+import { users } from '../accounts/accountTables.js';
+import type { ServerContext } from '../serverContext.js';
+import { getItemDirectory, getUserDirectory } from '../storage/dataFiles.js';
+import { enqueueDirectoryDeletion } from '../storage/directoryDeletion.js';
+import { isResourceLimitError } from '../workers/processPool.js';
+import { completeItem } from './completeItem.js';
+import { registerFinalUrl } from './duplicates.js';
+import { itemContents, items, type Item, type ItemFailureCause } from './itemTables.js';
+import { loadArticle } from './loadArticle.js';
+
+// graphile-worker waits e^n seconds after attempt n, so these end after 10 seconds and 11 minutes.
+const MAX_FETCH_ATTEMPT_COUNT = 3;
+const MAX_ATTEMPT_COUNT = 7;
+
+async function failItem(
+    { database }: ServerContext,
+    item: Item,
+    failureCause: ItemFailureCause,
+): Promise<void> {
+    await database
+        .update(items)
+        .set({ status: 'failed', failureCause })
+        .where(and(eq(items.id, item.id), eq(items.status, 'processing')));
+}
+
+async function loadAndStoreArticle(
+    context: ServerContext,
+    item: Item,
+    suppliedHtml: string | null,
+    attemptNumber: number,
+): Promise<void> {
+    const result = await loadArticle(context, item, suppliedHtml);
+    if (!result.ok) {
+        if (result.isTransient && attemptNumber < MAX_FETCH_ATTEMPT_COUNT)
+            throw new Error(`Fetch failed with cause=${result.cause} for itemId=${item.id}`);
+        return failItem(context, item, result.cause);
+    }
+    if (result.finalUrl) {
+        const { isDuplicate } = await registerFinalUrl(context.database, item, result.finalUrl);
+        if (isDuplicate) return;
+    }
+    await completeItem(context, { ...item, isSummary: result.isSummary ?? false }, result.value);
+}
+
+/** Deletes the images that were written after the item or its account was deleted. */
+async function deleteOrphanedFiles({ config, database }: ServerContext, item: Item): Promise<void> {
+    if ((await database.$count(items, eq(items.id, item.id))) > 0) return;
+    const userCount = await database.$count(users, eq(users.id, item.userId));
+    await enqueueDirectoryDeletion(
+        database,
+        config,
+        userCount > 0 ? getItemDirectory(config, item) : getUserDirectory(config, item.userId),
+    );
+}
+
+/** Takes a processing item to ready or failed. It throws to have the job retried. */
+export async function processItem(
+    context: ServerContext,
+    itemId: string,
+    attemptNumber: number,
+): Promise<void> {
+    const [row] = await context.database
+        .select({ item: items, suppliedHtml: itemContents.suppliedHtml })
+        .from(items)
+        .innerJoin(itemContents, eq(itemContents.itemId, items.id))
+        .where(and(eq(items.id, itemId), eq(items.status, 'processing')));
+    if (!row) return;
+
+    try {
+        await loadAndStoreArticle(context, row.item, row.suppliedHtml, attemptNumber);
+    } catch (error) {
+        // A shutdown also kills worker processes, so one death does not yet implicate the input.
+        if (isResourceLimitError(error) && attemptNumber > 1)
+            await failItem(context, row.item, 'too_large');
+        else if (attemptNumber >= MAX_ATTEMPT_COUNT)
+            await failItem(context, row.item, 'internal_error');
+        else throw error;
+    } finally {
+        await deleteOrphanedFiles(context, row.item);
+    }
+}

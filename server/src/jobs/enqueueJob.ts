@@ -1,0 +1,45 @@
+import { sql } from 'drizzle-orm';
+import type { Database } from '../database/database.js';
+
+export type JobName =
+    | 'processItem'
+    | 'processBackgroundItem'
+    | 'processMail'
+    | 'pollFeed'
+    | 'runImport'
+    | 'buildIssue'
+    | 'sendDelivery'
+    | 'runSchedule'
+    | 'sendPush'
+    | 'refreshPurchase'
+    | 'deleteDirectory';
+
+/**
+ * Adds the job `name` for the row `id`, or reschedules it if it is already waiting.
+ * Call it in the transaction that writes the row, so that both commit or neither does.
+ */
+export async function enqueueJob(
+    database: Database,
+    name: JobName,
+    id: string,
+    runAt: Date = new Date(),
+): Promise<void> {
+    await enqueueJobs(database, name, [id], runAt);
+}
+
+export async function enqueueJobs(
+    database: Database,
+    name: JobName,
+    ids: string[],
+    runAt: Date = new Date(),
+): Promise<void> {
+    await database.execute(sql`
+        select graphile_worker.add_job(
+            ${name}::text,
+            json_build_object('id', id),
+            run_at => ${runAt.toISOString()}::timestamptz,
+            job_key => ${name}::text || ':' || id
+        )
+        from unnest(${sql.param(ids)}::text[]) as id
+    `);
+}

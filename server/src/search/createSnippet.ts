@@ -1,0 +1,44 @@
+import { tokenizeText, type SearchToken } from './searchTerms.js';
+
+const SNIPPET_LENGTH = 160;
+const LEADING_CONTEXT_LENGTH = 40;
+
+export interface SnippetSegment {
+    text: string;
+    isMatch: boolean;
+}
+
+function* findMatches(text: string, queryTerms: string[]): Generator<SearchToken> {
+    for (const token of tokenizeText(text)) {
+        if (queryTerms.some((queryTerm) => token.term.startsWith(queryTerm))) yield token;
+    }
+}
+
+/** Returns one line of `text` that starts at a word shortly before `offset`. */
+function cutExcerpt(text: string, offset: number): string {
+    const contextStart = Math.max(0, offset - LEADING_CONTEXT_LENGTH);
+    const context = text.slice(contextStart, offset);
+    const prefix = contextStart > 0 ? `…${context.replace(/^\S*\s+/, '')}` : context;
+    const suffix = offset + SNIPPET_LENGTH < text.length ? '…' : '';
+    return `${prefix}${text.slice(offset, offset + SNIPPET_LENGTH)}${suffix}`
+        .replace(/\s+/g, ' ')
+        .replace(/\p{Surrogate}/gu, '');
+}
+
+/** Returns the passage around the first match in `text`, or its opening if only a label matched. */
+export function createSnippet(text: string, queryTerms: string[]): SnippetSegment[] {
+    const [firstMatch] = findMatches(text, queryTerms);
+    const excerpt = cutExcerpt(text, firstMatch?.start ?? 0);
+
+    const segments: SnippetSegment[] = [];
+    let offset = 0;
+    for (const { start, end } of findMatches(excerpt, queryTerms)) {
+        segments.push(
+            { text: excerpt.slice(offset, start), isMatch: false },
+            { text: excerpt.slice(Math.max(offset, start), end), isMatch: true },
+        );
+        offset = end;
+    }
+    segments.push({ text: excerpt.slice(offset), isMatch: false });
+    return segments.filter((segment) => segment.text !== '');
+}

@@ -1,0 +1,36 @@
+const MAX_TERM_LENGTH = 40;
+
+const UNSPACED_CHARACTER = String.raw`[\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}\p{sc=Thai}ー]`;
+const SPACED_CHARACTER = String.raw`(?!${UNSPACED_CHARACTER})[\p{L}\p{N}\p{M}]`;
+
+/**
+ * Matches a word, or one character of a script that is written without spaces. In that case it
+ * captures the next character: overlapping pairs let a search find any substring.
+ */
+const TOKEN_PATTERN = new RegExp(
+    `${UNSPACED_CHARACTER}(?=(${UNSPACED_CHARACTER})?)|(?:${SPACED_CHARACTER}){1,${MAX_TERM_LENGTH}}`,
+    'gu',
+);
+
+export interface SearchToken {
+    /** Lowercase and without accents; it holds no quote or backslash. */
+    term: string;
+    start: number;
+    end: number;
+}
+
+export function* tokenizeText(text: string): Generator<SearchToken> {
+    for (const match of text.matchAll(TOKEN_PATTERN)) {
+        const token = match[0] + (match[1] ?? '');
+        const term = token
+            .toLowerCase()
+            .normalize('NFKD')
+            .replace(/[\u0300-\u036F]/g, '');
+        if (term) yield { term, start: match.index, end: match.index + token.length };
+    }
+}
+
+/** Returns the distinct terms of `text`, in order of first occurrence. */
+export function listSearchTerms(text: string): string[] {
+    return [...new Set(Array.from(tokenizeText(text), (token) => token.term))];
+}

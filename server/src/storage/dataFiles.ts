@@ -1,0 +1,24 @@
+import { mkdir, writeFile } from 'node:fs/promises';
+import path from 'node:path';
+import type { ServerConfig } from '../config/serverConfig.js';
+
+export const BYTES_PER_MEGABYTE = 1024 * 1024;
+
+/** Every file of a user is below this directory, so deleting it deletes them all. */
+export function getUserDirectory(config: ServerConfig, userId: string): string {
+    return path.join(config.dataDirectory, 'users', userId);
+}
+
+/** Holds the item's images and its uploaded original. */
+export function getItemDirectory(
+    config: ServerConfig,
+    item: { id: string; userId: string },
+): string {
+    return path.join(getUserDirectory(config, item.userId), 'items', item.id);
+}
+
+/** Creates the file's directory and resolves once the bytes are flushed to disk. */
+export async function writeDataFile(filePath: string, bytes: Uint8Array): Promise<void> {
+    await mkdir(path.dirname(filePath), { recursive: true });
+    await writeFile(filePath, bytes, { flush: true });
+}

@@ -1,0 +1,22 @@
+import type { Database } from '../database/database.js';
+import { subscriptions } from './subscriptionTables.js';
+
+const MS_PER_DAY = 86_400_000;
+
+/** Gives complimentary access for `dayCount` days from now and returns its end. */
+export async function grantSubscription(
+    database: Database,
+    userId: string,
+    dayCount: number,
+): Promise<Date> {
+    const grant = {
+        plan: 'complimentary',
+        status: 'active',
+        periodEndsAt: new Date(Date.now() + dayCount * MS_PER_DAY),
+    } as const;
+    await database
+        .insert(subscriptions)
+        .values({ userId, ...grant })
+        .onConflictDoUpdate({ target: subscriptions.userId, set: grant });
+    return grant.periodEndsAt;
+}

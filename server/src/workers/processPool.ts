@@ -1,0 +1,57 @@
+import { availableParallelism } from 'node:os';
+import path from 'node:path';
+import { fileURLToPath } from 'node:url';
+import workerpool from 'workerpool';
+
+type TaskMap<Tasks> = Record<keyof Tasks, (...parameters: never[]) => Promise<unknown>>;
+
+/** Runs CPU-heavy tasks in child processes, which, unlike threads, can be killed in native code. */
+export interface ProcessPool<Tasks extends TaskMap<Tasks>> {
+    runTask: <Name extends keyof Tasks & string>(
+        name: Name,
+        ...parameters: Parameters<Tasks[Name]>
+    ) => Promise<Awaited<ReturnType<Tasks[Name]>>>;
+    close: () => Promise<void>;
+}
+
+interface ProcessPoolOptions {
+    /** The worker's module, relative to the source root and without an extension. */
+    workerModule: string;
+    maxProcessCount: number;
+    maxHeapMegabytes: number;
+    /** Measured from the start of the task, so time in the pool's queue does not count. */
+    taskTimeoutMs: number;
+}
+
+export function createProcessPool<Tasks extends TaskMap<Tasks>>(
+    options: ProcessPoolOptions,
+): ProcessPool<Tasks> {
+    // The worker has this module's extension: .ts when run from source, .js when built.
+    const workerUrl = new URL(
+        `../${options.workerModule}${path.extname(import.meta.url)}`,
+        import.meta.url,
+    );
+    const pool = workerpool.pool(fileURLToPath(workerUrl), {
+        workerType: 'process',
+        maxWorkers: Math.min(options.maxProcessCount, availableParallelism()),
+        forkOpts: {
+            serialization: 'advanced',
+            execArgv: [...process.execArgv, `--max-old-space-size=${options.maxHeapMegabytes}`],
+        },
+    });
+    return {
+        runTask: (name, ...parameters) =>
+            Promise.resolve(pool.exec(name, parameters).timeout(options.taskTimeoutMs)),
+        close: async () => {
+            await pool.terminate(true);
+        },
+    };
+}
+
+/** Whether a task failed because it exceeded its timeout or its process died, as at the heap limit. */
+export function isResourceLimitError(error: unknown): boolean {
+    return (
+        error instanceof workerpool.Promise.TimeoutError ||
+        error instanceof workerpool.TerminateError
+    );
+}
