@@ -10,6 +10,9 @@ import {
 const OMITTED_TAGS = new Set(['link', 'select', 'style', 'svg', 'template', 'textarea']);
 /** Scripts that hold metadata or TeX. */
 const DATA_SCRIPT_TYPE_PATTERN = /^(?:application\/ld\+json|math\/tex)/;
+/** Lazy loaders keep the URL of these in attributes of their own. */
+const MEDIA_TAGS = new Set(['iframe', 'img', 'source']);
+const UNUSED_ATTRIBUTE_PATTERN = /^(?:data-|aria-(?!hidden|modal)|on|target|title|tabindex)/;
 
 /**
  * Returns a linkedom document without the nodes that hold no content. parse5 builds the tree,
@@ -30,6 +33,14 @@ export function getText(node: Node | null): string {
     return (node?.textContent ?? '').replace(/\s+/g, ' ').trim();
 }
 
+export function listTextNodes(root: Node, textNodes: Text[] = []): Text[] {
+    for (let node = root.firstChild; node; node = node.nextSibling) {
+        if (node.nodeType === node.TEXT_NODE) textNodes.push(node as Text);
+        else listTextNodes(node, textNodes);
+    }
+    return textNodes;
+}
+
 /** Replaces `element` with a new `tagName` element that holds `children`, by default its own. */
 export function replaceElement(
     element: Element,
@@ -47,7 +58,7 @@ function appendNodes(document: Document, parent: Node, nodes: HtmlNode[]): void 
         if ('value' in node) parent.appendChild(document.createTextNode(node.value));
         if (!isElement(node) || isOmitted(node)) continue;
         const element = document.createElement(node.tagName);
-        for (const { name, value } of node.attrs) element.setAttribute(name, value);
+        for (const { name, value } of listUsedAttributes(node)) element.setAttribute(name, value);
         parent.appendChild(element);
         appendNodes(document, element, node.childNodes);
     }
@@ -57,4 +68,11 @@ function isOmitted(element: HtmlElement): boolean {
     return element.tagName === 'script'
         ? !DATA_SCRIPT_TYPE_PATTERN.test(getAttribute(element, 'type'))
         : OMITTED_TAGS.has(element.tagName);
+}
+
+/** In linkedom an attribute costs as much time and memory as an element. */
+function listUsedAttributes({ tagName, attrs }: HtmlElement): HtmlElement['attrs'] {
+    return MEDIA_TAGS.has(tagName)
+        ? attrs
+        : attrs.filter(({ name }) => !UNUSED_ATTRIBUTE_PATTERN.test(name));
 }

@@ -1,4 +1,5 @@
 import { detachFootnotes } from './detachFootnotes.js';
+import { normalizeCaptions } from './normalizeCaptions.js';
 import { normalizeCode } from './normalizeCode.js';
 import { normalizeImages } from './normalizeImages.js';
 import { replaceVideoEmbeds, resolveLinks } from './normalizeLinks.js';
@@ -18,6 +19,7 @@ export async function normalizeContent(
     await normalizeMath(root);
     normalizeImages(root, baseUrl);
     replaceVideoEmbeds(root, baseUrl);
+    normalizeCaptions(root);
     normalizeEmphasis(root);
     removePermalinks(root);
     return { endnotesHtml: detachFootnotes(root) };

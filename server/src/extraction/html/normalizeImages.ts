@@ -12,16 +12,11 @@ const LAZY_SRCSET_PATTERN = /^data-.*srcset$/;
 const LAZY_SRC_PATTERN = /-src$|^data-(?:original|lazy|lazyload)$/;
 const SRCSET_CANDIDATE_PATTERN = /([^\s,]\S*?)(?:\s+([\d.]+)([wx])\s*(?:,|$)|\s*,\s|\s*$)/g;
 const EMOJI_PATTERN = /^(?:\p{Extended_Pictographic}|\p{Regional_Indicator})[^\p{L}\s]{0,10}$/u;
-const CAPTION_SELECTOR = '[class*="caption" i]';
-const MAX_CAPTION_LENGTH = 600;
 
 /** Gives every image one absolute `src` of a useful size, and removes icons and pixels. */
 export function normalizeImages(root: Element, baseUrl: string | undefined): void {
     for (const noscript of selectAll(root, 'noscript')) promoteNoscriptImage(noscript);
     for (const image of selectAll(root, 'img, amp-img')) normalizeImage(image, baseUrl);
-    for (const caption of selectAll(root, `figcaption, ${CAPTION_SELECTOR}`)) {
-        attachCaption(caption);
-    }
 }
 
 /** A lazy loader's `<noscript>` holds the real image, and the element beside it a placeholder. */
@@ -104,23 +99,4 @@ function getDeclaredPixels(image: Element, dimension: 'width' | 'height'): numbe
     const value =
         stylePattern.exec(image.getAttribute('style') ?? '')?.[1] ?? image.getAttribute(dimension);
     return value ? Number(value.replace('px', '')) : NaN;
-}
-
-/** Makes a `<figure>` of an image and the caption that shares a wrapper with it. */
-function attachCaption(caption: Element): void {
-    const captionLength = getText(caption).length;
-    const isNested = Boolean(caption.parentElement?.closest('figcaption'));
-    if (captionLength === 0 || isNested || caption.querySelector('img')) return;
-    let wrapper = caption.parentElement;
-    while (wrapper && !wrapper.matches('figure') && !wrapper.querySelector('img')) {
-        wrapper = wrapper.parentElement;
-    }
-    if (!wrapper || (caption.matches('figure > figcaption') && wrapper === caption.parentElement)) {
-        return;
-    }
-    if (getText(wrapper).length > MAX_CAPTION_LENGTH) return;
-    const image = selectAll(wrapper, 'img').at(-1);
-    if (!image) return;
-    const figure = image.closest('figure') ?? replaceElement(image, 'figure', [image.cloneNode()]);
-    figure.append(replaceElement(caption, 'figcaption'));
 }

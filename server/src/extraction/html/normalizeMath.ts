@@ -1,4 +1,4 @@
-import { replaceElement, selectAll } from './dom.js';
+import { listTextNodes, replaceElement, selectAll } from './dom.js';
 
 /** KaTeX, MathJax 3 and MediaWiki put a visual copy beside the MathML in these. */
 const MATHML_WRAPPER_SELECTOR = '.katex-display, .katex, mjx-container, .mwe-math-element';
@@ -51,10 +51,9 @@ function unwrapMathMl(wrapper: Element): void {
 /** Delimiters count only if some delimited text in `root` is unmistakably TeX. */
 function markDelimitedTex(root: Element): void {
     if (!containsTex(root)) return;
-    const textNodes = [root, ...selectAll(root, '*')]
-        .filter((element) => !element.closest('pre, code, math, script'))
-        .flatMap((element) => [...element.childNodes])
-        .filter((node) => node.nodeType === node.TEXT_NODE);
+    const textNodes = listTextNodes(root).filter(
+        (node) => !node.parentElement?.closest('pre, code, math, script'),
+    );
     if (textNodes.some(containsTex)) textNodes.forEach(replaceDelimitedTex);
 }
 
@@ -64,9 +63,8 @@ function containsTex(node: Node): boolean {
 }
 
 /** Rewrites each delimited expression in `textNode` as a MathJax script element. */
-function replaceDelimitedTex(textNode: ChildNode): void {
-    const { ownerDocument, textContent: text } = textNode;
-    if (!ownerDocument || !text) return;
+function replaceDelimitedTex(textNode: Text): void {
+    const { ownerDocument, data: text } = textNode;
     let offset = 0;
     for (const match of text.matchAll(TEX_PATTERN)) {
         const script = ownerDocument.createElement('script');

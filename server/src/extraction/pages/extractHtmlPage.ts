@@ -1,31 +1,78 @@
-import { Readability } from '@mozilla/readability';
 import { parseArticleHtml } from '../../articles/parseArticleHtml.js';
+import { MIN_ARTICLE_WORD_COUNT } from '../../articles/readingTime.js';
 import { parseWebUrl } from '../../articles/safeValues.js';
-import { createArticle } from '../createArticle.js';
+import { createArticle, type ArticleMetadata } from '../createArticle.js';
 import type { ExtractedArticle } from '../extractionTasks.js';
 import { parseDocument } from '../html/dom.js';
 import { normalizeContent } from '../html/normalizeContent.js';
-import { listHiddenElements } from '../html/normalizeStyles.js';
 import { unwrapLayoutTables } from '../html/normalizeTables.js';
 import { tidyTree } from '../html/tidyTree.js';
+import { findLeadFigure } from './findLeadFigure.js';
+import { locateArticle } from './locateArticle.js';
+import { readPageMetadata } from './readPageMetadata.js';
+import { removeBoilerplate } from './removeBoilerplate.js';
+import { removeInvisibleContent } from './removeInvisibleContent.js';
+import { runReadability } from './runReadability.js';
 
+/** A result of at least this many words is a short article, not a failure to locate one. */
+const MIN_LOCATED_WORD_COUNT = 50;
+
+/** Returns the article of a web page, however short. */
 export async function extractHtmlPage(html: string, url: string): Promise<ExtractedArticle> {
+    const pageUrl = new URL(url);
+    const article = await extractWithReadability(html, pageUrl);
+    if (article.wordCount >= MIN_LOCATED_WORD_COUNT) return article;
+    const fallback = await extractWithDefuddle(html, pageUrl, article);
+    return fallback.wordCount >= MIN_ARTICLE_WORD_COUNT ? fallback : article;
+}
+
+async function extractWithReadability(html: string, pageUrl: URL): Promise<ExtractedArticle> {
+    const { document, endnotesHtml } = await preparePage(html, pageUrl);
+    const { result, getTextShare } = runReadability(document);
+    const metadata = readPageMetadata(document, result, pageUrl);
+    const parts = locateArticle(document.body, getTextShare);
+    const leadFigure =
+        metadata.leadImageUrl && findLeadFigure(document.body, parts, metadata.leadImageUrl);
+    if (leadFigure) parts.unshift(leadFigure);
+    const contentHtml = parts.map((part) => `<div>${part.outerHTML}</div>`).join('');
+    return convertContent(contentHtml + endnotesHtml, pageUrl, metadata);
+}
+
+/** defuddle selects by structure and has rules for forums and threads, which have little prose. */
+async function extractWithDefuddle(
+    html: string,
+    pageUrl: URL,
+    metadata: ArticleMetadata,
+): Promise<ExtractedArticle> {
+    const { Defuddle } = await import('defuddle/node');
+    const { document, endnotesHtml } = await preparePage(html, pageUrl);
+    // `useAsync` would let it request third-party APIs.
+    const { content } = await Defuddle(document, pageUrl.href, {
+        useAsync: false,
+        standardize: false,
+    });
+    return convertContent(content + endnotesHtml, pageUrl, metadata);
+}
+
+async function preparePage(
+    html: string,
+    pageUrl: URL,
+): Promise<{ document: Document; endnotesHtml: string }> {
     const document = parseDocument(html);
-    const imageUrl = document.querySelector('meta[property="og:image"]')?.getAttribute('content');
-    const { endnotesHtml } = await normalizeContent(document.body, url);
-    for (const element of listHiddenElements(document.body)) element.remove();
+    const declaredBase = document.querySelector('base[href]')?.getAttribute('href') ?? '';
+    const baseUrl = parseWebUrl(declaredBase, pageUrl.href) ?? pageUrl;
+    const { endnotesHtml } = await normalizeContent(document.body, baseUrl.href);
+    removeInvisibleContent(document.body);
     unwrapLayoutTables(document.body);
-    const result = new Readability(document).parse();
-    const title = result?.title ?? null;
-    return createArticle(
-        tidyTree(parseArticleHtml((result?.content ?? '') + endnotesHtml), title),
-        {
-            title,
-            author: result?.byline,
-            siteName: result?.siteName,
-            language: result?.lang,
-            publishedAt: new Date(result?.publishedTime ?? ''),
-            leadImageUrl: imageUrl ? parseWebUrl(imageUrl, url)?.href : null,
-        },
-    );
+    return { document, endnotesHtml };
+}
+
+function convertContent(
+    html: string,
+    pageUrl: URL,
+    metadata: ArticleMetadata,
+): Promise<ExtractedArticle> {
+    const tree = parseArticleHtml(html);
+    const blocks = removeBoilerplate(tree.blocks, pageUrl.hostname);
+    return createArticle(tidyTree({ ...tree, blocks }, metadata.title ?? null), metadata);
 }

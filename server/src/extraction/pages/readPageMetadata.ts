@@ -1,0 +1,79 @@
+import { parseWebUrl } from '../../articles/safeValues.js';
+import { normalizeLabel, type ArticleMetadata } from '../createArticle.js';
+import { getText, selectAll } from '../html/dom.js';
+import { getComparisonKey } from '../html/tidyTree.js';
+import type { ReadabilityResult } from './runReadability.js';
+
+const SEGMENT_SEPARATOR_PATTERN = / (?:[-–—|•·»]|::) /;
+const TITLE_SUFFIX_PATTERN = new RegExp(`^(.+)${SEGMENT_SEPARATOR_PATTERN.source}(.+)$`);
+/** A heading that makes up less of the declared title is the name of a section or of the site. */
+const MIN_HEADLINE_SHARE = 0.35;
+const AUTHOR_SELECTOR = '[itemprop="author"] [itemprop="name"], [rel="author"], .author-name';
+const BYLINE_PREFIX_PATTERN = /^(?:.*\bby\b|authors?\b|von |par |por |&)[: ]*/i;
+const NAME_PATTERN = /^\p{L}[^\d@/:]{1,80}$/u;
+
+/** Refines the metadata that Readability read from JSON-LD and `<meta>` elements. */
+export function readPageMetadata(
+    document: Document,
+    result: ReadabilityResult,
+    pageUrl: URL,
+): ArticleMetadata {
+    const siteName = getFirstSegment(result?.siteName);
+    const siteKeys = [siteName, pageUrl.hostname].map(getComparisonKey);
+    const imageUrl = getValue(document, 'meta[property="og:image"], meta[name="twitter:image"]');
+    const date =
+        result?.publishedTime ??
+        getValue(document, '[itemprop="datePublished"], article time[datetime]');
+    const bylines = [result?.byline, getText(document.querySelector(AUTHOR_SELECTOR))];
+    return {
+        title: selectTitle(document, normalizeLabel(result?.title) ?? '', siteKeys),
+        author: bylines.map(parseByline).find((name) => NAME_PATTERN.test(name)),
+        siteName,
+        language:
+            document.documentElement.getAttribute('lang') ||
+            getValue(document, 'meta[property="og:locale"]'),
+        publishedAt: date ? new Date(date) : null,
+        leadImageUrl: imageUrl ? parseWebUrl(imageUrl, pageUrl.href)?.href : null,
+    };
+}
+
+/** Prefers the visible headline, which lacks the site's name, if `declaredTitle` contains it. */
+function selectTitle(document: Document, declaredTitle: string, siteKeys: string[]): string {
+    const title = removeSiteSuffix(declaredTitle, siteKeys);
+    const titleKey = getComparisonKey(title);
+    const headlines = selectAll(document, 'h1')
+        .map(getText)
+        .filter((text) => !isSiteName(text, siteKeys));
+    if (isSiteName(title, siteKeys)) return headlines[0] ?? title;
+    const headline = headlines.find((text) => {
+        const key = getComparisonKey(text);
+        return titleKey.includes(key) && key.length >= titleKey.length * MIN_HEADLINE_SHARE;
+    });
+    return headline ?? title;
+}
+
+function removeSiteSuffix(title: string, siteKeys: string[]): string {
+    const [, prefix, suffix] = TITLE_SUFFIX_PATTERN.exec(title) ?? [];
+    if (!prefix || !suffix) return title;
+    const isSuffix =
+        isSiteName(suffix, siteKeys) ||
+        (title.endsWith(`| ${suffix}`) && suffix.length < prefix.length);
+    return isSuffix ? removeSiteSuffix(prefix, siteKeys) : title;
+}
+
+function isSiteName(text: string, siteKeys: string[]): boolean {
+    return siteKeys.some((siteKey) => siteKey.includes(getComparisonKey(text)));
+}
+
+function parseByline(byline: string | null | undefined): string {
+    return getFirstSegment(byline).replace(BYLINE_PREFIX_PATTERN, '').replace(/,$/, '');
+}
+
+function getFirstSegment(label: string | null | undefined): string {
+    return normalizeLabel(label)?.split(SEGMENT_SEPARATOR_PATTERN)[0] ?? '';
+}
+
+function getValue(document: Document, selector: string): string | null {
+    const element = document.querySelector(selector);
+    return element?.getAttribute('content') ?? element?.getAttribute('datetime') ?? null;
+}

@@ -1,0 +1,38 @@
+import { Readability } from '@mozilla/readability';
+import { listTextNodes } from '../html/dom.js';
+
+/** Shorter text also occurs in menus, so it does not identify a position in the page. */
+const MIN_MATCH_LENGTH = 25;
+
+export type ReadabilityResult = ReturnType<Readability<Node>['parse']>;
+
+/** Returns the share, from 0 to 1, of Readability's text that lies inside `element`. */
+export type GetTextShare = (element: Element) => number;
+
+/**
+ * Runs Readability on a copy of `document` and maps the text that it keeps back to the original.
+ * Its own output is not used, because it drops headings, images and lists inside the article.
+ */
+export function runReadability(document: Document): {
+    result: ReadabilityResult;
+    getTextShare: GetTextShare;
+} {
+    const copy = document.cloneNode(true) as Document;
+    const result = new Readability(copy, { serializer: (node) => node }).parse();
+    const keptNodes = result?.content ? listTextNodes(result.content) : [];
+    const keptTexts = new Set(keptNodes.map(({ data }) => data));
+
+    const lengthsByElement = new Map<Element, number>();
+    for (const node of listTextNodes(document.body)) {
+        const { length } = node.data.trim();
+        if (length < MIN_MATCH_LENGTH || !keptTexts.has(node.data)) continue;
+        for (let ancestor = node.parentElement; ancestor; ancestor = ancestor.parentElement) {
+            lengthsByElement.set(ancestor, (lengthsByElement.get(ancestor) ?? 0) + length);
+        }
+    }
+    const totalLength = lengthsByElement.get(document.body) ?? 1;
+    return {
+        result,
+        getTextShare: (element) => (lengthsByElement.get(element) ?? 0) / totalLength,
+    };
+}
