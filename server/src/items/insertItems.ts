@@ -33,14 +33,12 @@ async function insertBatch(transaction: Database, newItems: NewItem[]): Promise<
         ...normalizeItemLabels(item),
     }));
     const insertedItems = await transaction.insert(items).values(rows).returning();
-    await transaction
-        .insert(itemContents)
-        .values(
-            rows.map(({ id, suppliedHtml }) => ({
-                itemId: id,
-                suppliedHtml: suppliedHtml ? toStorableText(suppliedHtml) : null,
-            })),
-        );
+    await transaction.insert(itemContents).values(
+        rows.map(({ id, suppliedHtml }) => ({
+            itemId: id,
+            suppliedHtml: suppliedHtml ? toStorableText(suppliedHtml) : null,
+        })),
+    );
     await registerItemUrls(transaction, insertedItems);
     await indexItems(transaction, insertedItems);
     return insertedItems;
