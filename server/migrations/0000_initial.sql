@@ -1,4 +1,6 @@
 CREATE TYPE "public"."auth_provider" AS ENUM('google', 'apple', 'email');--> statement-breakpoint
+CREATE TYPE "public"."import_format" AS ENUM('opml', 'pocket', 'instapaper', 'readwise', 'omnivore', 'wallabag', 'inkfold');--> statement-breakpoint
+CREATE TYPE "public"."import_status" AS ENUM('running', 'completed');--> statement-breakpoint
 CREATE TYPE "public"."file_format" AS ENUM('pdf', 'docx', 'text');--> statement-breakpoint
 CREATE TYPE "public"."item_origin" AS ENUM('link', 'share', 'newsletter', 'file', 'feed', 'assistant', 'import');--> statement-breakpoint
 CREATE TYPE "public"."item_state" AS ENUM('inbox', 'queued', 'archived');--> statement-breakpoint
@@ -32,10 +34,46 @@ CREATE TABLE "sign_in_codes" (
 	"expires_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "highlights" (
+	"id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"item_id" uuid NOT NULL,
+	"text" text NOT NULL,
+	"note" text,
+	"start_block_index" integer NOT NULL,
+	"start_offset" integer NOT NULL,
+	"end_block_index" integer NOT NULL,
+	"end_offset" integer NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "highlights_user_id_id_pk" PRIMARY KEY("user_id","id"),
+	CONSTRAINT "highlights_range_check" CHECK ((start_block_index, start_offset) < (end_block_index, end_offset))
+);
+--> statement-breakpoint
 CREATE TABLE "rate_limits" (
 	"key" text PRIMARY KEY NOT NULL,
 	"points" integer DEFAULT 0 NOT NULL,
 	"expire" bigint
+);
+--> statement-breakpoint
+CREATE TABLE "import_batches" (
+	"import_id" uuid NOT NULL,
+	"batch_index" integer NOT NULL,
+	"entries" json NOT NULL,
+	CONSTRAINT "import_batches_import_id_batch_index_pk" PRIMARY KEY("import_id","batch_index")
+);
+--> statement-breakpoint
+CREATE TABLE "imports" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"file_name" text NOT NULL,
+	"format" "import_format" NOT NULL,
+	"status" "import_status" DEFAULT 'running' NOT NULL,
+	"total_count" integer,
+	"added_count" integer DEFAULT 0 NOT NULL,
+	"skipped_count" integer DEFAULT 0 NOT NULL,
+	"failed_count" integer DEFAULT 0 NOT NULL,
+	"failures" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "issues" (
@@ -138,6 +176,10 @@ CREATE TABLE "subscriptions" (
 );
 --> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "highlights" ADD CONSTRAINT "highlights_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "highlights" ADD CONSTRAINT "highlights_item_id_items_id_fk" FOREIGN KEY ("item_id") REFERENCES "public"."items"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "import_batches" ADD CONSTRAINT "import_batches_import_id_imports_id_fk" FOREIGN KEY ("import_id") REFERENCES "public"."imports"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "imports" ADD CONSTRAINT "imports_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "issues" ADD CONSTRAINT "issues_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "item_contents" ADD CONSTRAINT "item_contents_item_id_items_id_fk" FOREIGN KEY ("item_id") REFERENCES "public"."items"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "item_urls" ADD CONSTRAINT "item_urls_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -152,6 +194,8 @@ ALTER TABLE "sources" ADD CONSTRAINT "sources_user_id_users_id_fk" FOREIGN KEY (
 ALTER TABLE "sources" ADD CONSTRAINT "sources_folder_id_folders_id_fk" FOREIGN KEY ("folder_id") REFERENCES "public"."folders"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "subscriptions" ADD CONSTRAINT "subscriptions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "highlights_item_id_index" ON "highlights" USING btree ("item_id");--> statement-breakpoint
+CREATE INDEX "imports_user_id_created_at_index" ON "imports" USING btree ("user_id","created_at");--> statement-breakpoint
 CREATE INDEX "item_urls_item_id_index" ON "item_urls" USING btree ("item_id");--> statement-breakpoint
 CREATE INDEX "items_inbox_index" ON "items" USING btree ("user_id","saved_at","id") WHERE state <> 'archived';--> statement-breakpoint
 CREATE INDEX "items_origin_index" ON "items" USING btree ("user_id","origin","saved_at","id") WHERE state <> 'archived';--> statement-breakpoint
