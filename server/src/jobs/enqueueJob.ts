@@ -4,6 +4,7 @@ import type { Database } from '../database/database.js';
 export type JobName =
     | 'processItem'
     | 'processBackgroundItem'
+    | 'processImportedItem'
     | 'processMail'
     | 'pollFeed'
     | 'runImport'
