@@ -68,6 +68,7 @@
     dir: if article.direction == "rtl" { rtl } else { ltr },
   )
   set par(justify: true, leading: 0.8em, spacing: 0.8em, first-line-indent: 1.4em)
+  set par(justification-limits: (tracking: (min: -0.008em, max: 0.012em)))
   set footnote.entry(separator: line(length: 48pt, stroke: hairline), clearance: 16pt, gap: 7pt, indent: 0pt)
   show footnote.entry: set text(size: 8pt, weight: 400, style: "normal")
   show footnote.entry: set par(justify: false, leading: 0.65em)

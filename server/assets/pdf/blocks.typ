@@ -30,7 +30,7 @@
   })),
 )
 
-#let render-table(node, render-blocks) = block(spacing: block-spacing, {
+#let render-table(node, render-blocks) = block(spacing: block-spacing, breakable: node.isBreakable, {
   if node.caption.len() > 0 { block(below: 8pt, sticky: true, render-caption(node.caption)) }
   set text(font: sans-fonts, size: node.fontScale * body-size, hyphenate: false)
   set par(justify: false, first-line-indent: 0pt, leading: 0.65em, spacing: 1em)
@@ -54,19 +54,24 @@
   )
 })
 
-#let render-list(node, render-blocks) = block(spacing: 1.2em, {
+#let get-start-side() = if text.dir == rtl { "right" } else { "left" }
+
+// Typst's own lists are grids, which lay out their text several times. These markers are inline.
+#let render-list(node, render-blocks) = context {
+  let last-number = node.start + node.items.len() - 1
+  let indent = if node.ordered { 1em + str(last-number).len() * 0.6em } else { 1.4em }
   set par(first-line-indent: 0pt, spacing: 1.1em)
-  let items = node.items.map(item => [#render-blocks(item)])
-  let options = (tight: false, spacing: 1.1em, indent: 0.3em, body-indent: 0.65em)
-  if node.ordered {
-    enum(start: node.start, ..options, ..items)
-  } else {
-    list(marker: ([•], [–]), ..options, ..items)
+  let items = for (index, item) in node.items.enumerate() {
+    let value = if node.ordered { str(node.start + index) + "." } else { "•" }
+    if "children" not in item.at(0, default: (:)) { item.insert(0, (type: "paragraph", children: ())) }
+    item.first().children.insert(0, (type: "listMarker", value: value, width: indent))
+    render-blocks(item)
   }
-})
+  block(width: 100%, spacing: 1.4em, inset: ((get-start-side()): indent), items)
+}
 
 #let render-quote(body) = context {
-  let side = if text.dir == rtl { "right" } else { "left" }
+  let side = get-start-side()
   set text(style: "italic")
   block(spacing: block-spacing, stroke: ((side): 1.2pt + accent), inset: ((side): 1.4em, y: 0.3em), body)
 }

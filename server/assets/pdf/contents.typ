@@ -4,9 +4,9 @@
 
 #let render-entry(article) = {
   let target = label(article.id)
-  let title = text(size: 11.5pt, weight: 600, lang: article.language, article.title)
+  let title = text(size: 11pt, weight: 600, lang: article.language, article.title)
   let page-number = text(font: sans-fonts, size: 9pt, weight: 600, context str(locate(target).page()))
-  set par(leading: 0.75em)
+  set par(leading: 0.65em)
   let entry = grid(
     columns: (1fr, 36pt),
     align: (left, right),
@@ -17,13 +17,17 @@
   block(breakable: false, spacing: 0pt, link(target, box(inset: (y: 8pt), entry)))
 }
 
-#let render-contents(issue) = page({
+#let contents-header = context {
+  if here().page() > locate(<contents>).page() { render-running-head(none) }
+}
+
+#let render-contents(issue) = page(header: contents-header, {
   [#heading(level: 1, text(size: 30pt, "Contents")) <contents>]
   block(above: 14pt, below: 28pt, render-detail(issue.summary))
   for section in issue.sections {
     block(
       width: 100%,
-      above: 10pt,
+      above: 5pt,
       below: 3pt,
       inset: (top: 10pt),
       stroke: (top: hairline),

@@ -9,6 +9,13 @@
   par(justify: false, leading: 0.7em, render-inlines(caption))
 }
 
+// Typst decodes a raster image and holds its pixels until the build ends. Inside an SVG, a JPEG is
+// copied to the PDF undecoded, which takes a fraction of the time and memory.
+#let wrap-in-svg(path) = bytes(
+  "<svg xmlns='http://www.w3.org/2000/svg' viewBox='0 0 1 1'>"
+    + "<image href='" + path + "' width='1' height='1' preserveAspectRatio='none'/></svg>",
+)
+
 #let render-figure(node) = {
   let (path, width, height) = node.image
   let printed-width = calc.min(
@@ -18,7 +25,7 @@
   )
   let body = block(width: 100%, spacing: block-spacing, {
     let has-caption = node.caption.len() > 0
-    let picture = image(path, width: printed-width, height: printed-width * height / width)
+    let picture = image(wrap-in-svg(path), format: "svg", width: printed-width, height: printed-width * height / width, fit: "stretch")
     block(width: 100%, below: 8pt, sticky: has-caption, align(center, picture))
     if has-caption { align(start, render-caption(node.caption)) }
   })

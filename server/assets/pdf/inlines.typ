@@ -35,6 +35,8 @@
     render-inline-math(inline.nodes, inline.maxWidthEm * 1em)
   } else if inline.type == "lineBreak" {
     linebreak()
+  } else if inline.type == "listMarker" {
+    h(-inline.width) + box(width: inline.width, text(fill: accent, inline.value)) + sym.wj
   } else if inline.type == "endMark" {
     sym.space.nobreak + sym.wj + box(square(size: 0.5em, fill: accent))
   }

@@ -5,12 +5,7 @@
   set text(font: sans-fonts, size: 7pt, fill: muted, lang: "en", dir: ltr)
   set par(justify: false)
   let page-number = text(weight: 600, fill: ink, context str(here().page()))
-  let head = grid(
-    columns: (1fr, auto, 24pt),
-    align: (left, right, right),
-    inset: (y: 12pt),
-    title, "Contents", page-number,
-  )
+  let head = title + h(1fr) + "Contents" + h(14pt) + page-number
   // The inset and the negative padding enlarge the link to the size of a fingertip.
-  pad(right: -overhang, y: -12pt, link(<contents>, box(head)))
+  pad(right: -overhang, y: -12pt, link(<contents>, box(width: 100%, inset: (y: 12pt), head)))
 }

@@ -2,9 +2,9 @@
 #let page-width = 1404 / 226 * 1in
 #let page-height = 1872 / 226 * 1in
 
-#let body-size = 10pt
+#let body-size = 9.6pt
 // Equals LINE_WIDTH_EM in src/typesetting/pdf/lineBreaks.ts.
-#let line-width = 31 * body-size
+#let line-width = 33 * body-size
 // The left margin clears the tablet's toolbar. The wide right margin is for handwriting.
 #let side-margin = 44pt
 #let handwriting-margin = page-width - side-margin - line-width

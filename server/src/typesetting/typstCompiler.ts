@@ -21,7 +21,7 @@ const FONT_STYLES_BY_PACKAGE = {
 };
 
 export interface TypstFile {
-    /** The path by which the template reads the file, starting with a slash. */
+    /** The path by which the template reads the file, relative to the templates. */
     path: string;
     bytes: Buffer;
 }

@@ -1,4 +1,4 @@
-import { getInlineText } from '../../articles/articleText.js';
+import { getBlockText, getInlineText } from '../../articles/articleText.js';
 import type { Block, Inline } from '../../articles/articleTree.js';
 import { convertInlines, convertMath, type InlineContext } from './convertInlines.js';
 import { addLineBreaks, LINE_WIDTH_EM } from './lineBreaks.js';
@@ -9,6 +9,8 @@ const CONTAINER_INDENT_EM = 2.5;
 const HEADING_SCALE = 1.45;
 const MAX_BOLD_HEADING_LENGTH = 90;
 const MAX_CODE_INDENT = 32;
+const MAX_SHORT_TABLE_ROW_COUNT = 9;
+const MAX_SHORT_TABLE_LENGTH = 400;
 const TAB_SPACES = '    ';
 /** About the text that a figure passes when it moves to the top or bottom of its page. */
 const FLOAT_CLEARANCE_CHARACTERS = 600;
@@ -108,6 +110,7 @@ function convertTable(table: BlockOfType<'table'>, context: BlockContext): PdfBl
     return layOutTable(table.rows, context.lineWidthEm).map((layout, index) => ({
         ...layout,
         type: 'table',
+        isBreakable: !isShortTable(table, context),
         caption: index === 0 ? convertInlines(table.caption, context) : [],
         cells: layout.cells.map((cell) => ({
             ...cell,
@@ -118,6 +121,19 @@ function convertTable(table: BlockOfType<'table'>, context: BlockContext): PdfBl
             }),
         })),
     }));
+}
+
+/** A short table is kept on one page, so it must be certain to fit on one. */
+function isShortTable(table: BlockOfType<'table'>, { lineWidthEm }: BlockContext): boolean {
+    const blocks = table.rows.flat().flatMap((cell) => cell.blocks);
+    const text = getBlockText(table);
+    return (
+        lineWidthEm === LINE_WIDTH_EM &&
+        table.rows.length <= MAX_SHORT_TABLE_ROW_COUNT &&
+        text.length <= MAX_SHORT_TABLE_LENGTH &&
+        blocks.length <= table.rows.flat().length &&
+        blocks.every((block) => block.type === 'paragraph' && !getBlockText(block).includes('\n'))
+    );
 }
 
 function isAmidText(blocks: Block[], figureIndex: number): boolean {

@@ -1,5 +1,5 @@
 /** Equals `line-width` in assets/pdf/theme.typ. */
-export const LINE_WIDTH_EM = 31;
+export const LINE_WIDTH_EM = 33;
 
 const ZERO_WIDTH_SPACE = '\u200B';
 /** Text in which Typst may find no break: no space, and no script that breaks without spaces. */

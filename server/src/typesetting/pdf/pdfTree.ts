@@ -16,7 +16,7 @@ export type PdfBlock =
           maxWidthEm: number;
           isFloating: boolean;
       }
-    | ({ type: 'table'; caption: PdfInline[] } & TableLayout<PdfCell>)
+    | ({ type: 'table'; caption: PdfInline[]; isBreakable: boolean } & TableLayout<PdfCell>)
     | { type: 'mathBlock'; nodes: MathNode[] }
     | { type: 'thematicBreak' };
 

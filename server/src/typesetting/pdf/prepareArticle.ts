@@ -54,7 +54,7 @@ export async function prepareArticle(
 ): Promise<PreparedArticle> {
     const { id, article, imagePathsBySrc, maxImageBytes } = request;
     if (form === 'originalPages' && article.originalPdf) {
-        const file = { path: `/${id}.pdf`, bytes: await readFile(article.originalPdf.path) };
+        const file = { path: `${id}.pdf`, bytes: await readFile(article.originalPdf.path) };
         const originalPdf = { ...article.originalPdf, path: file.path };
         const data = convertArticle(request, { blocks: [], footnotes: [] }, new Map());
         return { data: { ...data, originalPdf }, files: [file] };
@@ -65,7 +65,7 @@ export async function prepareArticle(
     const images = await loadImages(tree, imagePathsBySrc, maxImageBytes);
     const files = images.map((image, index) => ({
         ...image,
-        path: `/${id}-image-${index}.${image.extension}`,
+        path: `${id}-image-${index}.${image.extension}`,
     }));
     const imagesBySrc = new Map(
         files.map(({ src, path, width, height }) => [src, { path, width, height }]),
