@@ -13,7 +13,6 @@ export const HTTP_STATUS_BY_ERROR_CODE = {
     subscription_required: 402,
     forbidden: 403,
     not_found: 404,
-    email_verification_required: 409,
     already_followed: 409,
     folder_name_taken: 409,
     purchase_owned_by_other_account: 409,

@@ -10,11 +10,13 @@ export async function enqueueDirectoryDeletion(
     transaction: Database,
     config: ServerConfig,
     directory: string,
+    runAt?: Date,
 ): Promise<void> {
     await enqueueJob(
         transaction,
         'deleteDirectory',
         path.relative(config.dataDirectory, directory),
+        runAt,
     );
 }
 
