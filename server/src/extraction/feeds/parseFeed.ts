@@ -1,0 +1,58 @@
+import { isUtf8 } from 'node:buffer';
+import { decodeBuffer } from 'encoding-sniffer';
+import * as feedsmith from 'feedsmith';
+import { normalizeLabel } from '../createArticle.js';
+import type { FetchedPage } from '../extractionTasks.js';
+import { createEntry, resolveBaseUrl, resolveLink } from './createEntry.js';
+import { convertToPlainText } from './feedText.js';
+import { listFeedLinks } from './listFeedLinks.js';
+import type { FeedDocument, FeedEntry, ParsedFeed } from './parsedFeed.js';
+import { readFeedFields, type FeedFields } from './readFeedFields.js';
+
+/** The document's own declaration outranks the header, which is often a web server's default. */
+function decodeFeed({ bytes, contentType }: FetchedPage): string {
+    const headerCharset = /charset=["']?([\w:.-]+)/i.exec(contentType ?? '')?.[1];
+    return decodeBuffer(Buffer.from(bytes), {
+        defaultEncoding: isUtf8(bytes) ? 'utf-8' : headerCharset,
+    });
+}
+
+function parseAnyFormat(text: string): feedsmith.AnyFeed | null {
+    try {
+        return feedsmith.parseFeed(text);
+    } catch {
+        return null;
+    }
+}
+
+/** A page that several entries link to, such as a changelog, is the full text of none of them. */
+function keepBodiesOfSharedPages(entries: FeedEntry[]): FeedEntry[] {
+    const pageUrls = entries.map(({ url }) => url?.split('#')[0]);
+    const entryCounts = new Map<string | undefined, number>();
+    for (const pageUrl of pageUrls) entryCounts.set(pageUrl, (entryCounts.get(pageUrl) ?? 0) + 1);
+    return entries.map((entry, index) => ({
+        ...entry,
+        isSummary: entry.isSummary && entryCounts.get(pageUrls[index]) === 1,
+    }));
+}
+
+function createFeed(fields: FeedFields, feedUrl: string): ParsedFeed {
+    const baseUrl = resolveBaseUrl(fields.xmlBase, feedUrl);
+    return {
+        kind: fields.kind,
+        title: normalizeLabel(convertToPlainText(fields.title)),
+        siteUrl: resolveLink(fields.link, baseUrl),
+        entries: keepBodiesOfSharedPages(
+            fields.entries.map((entry) => createEntry(entry, fields, baseUrl)),
+        ),
+    };
+}
+
+/** Parses RSS, RDF, Atom or JSON Feed. */
+export function parseFeed(page: FetchedPage): FeedDocument {
+    const text = decodeFeed(page);
+    const parsed = parseAnyFormat(text);
+    return parsed
+        ? { feed: createFeed(readFeedFields(parsed), page.url), linkedFeedUrls: [] }
+        : { feed: null, linkedFeedUrls: listFeedLinks(text, page.url) };
+}
