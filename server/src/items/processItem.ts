@@ -1,10 +1,8 @@
 import { and, eq } from 'drizzle-orm';
-import { users } from '../accounts/accountTables.js';
 import type { ServerContext } from '../serverContext.js';
-import { getItemDirectory, getUserDirectory } from '../storage/dataFiles.js';
-import { enqueueDirectoryDeletion } from '../storage/directoryDeletion.js';
 import { isResourceLimitError } from '../workers/processPool.js';
 import { completeItem } from './completeItem.js';
+import { deleteOrphanedFiles } from './deleteOrphanedFiles.js';
 import { registerFinalUrl } from './duplicates.js';
 import { itemContents, items, type Item, type ItemFailureCause } from './itemTables.js';
 import { loadArticle } from './loadArticle.js';
@@ -41,17 +39,6 @@ async function loadAndStoreArticle(
         if (isDuplicate) return;
     }
     await completeItem(context, { ...item, isSummary: result.isSummary ?? false }, result.value);
-}
-
-/** Deletes the images that were written after the item or its account was deleted. */
-async function deleteOrphanedFiles({ config, database }: ServerContext, item: Item): Promise<void> {
-    if ((await database.$count(items, eq(items.id, item.id))) > 0) return;
-    const userCount = await database.$count(users, eq(users.id, item.userId));
-    await enqueueDirectoryDeletion(
-        database,
-        config,
-        userCount > 0 ? getItemDirectory(config, item) : getUserDirectory(config, item.userId),
-    );
 }
 
 /** Takes a processing item to ready or failed. It throws to have the job retried. */

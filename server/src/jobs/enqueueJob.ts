@@ -44,3 +44,10 @@ export async function enqueueJobs(
         from unnest(${sql.param(ids)}::text[]) as id
     `);
 }
+
+export async function removeJobs(database: Database, name: JobName, ids: string[]): Promise<void> {
+    await database.execute(sql`
+        select graphile_worker.remove_job(${name}::text || ':' || id)
+        from unnest(${sql.param(ids)}::text[]) as id
+    `);
+}
