@@ -6,7 +6,7 @@ import type { ItemChanges } from './itemSchemas.js';
 import { items, type Item } from './itemTables.js';
 import { getNextQueuePosition } from './queue.js';
 
-const READ_PROGRESS_THRESHOLD = 0.9;
+export const READ_PROGRESS_THRESHOLD = 0.9;
 
 export function updateItem(
     database: Database,
