@@ -1,10 +1,18 @@
 CREATE TYPE "public"."auth_provider" AS ENUM('google', 'apple', 'email');--> statement-breakpoint
+CREATE TYPE "public"."delivery_status" AS ENUM('pending', 'sent', 'failed');--> statement-breakpoint
+CREATE TYPE "public"."delivery_target" AS ENUM('mailin', 'tablet', 'app');--> statement-breakpoint
+CREATE TYPE "public"."device_kind" AS ENUM('mailin', 'tablet');--> statement-breakpoint
+CREATE TYPE "public"."device_status" AS ENUM('linked', 'error');--> statement-breakpoint
 CREATE TYPE "public"."import_format" AS ENUM('opml', 'pocket', 'instapaper', 'readwise', 'omnivore', 'wallabag', 'inkfold');--> statement-breakpoint
 CREATE TYPE "public"."import_status" AS ENUM('running', 'completed');--> statement-breakpoint
+CREATE TYPE "public"."issue_status" AS ENUM('building', 'ready', 'failed');--> statement-breakpoint
+CREATE TYPE "public"."issue_trigger" AS ENUM('manual', 'schedule', 'assistant');--> statement-breakpoint
 CREATE TYPE "public"."file_format" AS ENUM('pdf', 'docx', 'text');--> statement-breakpoint
 CREATE TYPE "public"."item_origin" AS ENUM('link', 'share', 'newsletter', 'file', 'feed', 'assistant', 'import');--> statement-breakpoint
 CREATE TYPE "public"."item_state" AS ENUM('inbox', 'queued', 'archived');--> statement-breakpoint
 CREATE TYPE "public"."item_status" AS ENUM('processing', 'ready', 'failed');--> statement-breakpoint
+CREATE TYPE "public"."push_platform" AS ENUM('ios', 'android');--> statement-breakpoint
+CREATE TYPE "public"."schedule_result" AS ENUM('issue_created', 'nothing_to_send', 'subscription_required', 'daily_issue_limit_reached');--> statement-breakpoint
 CREATE TYPE "public"."source_kind" AS ENUM('rss', 'atom', 'json', 'newsletter');--> statement-breakpoint
 CREATE TYPE "public"."subscription_plan" AS ENUM('none', 'trial', 'monthly', 'annual', 'complimentary');--> statement-breakpoint
 CREATE TYPE "public"."subscription_status" AS ENUM('active', 'trial', 'expired', 'grace');--> statement-breakpoint
@@ -32,6 +40,49 @@ CREATE TABLE "sign_in_codes" (
 	"code_hash" text NOT NULL,
 	"attempt_count" integer NOT NULL,
 	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "catalog_credentials" (
+	"user_id" uuid NOT NULL,
+	"username" text NOT NULL,
+	"password_hash" text NOT NULL,
+	"failed_login_count" integer DEFAULT 0 NOT NULL,
+	"locked_until" timestamp (3) with time zone,
+	"last_used_at" timestamp (3) with time zone,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "catalog_credentials_user_id_pk" PRIMARY KEY("user_id"),
+	CONSTRAINT "catalog_credentials_username_unique" UNIQUE("username")
+);
+--> statement-breakpoint
+CREATE TABLE "deliveries" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"issue_id" uuid NOT NULL,
+	"target" "delivery_target" NOT NULL,
+	"target_name" text NOT NULL,
+	"status" "delivery_status" DEFAULT 'pending' NOT NULL,
+	"error" text,
+	"attempts" integer DEFAULT 0 NOT NULL,
+	"next_attempt_at" timestamp (3) with time zone,
+	"sent_part_count" integer DEFAULT 0 NOT NULL,
+	"sent_at" timestamp (3) with time zone,
+	CONSTRAINT "deliveries_issueId_target_unique" UNIQUE("issue_id","target"),
+	CONSTRAINT "deliveries_error_check" CHECK (status <> 'failed' or error is not null),
+	CONSTRAINT "deliveries_next_attempt_check" CHECK (status = 'pending' or next_attempt_at is null),
+	CONSTRAINT "deliveries_sent_at_check" CHECK ((status = 'sent') = (sent_at is not null))
+);
+--> statement-breakpoint
+CREATE TABLE "devices" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"kind" "device_kind" NOT NULL,
+	"name" text NOT NULL,
+	"address" text,
+	"link_token" text,
+	"status" "device_status" DEFAULT 'linked' NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "devices_userId_kind_unique" UNIQUE("user_id","kind"),
+	CONSTRAINT "devices_address_check" CHECK ((kind = 'mailin') = (address is not null)),
+	CONSTRAINT "devices_link_token_check" CHECK ((kind = 'tablet') = (link_token is not null))
 );
 --> statement-breakpoint
 CREATE TABLE "highlights" (
@@ -76,13 +127,35 @@ CREATE TABLE "imports" (
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "issue_articles" (
+	"issue_id" uuid NOT NULL,
+	"position" integer NOT NULL,
+	"item_id" uuid NOT NULL,
+	"source_title" text,
+	"title" text NOT NULL,
+	"author" text,
+	"url" text,
+	"language" text,
+	"minutes" integer NOT NULL,
+	"pdf_page_count" integer,
+	"html" text NOT NULL,
+	CONSTRAINT "issue_articles_issue_id_position_pk" PRIMARY KEY("issue_id","position")
+);
+--> statement-breakpoint
 CREATE TABLE "issues" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"user_id" uuid NOT NULL,
 	"number" integer NOT NULL,
+	"title" text NOT NULL,
+	"date" date NOT NULL,
 	"item_ids" uuid[] NOT NULL,
+	"total_minutes" integer NOT NULL,
+	"trigger" "issue_trigger" NOT NULL,
+	"status" "issue_status" DEFAULT 'building' NOT NULL,
+	"file_names" jsonb,
 	"created_at" timestamp (3) with time zone NOT NULL,
-	CONSTRAINT "issues_userId_number_unique" UNIQUE("user_id","number")
+	CONSTRAINT "issues_userId_number_unique" UNIQUE("user_id","number"),
+	CONSTRAINT "issues_file_names_check" CHECK ((status = 'ready') = (file_names is not null))
 );
 --> statement-breakpoint
 CREATE TABLE "item_contents" (
@@ -138,6 +211,38 @@ CREATE TABLE "job_heartbeats" (
 	"recorded_at" timestamp (3) with time zone DEFAULT now() NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "pending_pushes" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"token" text NOT NULL,
+	"message" jsonb NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "push_tokens" (
+	"token" text PRIMARY KEY NOT NULL,
+	"platform" "push_platform" NOT NULL,
+	"user_id" uuid NOT NULL,
+	"session_token_hash" text NOT NULL,
+	CONSTRAINT "push_tokens_sessionTokenHash_unique" UNIQUE("session_token_hash")
+);
+--> statement-breakpoint
+CREATE TABLE "schedules" (
+	"user_id" uuid NOT NULL,
+	"weekdays" integer[] NOT NULL,
+	"time" text NOT NULL,
+	"max_minutes" integer NOT NULL,
+	"folder_ids" uuid[] NOT NULL,
+	"include_unfiled" boolean NOT NULL,
+	"enabled" boolean NOT NULL,
+	"next_run_at" timestamp (3) with time zone,
+	"last_run_at" timestamp (3) with time zone,
+	"last_result" "schedule_result",
+	"last_issue_id" uuid,
+	CONSTRAINT "schedules_user_id_pk" PRIMARY KEY("user_id"),
+	CONSTRAINT "schedules_lastIssueId_unique" UNIQUE("last_issue_id"),
+	CONSTRAINT "schedules_next_run_check" CHECK (enabled = (next_run_at is not null)),
+	CONSTRAINT "schedules_last_run_check" CHECK ((last_run_at is null) = (last_result is null))
+);
+--> statement-breakpoint
 CREATE TABLE "search_documents" (
 	"item_id" uuid NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -176,10 +281,14 @@ CREATE TABLE "subscriptions" (
 );
 --> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "catalog_credentials" ADD CONSTRAINT "catalog_credentials_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "deliveries" ADD CONSTRAINT "deliveries_issue_id_issues_id_fk" FOREIGN KEY ("issue_id") REFERENCES "public"."issues"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "devices" ADD CONSTRAINT "devices_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "highlights" ADD CONSTRAINT "highlights_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "highlights" ADD CONSTRAINT "highlights_item_id_items_id_fk" FOREIGN KEY ("item_id") REFERENCES "public"."items"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "import_batches" ADD CONSTRAINT "import_batches_import_id_imports_id_fk" FOREIGN KEY ("import_id") REFERENCES "public"."imports"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "imports" ADD CONSTRAINT "imports_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "issue_articles" ADD CONSTRAINT "issue_articles_issue_id_issues_id_fk" FOREIGN KEY ("issue_id") REFERENCES "public"."issues"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "issues" ADD CONSTRAINT "issues_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "item_contents" ADD CONSTRAINT "item_contents_item_id_items_id_fk" FOREIGN KEY ("item_id") REFERENCES "public"."items"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "item_urls" ADD CONSTRAINT "item_urls_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -187,6 +296,11 @@ ALTER TABLE "item_urls" ADD CONSTRAINT "item_urls_item_id_items_id_fk" FOREIGN K
 ALTER TABLE "items" ADD CONSTRAINT "items_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "items" ADD CONSTRAINT "items_source_id_sources_id_fk" FOREIGN KEY ("source_id") REFERENCES "public"."sources"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "items" ADD CONSTRAINT "items_reserved_issue_id_issues_id_fk" FOREIGN KEY ("reserved_issue_id") REFERENCES "public"."issues"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "pending_pushes" ADD CONSTRAINT "pending_pushes_token_push_tokens_token_fk" FOREIGN KEY ("token") REFERENCES "public"."push_tokens"("token") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "push_tokens" ADD CONSTRAINT "push_tokens_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "push_tokens" ADD CONSTRAINT "push_tokens_session_token_hash_sessions_token_hash_fk" FOREIGN KEY ("session_token_hash") REFERENCES "public"."sessions"("token_hash") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "schedules" ADD CONSTRAINT "schedules_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "schedules" ADD CONSTRAINT "schedules_last_issue_id_issues_id_fk" FOREIGN KEY ("last_issue_id") REFERENCES "public"."issues"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "search_documents" ADD CONSTRAINT "search_documents_item_id_items_id_fk" FOREIGN KEY ("item_id") REFERENCES "public"."items"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "search_documents" ADD CONSTRAINT "search_documents_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "folders" ADD CONSTRAINT "folders_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -203,6 +317,8 @@ CREATE INDEX "items_unread_index" ON "items" USING btree ("user_id","saved_at","
 CREATE INDEX "items_state_index" ON "items" USING btree ("user_id","state","saved_at","id");--> statement-breakpoint
 CREATE INDEX "items_source_index" ON "items" USING btree ("source_id","saved_at","id");--> statement-breakpoint
 CREATE INDEX "items_reservation_index" ON "items" USING btree ("reserved_issue_id") WHERE reserved_issue_id is not null;--> statement-breakpoint
+CREATE INDEX "pending_pushes_token_index" ON "pending_pushes" USING btree ("token");--> statement-breakpoint
+CREATE INDEX "push_tokens_user_id_index" ON "push_tokens" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "search_documents_terms_index" ON "search_documents" USING gin ("terms");--> statement-breakpoint
 CREATE INDEX "search_documents_user_id_saved_at_index" ON "search_documents" USING btree ("user_id","saved_at");--> statement-breakpoint
 CREATE INDEX "sources_folder_id_index" ON "sources" USING btree ("folder_id");

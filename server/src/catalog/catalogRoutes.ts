@@ -1,3 +1,49 @@
-import type { Route } from '../http/defineRoute.js';
+import { defineRoute, type Route } from '../http/defineRoute.js';
+import { createCredential, findCredential, revokeCredential } from './catalogCredentials.js';
+import { catalogLoginSchema, catalogSchema } from './catalogSchemas.js';
+import { opdsRoutes } from './opdsRoutes.js';
+import { getCatalogUrl } from './renderCatalog.js';
 
-export const catalogRoutes: Route[] = [];
+export const catalogRoutes: Route[] = [
+    defineRoute(
+        {
+            operationId: 'getCatalog',
+            summary: "Get the OPDS catalogue's address and its credential, without the password",
+            method: 'get',
+            path: '/catalog',
+            access: 'user',
+            response: catalogSchema,
+        },
+        async ({ context, userId }) => ({
+            url: getCatalogUrl(context.config),
+            credential: await findCredential(context.database, userId),
+        }),
+    ),
+    defineRoute(
+        {
+            operationId: 'createCatalogCredential',
+            summary: "Create the catalogue's read-only password, which replaces the previous one",
+            method: 'post',
+            path: '/catalog/credential',
+            access: 'user',
+            requiresSubscription: true,
+            response: catalogLoginSchema,
+            successStatuses: [201],
+        },
+        async ({ context, userId }) => ({
+            url: getCatalogUrl(context.config),
+            ...(await createCredential(context, userId)),
+        }),
+    ),
+    defineRoute(
+        {
+            operationId: 'revokeCatalogCredential',
+            summary: "Revoke the catalogue's password",
+            method: 'delete',
+            path: '/catalog/credential',
+            access: 'user',
+        },
+        ({ context, userId }) => revokeCredential(context.database, userId),
+    ),
+    ...opdsRoutes,
+];

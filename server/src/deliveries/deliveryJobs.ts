@@ -1,3 +1,6 @@
 import type { JobDefinition } from '../jobs/jobDefinition.js';
+import { sendDelivery } from './sendDelivery.js';
 
-export const deliveryJobs: JobDefinition[] = [];
+export const deliveryJobs: JobDefinition[] = [
+    { name: 'sendDelivery', pool: 'issues', runJob: sendDelivery },
+];

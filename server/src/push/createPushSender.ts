@@ -1,7 +1,24 @@
 import type { Logger } from 'pino';
-import type { Environment } from '../config/environment.js';
+import { parseOptionalGroup, type Environment } from '../config/environment.js';
+import { apnsEnvironmentSchema, createApnsSender } from './apnsSender.js';
+import { createFcmSender, fcmEnvironmentSchema } from './fcmSender.js';
 import type { PushSender } from './pushSender.js';
 
-export function createPushSender(_environment: Environment, _logger?: Logger): PushSender {
-    return {};
+export function createPushSender(environment: Environment, logger: Logger): PushSender {
+    const apnsVariables = parseOptionalGroup(
+        'iOS push',
+        apnsEnvironmentSchema,
+        environment,
+        logger,
+    );
+    const fcmVariables = parseOptionalGroup(
+        'Android push',
+        fcmEnvironmentSchema,
+        environment,
+        logger,
+    );
+    return {
+        ios: apnsVariables && createApnsSender(apnsVariables),
+        android: fcmVariables && createFcmSender(fcmVariables),
+    };
 }

@@ -1,3 +1,4 @@
 import type { JobDefinition } from '../jobs/jobDefinition.js';
+import { sendPush } from './sendPush.js';
 
-export const pushJobs: JobDefinition[] = [];
+export const pushJobs: JobDefinition[] = [{ name: 'sendPush', pool: 'issues', runJob: sendPush }];

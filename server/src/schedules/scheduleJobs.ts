@@ -1,3 +1,7 @@
 import type { JobDefinition } from '../jobs/jobDefinition.js';
+import { runSchedule } from './runSchedule.js';
 
-export const scheduleJobs: JobDefinition[] = [];
+/** The job's id is the user's id. */
+export const scheduleJobs: JobDefinition[] = [
+    { name: 'runSchedule', pool: 'issues', runJob: runSchedule },
+];

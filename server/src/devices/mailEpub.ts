@@ -1,0 +1,47 @@
+import path from 'node:path';
+import { z } from 'zod';
+import { getUser } from '../accounts/accountQueries.js';
+import type { ServerContext } from '../serverContext.js';
+import { DeviceError, type DeviceFailureCause } from './deviceError.js';
+import type { Device } from './deviceTables.js';
+
+const SMTP_FIRST_PERMANENT_FAILURE_CODE = 500;
+const SMTP_SIZE_EXCEEDED_CODE = 552;
+
+/** The properties of a Nodemailer error that the relay's reply caused. */
+const smtpReplySchema = z.object({ command: z.string(), responseCode: z.number() });
+
+function getFailureCause(error: unknown): DeviceFailureCause {
+    const { data: reply } = smtpReplySchema.safeParse(error);
+    if (!reply || reply.responseCode < SMTP_FIRST_PERMANENT_FAILURE_CODE) return 'mail_unavailable';
+    if (reply.command === 'RCPT TO') return 'address_rejected';
+    return reply.responseCode === SMTP_SIZE_EXCEEDED_CODE ? 'too_large' : 'mail_unavailable';
+}
+
+/** Mails an EPUB from the user's own sender address. Kindle shows `fileName` as the title. */
+export async function mailEpub(
+    { database, mailTransport }: ServerContext,
+    { id, userId, address }: Device,
+    { fileName, bytes }: { fileName: string; bytes: Buffer },
+): Promise<void> {
+    if (!address) throw new Error(`Device id=${id} has no address`);
+    const { senderAddress } = await getUser(database, userId);
+    const title = path.parse(fileName).name;
+    try {
+        await mailTransport.sendMail({
+            from: { name: 'Inkfold', address: senderAddress },
+            to: address,
+            subject: title,
+            text: `${title} is attached.`,
+            attachments: [
+                { filename: fileName, content: bytes, contentType: 'application/epub+zip' },
+            ],
+        });
+    } catch (error) {
+        throw new DeviceError(
+            getFailureCause(error),
+            `The relay did not accept fileName=${fileName}`,
+            { cause: error },
+        );
+    }
+}
