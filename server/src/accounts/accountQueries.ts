@@ -6,6 +6,10 @@ import { users, type User } from './accountTables.js';
 
 const ADDRESS_SECRET_LENGTH = 10;
 
+export function generateMailAddress(mailDomain: string): string {
+    return `${generateReadableSecret(ADDRESS_SECRET_LENGTH)}@${mailDomain}`;
+}
+
 export async function getUser(database: Database, userId: string): Promise<User> {
     return requireRow(
         await database.select().from(users).where(eq(users.id, userId)),
@@ -23,8 +27,8 @@ export async function findOrCreateUser(
         .insert(users)
         .values({
             ...profile,
-            forwardingAddress: `${generateReadableSecret(ADDRESS_SECRET_LENGTH)}@${mailDomain}`,
-            senderAddress: `send-${generateReadableSecret(ADDRESS_SECRET_LENGTH)}@${mailDomain}`,
+            forwardingAddress: generateMailAddress(mailDomain),
+            senderAddress: `send-${generateMailAddress(mailDomain)}`,
         })
         // This update changes nothing; it makes `returning` yield the existing row.
         .onConflictDoUpdate({ target: users.email, set: { email: profile.email } })

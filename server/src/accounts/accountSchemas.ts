@@ -24,3 +24,7 @@ export const accountSchema = z
         subscription: subscriptionSchema,
     })
     .meta({ id: 'Account' });
+
+export type Account = z.infer<typeof accountSchema>;
+
+export const accountChangesSchema = z.object({ timezone: timezoneSchema });

@@ -1,9 +1,18 @@
-import { findOrCreateUser } from '../accounts/accountQueries.js';
 import { defineRoute, type Route } from '../http/defineRoute.js';
 import { readBearerToken } from './authenticateRequest.js';
-import { requestCodeBodySchema, sessionSchema, verifyCodeBodySchema } from './authSchemas.js';
-import { createSession, deleteSession } from './sessions.js';
-import { consumeSignInCode, sendSignInCode } from './signInCodes.js';
+import {
+    appleSignInBodySchema,
+    googleSignInBodySchema,
+    nonceSchema,
+    providerSignInSchema,
+    requestCodeBodySchema,
+    sessionSchema,
+    verifyCodeBodySchema,
+} from './authSchemas.js';
+import { deleteSession } from './sessions.js';
+import { signInWithApple, signInWithCode, signInWithGoogle } from './signIn.js';
+import { sendSignInCode } from './signInCodes.js';
+import { createNonce } from './signInNonces.js';
 
 export const authRoutes: Route[] = [
     defineRoute(
@@ -27,15 +36,42 @@ export const authRoutes: Route[] = [
             body: verifyCodeBodySchema,
             response: sessionSchema,
         },
-        async ({ context, body: { email, code, timezone } }) => {
-            await consumeSignInCode(context, email, code);
-            const user = await findOrCreateUser(
-                context.database,
-                { email, timezone, authProvider: 'email' },
-                context.config.mailDomain,
-            );
-            return createSession(context.database, user.id);
+        ({ context, body }) => signInWithCode(context, body),
+    ),
+    defineRoute(
+        {
+            operationId: 'signInWithGoogle',
+            summary: 'Exchange a Google ID token for a session',
+            method: 'post',
+            path: '/auth/google',
+            access: 'public',
+            body: googleSignInBodySchema,
+            response: providerSignInSchema,
         },
+        ({ context, body }) => signInWithGoogle(context, body),
+    ),
+    defineRoute(
+        {
+            operationId: 'createAppleNonce',
+            summary: 'Create the single-use nonce for an Apple sign-in',
+            method: 'post',
+            path: '/auth/apple/nonce',
+            access: 'public',
+            response: nonceSchema,
+        },
+        async ({ context, request }) => ({ nonce: await createNonce(context, request.ip ?? '') }),
+    ),
+    defineRoute(
+        {
+            operationId: 'signInWithApple',
+            summary: 'Exchange an Apple credential for a session',
+            method: 'post',
+            path: '/auth/apple',
+            access: 'public',
+            body: appleSignInBodySchema,
+            response: providerSignInSchema,
+        },
+        ({ context, body }) => signInWithApple(context, body),
     ),
     defineRoute(
         {

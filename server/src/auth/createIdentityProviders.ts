@@ -1,10 +1,33 @@
 import type { Logger } from 'pino';
-import type { Environment } from '../config/environment.js';
+import { parseOptionalGroup, type Environment } from '../config/environment.js';
+import {
+    appleSignInVariablesSchema,
+    createAppleIdentityProvider,
+} from './appleIdentityProvider.js';
+import {
+    createGoogleIdentityProvider,
+    googleSignInVariablesSchema,
+} from './googleIdentityProvider.js';
 import type { IdentityProviders } from './identityProvider.js';
 
 export function createIdentityProviders(
-    _environment: Environment,
-    _logger?: Logger,
+    environment: Environment,
+    logger: Logger,
 ): IdentityProviders {
-    return {};
+    const googleVariables = parseOptionalGroup(
+        'Google sign-in',
+        googleSignInVariablesSchema,
+        environment,
+        logger,
+    );
+    const appleVariables = parseOptionalGroup(
+        'Apple sign-in',
+        appleSignInVariablesSchema,
+        environment,
+        logger,
+    );
+    return {
+        google: googleVariables && createGoogleIdentityProvider(googleVariables),
+        apple: appleVariables && createAppleIdentityProvider(appleVariables),
+    };
 }

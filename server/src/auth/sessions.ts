@@ -1,12 +1,10 @@
 import { eq } from 'drizzle-orm';
 import type { Database } from '../database/database.js';
 import { computeSha256, generateToken } from '../security/secrets.js';
+import type { Session } from './authSchemas.js';
 import { sessions } from './authTables.js';
 
-export async function createSession(
-    database: Database,
-    userId: string,
-): Promise<{ token: string; userId: string }> {
+export async function createSession(database: Database, userId: string): Promise<Session> {
     const token = generateToken();
     await database.insert(sessions).values({ userId, tokenHash: computeSha256(token) });
     return { token, userId };

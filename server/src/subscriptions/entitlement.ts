@@ -1,25 +1,28 @@
-import { eq } from 'drizzle-orm';
+import { desc, eq } from 'drizzle-orm';
 import type { Database } from '../database/database.js';
 import { ApiError } from '../http/apiError.js';
+import { describeSubscription } from './describeSubscription.js';
 import type { Subscription } from './subscriptionSchemas.js';
-import { subscriptions } from './subscriptionTables.js';
-
-const NO_SUBSCRIPTION: Subscription = {
-    plan: 'none',
-    status: 'expired',
-    isEntitled: false,
-    trialEndsAt: null,
-    periodEndsAt: null,
-};
+import { purchases, subscriptions } from './subscriptionTables.js';
 
 export async function getSubscription(database: Database, userId: string): Promise<Subscription> {
-    const [row] = await database
+    const [subscription] = await database
         .select()
         .from(subscriptions)
         .where(eq(subscriptions.userId, userId));
-    if (!row) return NO_SUBSCRIPTION;
-    const status = row.periodEndsAt > new Date() ? row.status : 'expired';
-    return { ...row, status, isEntitled: status !== 'expired' };
+    const userPurchases = await database
+        .select()
+        .from(purchases)
+        .where(eq(purchases.userId, userId))
+        .orderBy(desc(purchases.periodEndsAt));
+    return describeSubscription(
+        {
+            purchases: userPurchases,
+            trialEndsAt: subscription?.trialEndsAt ?? null,
+            complimentaryEndsAt: subscription?.complimentaryEndsAt ?? null,
+        },
+        new Date(),
+    );
 }
 
 export async function requireEntitlement(database: Database, userId: string): Promise<void> {

@@ -9,14 +9,10 @@ export async function grantSubscription(
     userId: string,
     dayCount: number,
 ): Promise<Date> {
-    const grant = {
-        plan: 'complimentary',
-        status: 'active',
-        periodEndsAt: new Date(Date.now() + dayCount * MS_PER_DAY),
-    } as const;
+    const complimentaryEndsAt = new Date(Date.now() + dayCount * MS_PER_DAY);
     await database
         .insert(subscriptions)
-        .values({ userId, ...grant })
-        .onConflictDoUpdate({ target: subscriptions.userId, set: grant });
-    return grant.periodEndsAt;
+        .values({ userId, complimentaryEndsAt })
+        .onConflictDoUpdate({ target: subscriptions.userId, set: { complimentaryEndsAt } });
+    return complimentaryEndsAt;
 }
