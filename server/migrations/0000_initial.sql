@@ -14,8 +14,9 @@ CREATE TYPE "public"."item_status" AS ENUM('processing', 'ready', 'failed');--> 
 CREATE TYPE "public"."push_platform" AS ENUM('ios', 'android');--> statement-breakpoint
 CREATE TYPE "public"."schedule_result" AS ENUM('issue_created', 'nothing_to_send', 'subscription_required', 'daily_issue_limit_reached');--> statement-breakpoint
 CREATE TYPE "public"."source_kind" AS ENUM('rss', 'atom', 'json', 'newsletter');--> statement-breakpoint
-CREATE TYPE "public"."subscription_plan" AS ENUM('none', 'trial', 'monthly', 'annual', 'complimentary');--> statement-breakpoint
-CREATE TYPE "public"."subscription_status" AS ENUM('active', 'trial', 'expired', 'grace');--> statement-breakpoint
+CREATE TYPE "public"."billing_period" AS ENUM('monthly', 'annual');--> statement-breakpoint
+CREATE TYPE "public"."purchase_status" AS ENUM('trial', 'active', 'grace', 'suspended', 'expired', 'replaced');--> statement-breakpoint
+CREATE TYPE "public"."store" AS ENUM('apple', 'google');--> statement-breakpoint
 CREATE TABLE "users" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"email" text NOT NULL,
@@ -29,6 +30,25 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_senderAddress_unique" UNIQUE("sender_address")
 );
 --> statement-breakpoint
+CREATE TABLE "assistant_tokens" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"hash" text NOT NULL,
+	"last_used_at" timestamp (3) with time zone,
+	"revoked" boolean DEFAULT false NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "assistant_tokens_hash_unique" UNIQUE("hash")
+);
+--> statement-breakpoint
+CREATE TABLE "identities" (
+	"provider" "auth_provider" NOT NULL,
+	"subject" text NOT NULL,
+	"user_id" uuid NOT NULL,
+	"encrypted_refresh_token" text,
+	CONSTRAINT "identities_provider_subject_pk" PRIMARY KEY("provider","subject")
+);
+--> statement-breakpoint
 CREATE TABLE "sessions" (
 	"token_hash" text PRIMARY KEY NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -39,6 +59,11 @@ CREATE TABLE "sign_in_codes" (
 	"email" text PRIMARY KEY NOT NULL,
 	"code_hash" text NOT NULL,
 	"attempt_count" integer NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "sign_in_nonces" (
+	"nonce" text PRIMARY KEY NOT NULL,
 	"expires_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
@@ -271,15 +296,28 @@ CREATE TABLE "sources" (
 	CONSTRAINT "sources_userId_url_unique" UNIQUE("user_id","url")
 );
 --> statement-breakpoint
+CREATE TABLE "purchases" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"store" "store" NOT NULL,
+	"store_purchase_id" text NOT NULL,
+	"lookup_key" text NOT NULL,
+	"billing_period" "billing_period" NOT NULL,
+	"status" "purchase_status" NOT NULL,
+	"will_renew" boolean NOT NULL,
+	"period_ends_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "purchases_store_storePurchaseId_unique" UNIQUE("store","store_purchase_id")
+);
+--> statement-breakpoint
 CREATE TABLE "subscriptions" (
 	"user_id" uuid NOT NULL,
-	"plan" "subscription_plan" NOT NULL,
-	"status" "subscription_status" NOT NULL,
 	"trial_ends_at" timestamp (3) with time zone,
-	"period_ends_at" timestamp (3) with time zone NOT NULL,
+	"complimentary_ends_at" timestamp (3) with time zone,
 	CONSTRAINT "subscriptions_user_id_pk" PRIMARY KEY("user_id")
 );
 --> statement-breakpoint
+ALTER TABLE "assistant_tokens" ADD CONSTRAINT "assistant_tokens_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "identities" ADD CONSTRAINT "identities_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "catalog_credentials" ADD CONSTRAINT "catalog_credentials_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "deliveries" ADD CONSTRAINT "deliveries_issue_id_issues_id_fk" FOREIGN KEY ("issue_id") REFERENCES "public"."issues"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -306,7 +344,10 @@ ALTER TABLE "search_documents" ADD CONSTRAINT "search_documents_user_id_users_id
 ALTER TABLE "folders" ADD CONSTRAINT "folders_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sources" ADD CONSTRAINT "sources_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sources" ADD CONSTRAINT "sources_folder_id_folders_id_fk" FOREIGN KEY ("folder_id") REFERENCES "public"."folders"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "purchases" ADD CONSTRAINT "purchases_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "subscriptions" ADD CONSTRAINT "subscriptions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "assistant_tokens_user_id_index" ON "assistant_tokens" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "identities_user_id_index" ON "identities" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "highlights_item_id_index" ON "highlights" USING btree ("item_id");--> statement-breakpoint
 CREATE INDEX "imports_user_id_created_at_index" ON "imports" USING btree ("user_id","created_at");--> statement-breakpoint
@@ -321,4 +362,5 @@ CREATE INDEX "pending_pushes_token_index" ON "pending_pushes" USING btree ("toke
 CREATE INDEX "push_tokens_user_id_index" ON "push_tokens" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "search_documents_terms_index" ON "search_documents" USING gin ("terms");--> statement-breakpoint
 CREATE INDEX "search_documents_user_id_saved_at_index" ON "search_documents" USING btree ("user_id","saved_at");--> statement-breakpoint
-CREATE INDEX "sources_folder_id_index" ON "sources" USING btree ("folder_id");
+CREATE INDEX "sources_folder_id_index" ON "sources" USING btree ("folder_id");--> statement-breakpoint
+CREATE INDEX "purchases_user_id_index" ON "purchases" USING btree ("user_id");
