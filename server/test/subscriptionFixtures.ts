@@ -1,0 +1,19 @@
+import type { Subscription } from '../src/subscriptions/subscriptionSchemas.js';
+import { setClock } from './testClock.js';
+import type { TestServer, TestUser } from './testServer.js';
+
+const MS_PER_DAY = 86_400_000;
+
+/** Returns the time `dayCount` days from now. */
+export function addDays(dayCount: number): Date {
+    return new Date(Date.now() + dayCount * MS_PER_DAY);
+}
+
+export async function runJobsAfterDays(server: TestServer, dayCount: number): Promise<void> {
+    setClock(addDays(dayCount));
+    await server.runDueJobs();
+}
+
+export async function fetchSubscription(user: TestUser): Promise<Subscription> {
+    return (await user.api.get('/account')).body.subscription;
+}
