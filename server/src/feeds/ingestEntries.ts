@@ -1,0 +1,109 @@
+import { and, eq, sql } from 'drizzle-orm';
+import { escapeUTF8 } from 'entities';
+import type { Database } from '../database/database.js';
+import type { FeedEntry } from '../extraction/feeds/parsedFeed.js';
+import { insertItems, type NewItem } from '../items/insertItems.js';
+import { items, itemUrls, type Item } from '../items/itemTables.js';
+import { hashUrl } from '../items/itemUrls.js';
+import { enqueueJobs } from '../jobs/enqueueJob.js';
+import { sources, type Source } from '../sources/sourceTables.js';
+import type { FetchedFeed } from './fetchFeed.js';
+import { registerEntries } from './registerEntries.js';
+
+const FIRST_FOLLOW_INBOX_COUNT = 5;
+
+type DatedEntry = FeedEntry & { publishedAt: Date };
+
+/** Entries of one source may share a URL, so only an item from elsewhere makes one a duplicate. */
+async function omitDuplicates(
+    transaction: Database,
+    source: Source,
+    newItems: NewItem[],
+): Promise<NewItem[]> {
+    const urlHashes = newItems.flatMap(({ url }) => (url ? hashUrl(url) : []));
+    const duplicates = await transaction
+        .select({ urlHash: itemUrls.urlHash })
+        .from(itemUrls)
+        .innerJoin(items, eq(items.id, itemUrls.itemId))
+        .where(
+            and(
+                eq(itemUrls.userId, source.userId),
+                sql`${itemUrls.urlHash} = any(${sql.param(urlHashes)})`,
+                sql`${items.sourceId} is distinct from ${source.id}`,
+            ),
+        );
+    const duplicateHashes = new Set(duplicates.map(({ urlHash }) => urlHash));
+    return newItems.filter(({ url }) => !url || !duplicateHashes.has(hashUrl(url)));
+}
+
+function sortNewestFirst(entries: FeedEntry[], arrivedAt: Date): DatedEntry[] {
+    return entries
+        .map((entry) => ({ ...entry, publishedAt: entry.publishedAt ?? arrivedAt }))
+        .sort((first, second) => second.publishedAt.getTime() - first.publishedAt.getTime());
+}
+
+/** `index` is the entry's position among the new entries, newest first. */
+function createItem(source: Source, entry: DatedEntry, index: number, arrivedAt: Date): NewItem {
+    const { url, title, author, publishedAt, isSummary } = entry;
+    const isBacklog = source.ingestedContentHash === null && index >= FIRST_FOLLOW_INBOX_COUNT;
+    const isArchived = source.muted || isBacklog;
+    const suppliedHtml = entry.html ?? (url ? null : `<p>${escapeUTF8(title)}</p>`);
+    // Lists sort by `savedAt`: a millisecond per entry keeps their order.
+    const savedAt = new Date(arrivedAt.getTime() - index);
+    return {
+        userId: source.userId,
+        sourceId: source.id,
+        sourceTitle: source.title,
+        origin: 'feed',
+        url,
+        title,
+        author,
+        publishedAt,
+        isSummary,
+        suppliedHtml,
+        state: isArchived ? 'archived' : 'inbox',
+        isDeferred: isArchived,
+        status: isArchived && !suppliedHtml ? 'ready' : 'processing',
+        savedAt: isBacklog && publishedAt < savedAt ? publishedAt : savedAt,
+    };
+}
+
+function listProcessingIds(insertedItems: Item[], state: Item['state']): string[] {
+    return insertedItems
+        .filter((item) => item.status === 'processing' && item.state === state)
+        .map(({ id }) => id);
+}
+
+/**
+ * Adds an item for each entry that is new to `source`. Call it under the user's lock.
+ * With `isInteractive` the user is waiting, so the inbox items bypass the background jobs.
+ */
+export async function ingestEntries(
+    transaction: Database,
+    source: Source,
+    { kind, contentHash, entries }: FetchedFeed,
+    { isInteractive = false } = {},
+): Promise<void> {
+    await transaction
+        .update(sources)
+        .set({ kind, ingestedContentHash: contentHash })
+        .where(eq(sources.id, source.id));
+    const newEntries = await registerEntries(transaction, source.id, entries);
+    if (newEntries.length === 0) return;
+
+    const arrivedAt = new Date();
+    const newItems = sortNewestFirst(newEntries, arrivedAt).map((entry, index) =>
+        createItem(source, entry, index, arrivedAt),
+    );
+    const insertedItems = await insertItems(
+        transaction,
+        await omitDuplicates(transaction, source, newItems),
+    );
+    const inboxJobName = isInteractive ? 'processItem' : 'processBackgroundItem';
+    await enqueueJobs(transaction, inboxJobName, listProcessingIds(insertedItems, 'inbox'));
+    await enqueueJobs(
+        transaction,
+        'processBackgroundItem',
+        listProcessingIds(insertedItems, 'archived'),
+    );
+}
