@@ -1,0 +1,79 @@
+import { readFile } from 'node:fs/promises';
+import path from 'node:path';
+import { eq, inArray } from 'drizzle-orm';
+import type { ExtractedMail } from '../extraction/extractionTasks.js';
+import { completeItem } from '../items/completeItem.js';
+import { deleteOrphanedFiles } from '../items/deleteOrphanedFiles.js';
+import { items, type Item } from '../items/itemTables.js';
+import type { ServerContext } from '../serverContext.js';
+import { getItemDirectory, writeDataFile } from '../storage/dataFiles.js';
+import { enqueueDirectoryDeletion } from '../storage/directoryDeletion.js';
+import { isResourceLimitError } from '../workers/processPool.js';
+import { insertMailItems, type MailExtraction } from './insertMailItems.js';
+import { parseMailHeaders } from './mailHeaders.js';
+import { inboundMails } from './newsletterTables.js';
+import { getSpoolFilePath } from './storeMail.js';
+
+/** A shutdown also kills worker processes, so the first error does not implicate the mail. */
+const MAX_EXTRACTION_ATTEMPT_COUNT = 3;
+
+async function runExtraction(
+    { extractionPool, logger }: ServerContext,
+    rawMessage: Buffer,
+    attemptNumber: number,
+): Promise<MailExtraction> {
+    try {
+        return await extractionPool.runTask('extractMail', rawMessage);
+    } catch (error) {
+        if (attemptNumber < MAX_EXTRACTION_ATTEMPT_COUNT) throw error;
+        logger.error({ error, attemptNumber }, 'Mail extraction failed');
+        return { ok: false, cause: isResourceLimitError(error) ? 'too_large' : 'internal_error' };
+    }
+}
+
+/** The raw message is kept in the item's directory, so deleting the item deletes it. */
+async function storeItemContent(
+    context: ServerContext,
+    item: Item,
+    rawMessage: Buffer,
+    newsletter: ExtractedMail | undefined,
+): Promise<void> {
+    try {
+        await writeDataFile(
+            path.join(getItemDirectory(context.config, item), 'original.eml'),
+            rawMessage,
+        );
+        if (newsletter) await completeItem(context, item, newsletter.article);
+    } finally {
+        await deleteOrphanedFiles(context, item);
+    }
+}
+
+/** Turns a stored message into one item per newsletter in it. */
+export async function processMail(
+    context: ServerContext,
+    mailId: string,
+    attemptNumber: number,
+): Promise<void> {
+    const { config, database } = context;
+    const [mail] = await database.select().from(inboundMails).where(eq(inboundMails.id, mailId));
+    if (!mail || mail.isProcessed) return;
+
+    const spoolFilePath = getSpoolFilePath(config, mail);
+    const rawMessage = await readFile(spoolFilePath);
+    const headers = await parseMailHeaders(rawMessage);
+    const extraction = await runExtraction(context, rawMessage, attemptNumber);
+    const itemIds = mail.itemIds ?? (await insertMailItems(database, mail, extraction, headers));
+
+    const newsletters = extraction.ok ? extraction.value : [];
+    for (const item of await database.select().from(items).where(inArray(items.id, itemIds))) {
+        await storeItemContent(context, item, rawMessage, newsletters[itemIds.indexOf(item.id)]);
+    }
+    await database.transaction(async (transaction) => {
+        await transaction
+            .update(inboundMails)
+            .set({ isProcessed: true })
+            .where(eq(inboundMails.id, mailId));
+        await enqueueDirectoryDeletion(transaction, config, path.dirname(spoolFilePath));
+    });
+}
