@@ -110,6 +110,22 @@ CREATE TABLE "devices" (
 	CONSTRAINT "devices_link_token_check" CHECK ((kind = 'tablet') = (link_token is not null))
 );
 --> statement-breakpoint
+CREATE TABLE "feeds" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"url" text NOT NULL,
+	"site_url" text,
+	"etag" text,
+	"last_modified" text,
+	"content_hash" text,
+	"last_fetched_at" timestamp (3) with time zone,
+	"error_count" integer DEFAULT 0 NOT NULL,
+	"failing_since" timestamp (3) with time zone,
+	"failure_cause" text,
+	CONSTRAINT "feeds_url_unique" UNIQUE("url"),
+	CONSTRAINT "feeds_failure_cause_check" CHECK ((error_count > 0) = (failure_cause is not null)),
+	CONSTRAINT "feeds_failing_since_check" CHECK ((error_count > 0) = (failing_since is not null))
+);
+--> statement-breakpoint
 CREATE TABLE "highlights" (
 	"id" uuid NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -236,6 +252,16 @@ CREATE TABLE "job_heartbeats" (
 	"recorded_at" timestamp (3) with time zone DEFAULT now() NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "inbound_mails" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"message_key" text NOT NULL,
+	"item_ids" uuid[],
+	"is_processed" boolean DEFAULT false NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "inbound_mails_userId_messageKey_unique" UNIQUE("user_id","message_key")
+);
+--> statement-breakpoint
 CREATE TABLE "pending_pushes" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"token" text NOT NULL,
@@ -280,20 +306,33 @@ CREATE TABLE "folders" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"user_id" uuid NOT NULL,
 	"name" text NOT NULL,
-	"sort_order" integer NOT NULL,
-	CONSTRAINT "folders_userId_name_unique" UNIQUE("user_id","name")
+	"sort_order" integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "source_entries" (
+	"source_id" uuid NOT NULL,
+	"entry_key" text NOT NULL,
+	"guid_hash" text NOT NULL,
+	"link_hash" text NOT NULL,
+	"title_hash" text NOT NULL,
+	"date_hash" text NOT NULL,
+	CONSTRAINT "source_entries_source_id_entry_key_pk" PRIMARY KEY("source_id","entry_key")
 );
 --> statement-breakpoint
 CREATE TABLE "sources" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"user_id" uuid NOT NULL,
 	"folder_id" uuid,
+	"feed_id" uuid,
 	"kind" "source_kind" NOT NULL,
 	"url" text NOT NULL,
 	"title" text NOT NULL,
 	"muted" boolean DEFAULT false NOT NULL,
+	"ingested_content_hash" text,
+	"unsubscribe_url" text,
 	"created_at" timestamp (3) with time zone NOT NULL,
-	CONSTRAINT "sources_userId_url_unique" UNIQUE("user_id","url")
+	CONSTRAINT "sources_userId_url_unique" UNIQUE("user_id","url"),
+	CONSTRAINT "sources_feedId_userId_unique" UNIQUE("feed_id","user_id")
 );
 --> statement-breakpoint
 CREATE TABLE "purchases" (
@@ -334,6 +373,7 @@ ALTER TABLE "item_urls" ADD CONSTRAINT "item_urls_item_id_items_id_fk" FOREIGN K
 ALTER TABLE "items" ADD CONSTRAINT "items_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "items" ADD CONSTRAINT "items_source_id_sources_id_fk" FOREIGN KEY ("source_id") REFERENCES "public"."sources"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "items" ADD CONSTRAINT "items_reserved_issue_id_issues_id_fk" FOREIGN KEY ("reserved_issue_id") REFERENCES "public"."issues"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "inbound_mails" ADD CONSTRAINT "inbound_mails_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "pending_pushes" ADD CONSTRAINT "pending_pushes_token_push_tokens_token_fk" FOREIGN KEY ("token") REFERENCES "public"."push_tokens"("token") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "push_tokens" ADD CONSTRAINT "push_tokens_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "push_tokens" ADD CONSTRAINT "push_tokens_session_token_hash_sessions_token_hash_fk" FOREIGN KEY ("session_token_hash") REFERENCES "public"."sessions"("token_hash") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -342,8 +382,10 @@ ALTER TABLE "schedules" ADD CONSTRAINT "schedules_last_issue_id_issues_id_fk" FO
 ALTER TABLE "search_documents" ADD CONSTRAINT "search_documents_item_id_items_id_fk" FOREIGN KEY ("item_id") REFERENCES "public"."items"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "search_documents" ADD CONSTRAINT "search_documents_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "folders" ADD CONSTRAINT "folders_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "source_entries" ADD CONSTRAINT "source_entries_source_id_sources_id_fk" FOREIGN KEY ("source_id") REFERENCES "public"."sources"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sources" ADD CONSTRAINT "sources_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sources" ADD CONSTRAINT "sources_folder_id_folders_id_fk" FOREIGN KEY ("folder_id") REFERENCES "public"."folders"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sources" ADD CONSTRAINT "sources_feed_id_feeds_id_fk" FOREIGN KEY ("feed_id") REFERENCES "public"."feeds"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "purchases" ADD CONSTRAINT "purchases_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "subscriptions" ADD CONSTRAINT "subscriptions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "assistant_tokens_user_id_index" ON "assistant_tokens" USING btree ("user_id");--> statement-breakpoint
@@ -362,5 +404,6 @@ CREATE INDEX "pending_pushes_token_index" ON "pending_pushes" USING btree ("toke
 CREATE INDEX "push_tokens_user_id_index" ON "push_tokens" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "search_documents_terms_index" ON "search_documents" USING gin ("terms");--> statement-breakpoint
 CREATE INDEX "search_documents_user_id_saved_at_index" ON "search_documents" USING btree ("user_id","saved_at");--> statement-breakpoint
+CREATE UNIQUE INDEX "folders_name_index" ON "folders" USING btree ("user_id",lower(name));--> statement-breakpoint
 CREATE INDEX "sources_folder_id_index" ON "sources" USING btree ("folder_id");--> statement-breakpoint
 CREATE INDEX "purchases_user_id_index" ON "purchases" USING btree ("user_id");

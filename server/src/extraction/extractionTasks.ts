@@ -1,4 +1,5 @@
 import type { ArticleTree } from '../articles/articleTree.js';
+import type { FeedDocument } from './feeds/parsedFeed.js';
 
 export interface ExtractedArticle {
     /** Null if the input has none; the caller then keeps the title it already has. */
@@ -79,6 +80,7 @@ export interface ExtractionTasks {
     }) => Promise<ExtractionResult<ExtractedArticle>>;
     /** Returns one entry per newsletter: several if the mail forwards several as attachments. */
     extractMail: (rawMessage: Uint8Array) => Promise<ExtractionResult<ExtractedMail[]>>;
+    parseFeed: (page: FetchedPage) => Promise<FeedDocument>;
     /** Returns null for an undecodable image, a tracking pixel, or one over 100 megapixels. */
     convertImage: (image: { bytes: Uint8Array; size: ImageSize }) => Promise<ConvertedImage | null>;
 }

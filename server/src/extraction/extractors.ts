@@ -24,6 +24,10 @@ export const extractors: ExtractionTasks = {
         const { extractMail } = await import('./mail/extractMail.js');
         return captureFailure(extractMail(rawMessage));
     },
+    async parseFeed(page) {
+        const { parseFeed } = await import('./feeds/parseFeed.js');
+        return parseFeed(page);
+    },
     async convertImage(image) {
         const { convertImage } = await import('./convertImage.js');
         return convertImage(image);

@@ -9,6 +9,8 @@ import { listFeedLinks } from './listFeedLinks.js';
 import type { FeedDocument, FeedEntry, ParsedFeed } from './parsedFeed.js';
 import { readFeedFields, type FeedFields } from './readFeedFields.js';
 
+const ROOT_TAG_PATTERN = /<(\w+)/;
+
 /** The document's own declaration outranks the header, which is often a web server's default. */
 function decodeFeed({ bytes, contentType }: FetchedPage): string {
     const headerCharset = /charset=["']?([\w:.-]+)/i.exec(contentType ?? '')?.[1];
@@ -19,7 +21,10 @@ function decodeFeed({ bytes, contentType }: FetchedPage): string {
 
 function parseAnyFormat(text: string): feedsmith.AnyFeed | null {
     try {
-        return feedsmith.parseFeed(text);
+        // feedsmith's own detection takes an Atom feed for RSS if an entry quotes an <rss> tag.
+        return ROOT_TAG_PATTERN.exec(text)?.[1] === 'feed'
+            ? { format: 'atom', feed: feedsmith.parseAtomFeed(text) }
+            : feedsmith.parseFeed(text);
     } catch {
         return null;
     }

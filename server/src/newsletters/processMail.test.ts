@@ -1,0 +1,208 @@
+import { readdir, rm } from 'node:fs/promises';
+import path from 'node:path';
+import type { SendMailOptions } from 'nodemailer';
+import { afterEach, describe, expect, it, vi } from 'vitest';
+import {
+    fetchItems,
+    fetchItemTitles,
+    fetchSources,
+    openNewestItem,
+} from '../../test/feedFixtures.js';
+import { sendNewsletter } from '../../test/inboundMail.js';
+import { createImage } from '../../test/itemFixtures.js';
+import { advanceClock } from '../../test/testClock.js';
+import { startTestServer, type TestUser } from '../../test/testServer.js';
+import { getUserDirectory, writeDataFile } from '../storage/dataFiles.js';
+
+const server = await startTestServer();
+
+afterEach(() => vi.restoreAllMocks());
+
+async function receiveNewsletter(user: TestUser, message: SendMailOptions = {}): Promise<void> {
+    await sendNewsletter(server, { to: user.forwardingAddress, ...message });
+    await server.runDueJobs();
+}
+
+async function runRetries(): Promise<void> {
+    advanceClock({ minutes: 10 });
+    await server.runDueJobs();
+}
+
+async function listRawMessages(user: TestUser): Promise<string[]> {
+    const filePaths = await readdir(getUserDirectory(server.context.config, user.id), {
+        recursive: true,
+    });
+    return filePaths.filter((filePath) => filePath.endsWith('.eml'));
+}
+
+it('acceptance check 1: mail to the forwarding address becomes an item and a source', async () => {
+    const user = await server.createUser();
+
+    await receiveNewsletter(user);
+
+    expect(await openNewestItem(user)).toMatchObject({
+        origin: 'newsletter',
+        status: 'ready',
+        title: 'High water',
+        html: '<p>The gauge read four metres.</p>',
+    });
+    expect(await fetchSources(user)).toMatchObject([
+        { kind: 'newsletter', title: 'River Weekly', url: 'editor@example.org', unreadCount: 1 },
+    ]);
+});
+
+describe('sources', () => {
+    it('groups the senders of one List-Id', async () => {
+        const user = await server.createUser();
+        const headers = { 'List-Id': 'Weekly <weekly.example.org>' };
+
+        await receiveNewsletter(user, { headers });
+        await receiveNewsletter(user, { headers, from: 'guest@example.org' });
+
+        expect(await fetchSources(user)).toMatchObject([
+            { url: 'weekly.example.org', unreadCount: 2 },
+        ]);
+    });
+
+    it('attributes a manual forward to its original sender', async () => {
+        const user = await server.createUser();
+        const text = [
+            '---------- Forwarded message ---------',
+            'From: Editor <editor@example.org>',
+            'Date: Mon, Jan 4, 2027 at 9:00 AM',
+            'Subject: Weekly',
+            'To: <reader@example.org>',
+            '',
+            'The gauge read four metres.',
+        ].join('\n');
+
+        await receiveNewsletter(user, {
+            from: user.email,
+            subject: 'Fwd: Weekly',
+            text,
+            html: undefined,
+        });
+
+        expect(await fetchItemTitles(user)).toEqual(['Weekly']);
+        expect(await fetchSources(user)).toMatchObject([{ url: 'editor@example.org' }]);
+    });
+
+    it('adds an item for each newsletter forwarded as an attachment', async () => {
+        const user = await server.createUser();
+        const attachments = ['Rain', 'Snow'].map((name) => ({
+            filename: `${name}.eml`,
+            content: `From: ${name} <${name}@example.org>\r\nSubject: Forecast\r\n\r\nAll day.`,
+        }));
+
+        await receiveNewsletter(user, { from: user.email, attachments });
+
+        expect(await fetchSources(user)).toMatchObject([
+            { title: 'Rain', unreadCount: 1 },
+            { title: 'Snow', unreadCount: 1 },
+        ]);
+    });
+
+    it('archives the mail of a muted newsletter on arrival', async () => {
+        const user = await server.createUser();
+        await receiveNewsletter(user);
+        const { sourceId } = await openNewestItem(user);
+        await user.api.patch(`/sources/${sourceId}`).send({ muted: true }).expect(200);
+
+        await receiveNewsletter(user, { subject: 'Low water' });
+
+        expect(await fetchItemTitles(user, 'archived')).toEqual(['Low water']);
+    });
+
+    it('keeps the title that the user gave a newsletter', async () => {
+        const user = await server.createUser();
+        await receiveNewsletter(user);
+        const { sourceId } = await openNewestItem(user);
+        await user.api.patch(`/sources/${sourceId}`).send({ title: 'Hydrology' }).expect(200);
+
+        await receiveNewsletter(user, { subject: 'Low water' });
+
+        expect(await openNewestItem(user)).toMatchObject({
+            title: 'Low water',
+            sourceTitle: 'Hydrology',
+        });
+    });
+
+    it('stores the web address in List-Unsubscribe', async () => {
+        const user = await server.createUser();
+        const unsubscribeUrl = 'https://example.org/leave?reader=1';
+
+        await receiveNewsletter(user, {
+            headers: { 'List-Unsubscribe': `<mailto:leave@example.org>, <${unsubscribeUrl}>` },
+        });
+
+        expect(await fetchSources(user)).toMatchObject([{ unsubscribeUrl }]);
+    });
+});
+
+describe('files', () => {
+    it('stores an inline image', async () => {
+        const user = await server.createUser();
+
+        await receiveNewsletter(user, {
+            html: '<p>The weir at noon.</p><img src="cid:weir" alt="The weir">',
+            attachments: [{ cid: 'weir', filename: 'weir.jpg', content: await createImage() }],
+        });
+
+        expect((await openNewestItem(user)).html).toContain('src="/images/');
+    });
+
+    it('keeps one raw message with its item', async () => {
+        const user = await server.createUser();
+
+        await receiveNewsletter(user);
+
+        const { id } = await openNewestItem(user);
+        expect(await listRawMessages(user)).toEqual([path.join('items', id, 'original.eml')]);
+    });
+
+    it('deletes the raw message with its item', async () => {
+        const user = await server.createUser();
+        await receiveNewsletter(user);
+
+        await user.api.delete(`/items/${(await openNewestItem(user)).id}`).expect(204);
+        await server.runDueJobs();
+
+        expect(await listRawMessages(user)).toEqual([]);
+    });
+});
+
+describe('faults', () => {
+    it('shows mail that cannot be extracted as a failed item', async () => {
+        const user = await server.createUser();
+
+        await receiveNewsletter(user, { html: '<div>'.repeat(600) });
+
+        expect(await fetchItems(user)).toMatchObject([
+            { title: 'High water', sourceTitle: 'River Weekly', failureCause: 'too_deeply_nested' },
+        ]);
+    });
+
+    it('shows mail as a failed item once the extractor has thrown three times', async () => {
+        const user = await server.createUser();
+        vi.spyOn(server.context.extractionPool, 'runTask').mockRejectedValue(new Error('Fault'));
+
+        await receiveNewsletter(user);
+        await runRetries();
+        await runRetries();
+
+        expect(await fetchItems(user)).toMatchObject([{ failureCause: 'internal_error' }]);
+    });
+
+    it('completes the same item when an interrupted job runs again', async () => {
+        const user = await server.createUser();
+        const itemsDirectory = path.join(getUserDirectory(server.context.config, user.id), 'items');
+        await writeDataFile(itemsDirectory, Buffer.from('A file at the path of the directory'));
+        await receiveNewsletter(user);
+        const { id } = await openNewestItem(user);
+        await rm(itemsDirectory);
+
+        await runRetries();
+
+        expect(await fetchItems(user)).toMatchObject([{ id, status: 'ready' }]);
+    });
+});
