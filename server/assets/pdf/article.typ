@@ -5,7 +5,7 @@
 #let head-overhang = handwriting-margin - side-margin
 
 #let render-opener(article, section) = {
-  let title-size = if article.title.clusters().len() > 70 { 18pt } else { 23pt }
+  let title-size = 23pt * article.titleScale
   set par(justify: false)
   show heading: set par(leading: 0.5 * title-size)
   show heading: set block(above: 14pt, below: 15pt)
@@ -39,10 +39,12 @@
   blocks
 }
 
-#let render-original-preview(original) = block(height: 1fr, layout(size => box(
-  stroke: hairline,
-  image(original.path, page: 1, width: size.width, height: size.height, fit: "contain"),
-)))
+#let render-original-preview(original) = block(height: 1fr, layout(size => {
+  let first-page = image.with(original.path, page: 1)
+  let natural-size = measure(first-page())
+  let ratio = calc.min(size.width / natural-size.width, size.height / natural-size.height)
+  block(stroke: hairline, outset: 0.5pt, first-page(width: natural-size.width * ratio))
+}))
 
 #let render-original-pages(original, running-title) = {
   let header = pad(x: side-margin, render-running-head(running-title))

@@ -21,7 +21,7 @@
   inset: 0.8em,
   radius: 2pt,
   fill: luma(242),
-  text(size: 0.86em, render-code({
+  text(size: 0.86em, dir: ltr, render-code({
     set par(justify: false, first-line-indent: 0pt, leading: 0.75em, spacing: 0.75em)
     for line in node.lines {
       let indent = line.indent * 0.6em
@@ -50,11 +50,21 @@
     stroke: (_, y) => (top: if y in (0, node.headerRowCount) { rule } else { hairline }),
     ..if header-cells.len() > 0 { (table.header(..header-cells.map(render-cell)),) },
     ..body-cells.map(render-cell),
-    table.hline(y: node.rowCount, stroke: rule),
+    table.hline(y: calc.max(..node.cells.map(cell => cell.rowIndex + cell.rowSpan)), stroke: rule),
   )
 })
 
 #let get-start-side() = if text.dir == rtl { "right" } else { "left" }
+
+// An item that starts with a figure, a table or code has its number above it, and no bullet.
+#let add-marker(blocks, marker, is-ordered) = {
+  if "children" in blocks.at(0, default: (:)) {
+    blocks.first().children.insert(0, marker)
+  } else if is-ordered {
+    blocks.insert(0, (type: "heading", level: 4, children: (marker,)))
+  }
+  blocks
+}
 
 // Typst's own lists are grids, which lay out their text several times. These markers are inline.
 #let render-list(node, render-blocks) = context {
@@ -63,9 +73,7 @@
   set par(first-line-indent: 0pt, spacing: 1.1em)
   let items = for (index, item) in node.items.enumerate() {
     let value = if node.ordered { str(node.start + index) + "." } else { "•" }
-    if "children" not in item.at(0, default: (:)) { item.insert(0, (type: "paragraph", children: ())) }
-    item.first().children.insert(0, (type: "listMarker", value: value, width: indent))
-    render-blocks(item)
+    render-blocks(add-marker(item, (type: "listMarker", value: value, width: indent), node.ordered))
   }
   block(width: 100%, spacing: 1.4em, inset: ((get-start-side()): indent), items)
 }

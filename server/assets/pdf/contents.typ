@@ -2,6 +2,8 @@
 #import "runningHead.typ": render-running-head
 #import "theme.typ": *
 
+#let max-divider-entry-count = 5
+
 #let render-entry(article) = {
   let target = label(article.id)
   let title = text(size: 11pt, weight: 600, lang: article.language, article.title)
@@ -40,11 +42,17 @@
 })
 
 #let render-divider(section) = page(header: render-running-head(none), {
-  v(56pt)
+  v(1fr)
   block(below: 30pt, render-art(section.artSvg, 128pt))
-  show heading: set par(leading: 15pt)
-  [#heading(level: 1, text(size: 30pt, section.title)) #label(section.id)]
+  show heading: set par(leading: 15pt * section.titleScale)
+  [#heading(level: 1, text(size: 30pt * section.titleScale, section.title)) #label(section.id)]
   block(above: 16pt, below: 24pt, render-label(section.summary))
   block(below: 8pt, line(length: 100%, stroke: rule))
-  section.articles.map(render-entry).join()
+  let listed-count = calc.min(section.articles.len(), max-divider-entry-count)
+  section.articles.slice(0, listed-count).map(render-entry).join()
+  if listed-count < section.articles.len() {
+    let remaining-count = section.articles.len() - listed-count
+    block(above: 10pt, link(<contents>, render-detail[and #remaining-count more in the contents]))
+  }
+  v(2fr)
 })

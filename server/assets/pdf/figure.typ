@@ -2,7 +2,10 @@
 #import "theme.typ": *
 
 #let points-per-pixel = 0.6pt
-#let max-image-height = 0.62 * text-height
+#let max-photo-height = 0.6 * text-height
+// An infographic or a phone screenshot is illegible unless it takes most of a page.
+#let max-tall-image-height = 0.85 * text-height
+#let min-tall-aspect-ratio = 1.6
 
 #let render-caption(caption) = {
   set text(font: sans-fonts, size: 7.8pt, fill: muted)
@@ -18,6 +21,7 @@
 
 #let render-figure(node) = {
   let (path, width, height) = node.image
+  let max-image-height = if height / width < min-tall-aspect-ratio { max-photo-height } else { max-tall-image-height }
   let printed-width = calc.min(
     width * points-per-pixel,
     node.maxWidthEm * body-size,

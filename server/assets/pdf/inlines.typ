@@ -36,8 +36,8 @@
   } else if inline.type == "lineBreak" {
     linebreak()
   } else if inline.type == "listMarker" {
-    h(-inline.width) + box(width: inline.width, text(fill: accent, inline.value)) + sym.wj
+    h(-inline.width) + box(width: inline.width, text(font: sans-fonts, size: 0.9em, style: "normal", fill: accent, inline.value))
   } else if inline.type == "endMark" {
-    sym.space.nobreak + sym.wj + box(square(size: 0.5em, fill: accent))
+    sym.space.nobreak + box(inset: (x: 0.15em), square(size: 0.5em, fill: accent))
   }
 }

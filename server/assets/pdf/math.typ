@@ -21,6 +21,8 @@
 #let under-functions = ("‾": math.underline, "_": math.underline, "―": math.underline, "⏟": math.underbrace)
 #let prime-counts = ("′": 1, "'": 1, "″": 2, "′′": 2, "‴": 3, "′′′": 3)
 #let fences = "()[]{}|‖∣∥⟨⟩⌊⌋⌈⌉".clusters()
+#let relations = regex("[=<>≤≥≈≡≠⇒]")
+#let min-legible-scale = 0.75
 #let invisible-operators = regex("[\u{2061}-\u{2064}]")
 
 #let get-text(node) = if type(node) == str { node } else { node.children.map(get-text).sum(default: "") }
@@ -56,16 +58,24 @@
   else { math.attach(math.limits(base), b: mark) }
 }
 
+// Aligned equations also arrive as a table, with the relation at the start of the second column.
+#let render-matrix(rows, render-node) = {
+  let cell-rows = rows.map(row => row.children).filter(cells => cells.len() > 0)
+  let is-aligned = cell-rows.any(cells => get-text(cells.at(1, default: "")).starts-with(relations))
+  let rendered-rows = cell-rows.map(cells => {
+    let parts = cells.map(render-node)
+    if is-aligned { (math.display(parts.join($&$.body)),) } else { parts }
+  })
+  math.mat(delim: none, row-gap: 0.45em, column-gap: 0.8em, ..rendered-rows)
+}
+
 #let render-node(node) = {
   if type(node) == str { return [#node.trim()] }
   let (tag, attributes, children) = node
   if tag in ("mi", "mo") { return render-token(node) }
   if tag in ("mn", "mtext", "ms") { return [#get-text(node)] }
   if tag == "mspace" { return render-space(attributes.at("width", default: "0em")) }
-  if tag == "mtable" {
-    let rows = children.filter(row => row.children.len() > 0)
-    return math.mat(delim: none, row-gap: 0.45em, column-gap: 0.8em, ..rows.map(row => row.children.map(render-node)))
-  }
+  if tag == "mtable" { return render-matrix(children, render-node) }
 
   let parts = children.map(render-node)
   let (first, second, third, ..) = parts + ([], [], [])
@@ -92,16 +102,39 @@
 
 #let shrink-to-width(body, max-width) = {
   let width = measure(body).width
-  if width <= max-width { return body }
+  if width <= max-width or max-width <= 0pt { return body }
   box(scale(max-width / width * 100%, reflow: true, box(width: width, body)))
 }
 
 #let render-row(nodes) = render-node((tag: "mrow", attributes: (:), children: nodes))
 
-#let render-inline-math(nodes, max-width) = context {
-  shrink-to-width(math.equation(render-row(nodes)), max-width.to-absolute())
+// Splits a row after each of its top-level operators.
+#let split-terms(nodes) = {
+  while nodes.len() == 1 and type(nodes.first()) != str and nodes.first().tag in ("mrow", "mstyle") {
+    nodes = nodes.first().children
+  }
+  let terms = ((),)
+  for node in nodes {
+    terms.last().push(node)
+    let value = get-text(node)
+    if value in ("+", "−", ",") or value.starts-with(relations) { terms.push(()) }
+  }
+  terms
 }
 
+// A formula that is slightly too wide is reduced. A wider one continues on the next line.
+#let fit-formula(nodes, max-width, is-display: false) = {
+  let formula = math.equation(block: is-display, render-row(nodes))
+  if measure(formula).width * min-legible-scale <= max-width {
+    return shrink-to-width(formula, max-width)
+  }
+  let terms = split-terms(nodes).map(term => math.equation(render-row(term)))
+  terms.map(term => shrink-to-width(term, max-width)).join(" ")
+}
+
+#let render-inline-math(nodes, max-width) = context fit-formula(nodes, max-width.to-absolute())
+
 #let render-display-math(nodes) = block(width: 100%, spacing: block-spacing, layout(size => {
-  align(center, shrink-to-width(math.equation(block: true, render-row(nodes)), size.width))
+  set par(justify: false)
+  align(center, fit-formula(nodes, size.width, is-display: true))
 }))

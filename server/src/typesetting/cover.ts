@@ -4,7 +4,7 @@ import { formatArticleCount, formatShortDate } from './issueLabels.js';
 import type { CoverRequest } from './typesettingTasks.js';
 import { compileSvg } from './typstCompiler.js';
 
-const COVER_WIDTH_PIXELS = 1200;
+const COVER_SIZE_PIXELS = { width: 1200, height: 1600 };
 const COVER_JPEG_QUALITY = 85;
 
 /** The data of assets/pdf/cover.typ. */
@@ -26,7 +26,7 @@ export function createCover({ number, date, itemCount, partNumber }: CoverReques
 export async function renderCoverImage(request: CoverRequest): Promise<Uint8Array> {
     const svg = compileSvg({ templateName: 'coverDocument.typ', data: createCover(request) });
     return sharp(Buffer.from(svg))
-        .resize(COVER_WIDTH_PIXELS)
+        .resize(COVER_SIZE_PIXELS)
         .flatten({ background: 'white' })
         .jpeg({ quality: COVER_JPEG_QUALITY })
         .toBuffer();

@@ -3,62 +3,69 @@ import sharp from 'sharp';
 import { listArticleImages } from '../articles/articleImages.js';
 import type { ArticleTree } from '../articles/articleTree.js';
 
-const REDUCED_WIDTHS_PIXELS = [1200, 900, 640, 400, 240];
-const REDUCED_JPEG_QUALITY = 65;
+const MIN_REDUCED_WIDTH_PIXELS = 100;
+const REDUCTION_FACTOR = 0.75;
+const REDUCED_JPEG_QUALITY = 70;
+
+// Each image is read once, so the cache would only retain memory.
+sharp.cache(false);
 
 export interface LoadedImage {
     src: string;
     bytes: Buffer;
     /** Taken from the bytes, never from the file name. */
     extension: 'jpg' | 'png';
+    /** In pixels, before any downscaling, which does not change the printed size. */
     width: number;
     height: number;
 }
 
-/**
- * Returns the distinct images of `tree`, downscaled if together they exceed `maxTotalBytes`.
- * An image whose file is missing or damaged is omitted.
- */
+/** Returns the distinct `src` values of the images in `tree`. */
+export function listImageSources(tree: ArticleTree): string[] {
+    return [...new Set(listArticleImages(tree).map(({ src }) => src))];
+}
+
+/** Downscales an image over `maxImageBytes`, and omits one whose file is missing or damaged. */
 export async function loadImages(
-    tree: ArticleTree,
+    sources: string[],
     imagePathsBySrc: Record<string, string>,
-    maxTotalBytes: number,
+    maxImageBytes: number,
 ): Promise<LoadedImage[]> {
-    const sources = [...new Set(listArticleImages(tree).map(({ src }) => src))];
-    const images = await collectImages(sources.map((src) => readImage(src, imagePathsBySrc[src])));
-    const totalBytes = sumBytes(images);
-    if (totalBytes <= maxTotalBytes) return images;
-    const ratio = maxTotalBytes / totalBytes;
-    return collectImages(images.map((image) => reduceImage(image, image.bytes.length * ratio)));
-}
-
-export function sumBytes(files: { bytes: Uint8Array }[]): number {
-    return files.reduce((sum, { bytes }) => sum + bytes.length, 0);
-}
-
-async function collectImages(promises: Promise<LoadedImage | null>[]): Promise<LoadedImage[]> {
-    const images = await Promise.all(promises.map((promise) => promise.catch(() => null)));
+    const images = await Promise.all(
+        sources.map((src) => loadImage(src, imagePathsBySrc[src], maxImageBytes).catch(() => null)),
+    );
     return images.filter((image) => image !== null);
 }
 
-async function readImage(src: string, path: string | undefined): Promise<LoadedImage | null> {
+async function loadImage(
+    src: string,
+    path: string | undefined,
+    maxBytes: number,
+): Promise<LoadedImage | null> {
     if (!path) return null;
     const bytes = await readFile(path);
     const { format, width, height } = await sharp(bytes).metadata();
     if (format !== 'jpeg' && format !== 'png') return null;
-    return { src, bytes, extension: format === 'png' ? 'png' : 'jpg', width, height };
+    const image: LoadedImage = {
+        src,
+        bytes,
+        extension: format === 'png' ? 'png' : 'jpg',
+        width,
+        height,
+    };
+    return bytes.length <= maxBytes ? image : reduceImage(image, maxBytes);
 }
 
 async function reduceImage(image: LoadedImage, maxBytes: number): Promise<LoadedImage | null> {
-    for (const width of REDUCED_WIDTHS_PIXELS) {
-        const { data: bytes, info } = await sharp(image.bytes)
-            .resize({ width, withoutEnlargement: true })
+    let width = Math.floor(image.width * Math.sqrt(maxBytes / image.bytes.length));
+    while (width >= MIN_REDUCED_WIDTH_PIXELS) {
+        const bytes = await sharp(image.bytes)
+            .resize(width)
             .flatten({ background: 'white' })
             .jpeg({ quality: REDUCED_JPEG_QUALITY })
-            .toBuffer({ resolveWithObject: true });
-        if (bytes.length <= maxBytes) {
-            return { ...image, bytes, extension: 'jpg', width: info.width, height: info.height };
-        }
+            .toBuffer();
+        if (bytes.length <= maxBytes) return { ...image, bytes, extension: 'jpg' };
+        width = Math.floor(width * REDUCTION_FACTOR);
     }
     return null;
 }

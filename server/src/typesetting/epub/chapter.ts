@@ -4,9 +4,10 @@ import type { ArticleTree } from '../../articles/articleTree.js';
 import { parseArticleHtml } from '../../articles/parseArticleHtml.js';
 import { renderArticleHtml } from '../../articles/renderArticleHtml.js';
 import { getArticleLocale } from '../articleLocale.js';
+import { findMaxImageBytes, readFileSizes } from '../imageBudget.js';
 import type { IssueArticle } from '../issueContent.js';
 import { formatByline } from '../issueLabels.js';
-import { loadImages } from '../loadImages.js';
+import { listImageSources, loadImages, type LoadedImage } from '../loadImages.js';
 import { getOriginalAddress } from '../originalAddress.js';
 import { readPlainParagraphs } from '../plainParagraphs.js';
 import { createXhtmlFile, escapeXml, type EpubFile } from './xhtml.js';
@@ -27,8 +28,9 @@ interface ChapterRequest {
     article: IssueArticle;
     sectionTitle: string;
     imagePathsBySrc: Record<string, string>;
-    /** Images are downscaled to keep the chapter within this size. */
-    maxBytes: number;
+    /** Images are downscaled to stay within both limits. */
+    maxChapterBytes: number;
+    maxImageBytes: number;
 }
 
 export async function createChapter(request: ChapterRequest): Promise<Chapter> {
@@ -58,15 +60,26 @@ function readArticleTree(html: string): ArticleTree {
     }
 }
 
+async function loadChapterImages(
+    tree: ArticleTree,
+    request: ChapterRequest,
+): Promise<LoadedImage[]> {
+    const { article, imagePathsBySrc, maxChapterBytes, maxImageBytes } = request;
+    const sources = listImageSources(tree);
+    const imageSizes = await readFileSizes(sources.flatMap((src) => imagePathsBySrc[src] ?? []));
+    const availableBytes = maxChapterBytes - Buffer.byteLength(article.html);
+    const maxBytes = Math.min(maxImageBytes, findMaxImageBytes(imageSizes, availableBytes));
+    return loadImages(sources, imagePathsBySrc, maxBytes);
+}
+
 async function embedImages(
     sourceTree: ArticleTree,
-    { id, article, imagePathsBySrc, maxBytes }: ChapterRequest,
+    request: ChapterRequest,
 ): Promise<{ tree: ArticleTree; images: EpubFile[] }> {
-    const maxImageBytes = maxBytes - Buffer.byteLength(article.html);
-    const loadedImages = await loadImages(sourceTree, imagePathsBySrc, maxImageBytes);
+    const loadedImages = await loadChapterImages(sourceTree, request);
     const images = loadedImages.map((image, index) => ({
         ...image,
-        name: `${id}-image-${index + 1}.${image.extension}`,
+        name: `${request.id}-image-${index + 1}.${image.extension}`,
     }));
     // Without width and height, an e-reader keeps the proportions when it fits an image to a page.
     const tree = replaceArticleImages(sourceTree, ({ src, alt }) => {

@@ -1,4 +1,3 @@
-import { sumBytes } from '../loadImages.js';
 import type { Chapter } from './chapter.js';
 import type { EpubSection } from './issuePages.js';
 
@@ -45,5 +44,5 @@ function groupChapters(chapters: Chapter[], maxGroupBytes: number): Chapter[][] 
 
 function estimateChapterBytes({ page, images }: Chapter): number {
     const overheadBytes = CHAPTER_OVERHEAD_BYTES + images.length * IMAGE_OVERHEAD_BYTES;
-    return sumBytes([page, ...images]) + overheadBytes;
+    return [page, ...images].reduce((sum, { bytes }) => sum + bytes.length, overheadBytes);
 }

@@ -1,8 +1,8 @@
 import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import pMap from 'p-map';
-import sharp from 'sharp';
-import { renderDividerArtSvg } from '../coverArt.js';
+import { renderDividerArtPng } from '../coverArt.js';
+import { findMaxImageBytes, readFileSizes } from '../imageBudget.js';
 import type { IssueContent } from '../issueContent.js';
 import { normalizeContent } from '../normalizeContent.js';
 import type { TypesetEpubRequest, TypesetEpubResult } from '../typesettingTasks.js';
@@ -12,8 +12,7 @@ import type { EpubSection } from './issuePages.js';
 import { getMaxChapterBytes, splitSections } from './splitSections.js';
 
 /** The archive is built in memory, so images are downscaled beyond this size. */
-const MAX_ISSUE_BYTES = 400_000_000;
-const DIVIDER_ART_WIDTH_PIXELS = 400;
+const MAX_TOTAL_IMAGE_BYTES = 400_000_000;
 
 export async function typesetEpub(request: TypesetEpubRequest): Promise<TypesetEpubResult> {
     const { outputDirectory, maxPartBytes } = request;
@@ -40,27 +39,27 @@ export async function typesetEpub(request: TypesetEpubRequest): Promise<TypesetE
 
 async function createSections(content: IssueContent, maxPartBytes: number): Promise<EpubSection[]> {
     const { imagePathsBySrc } = content;
-    const articleCount = content.sections.flatMap(({ articles }) => articles).length;
-    const maxBytes = Math.min(getMaxChapterBytes(maxPartBytes), MAX_ISSUE_BYTES / articleCount);
+    const imageSizes = await readFileSizes(Object.values(imagePathsBySrc));
+    const limits = {
+        maxChapterBytes: getMaxChapterBytes(maxPartBytes),
+        maxImageBytes: findMaxImageBytes(imageSizes, MAX_TOTAL_IMAGE_BYTES),
+    };
     const sections: EpubSection[] = [];
     for (const [sectionIndex, { title, articles }] of content.sections.entries()) {
         const sectionId = `section-${sectionIndex + 1}`;
         const requests = articles.map((article, articleIndex) => {
             const id = `${sectionId}-article-${articleIndex + 1}`;
-            return { id, article, sectionTitle: title, imagePathsBySrc, maxBytes };
+            return { id, article, sectionTitle: title, imagePathsBySrc, ...limits };
         });
         sections.push({
             title,
             dividerName: `${sectionId}.xhtml`,
-            art: { name: `${sectionId}.png`, bytes: await renderDividerArt(content, sectionIndex) },
+            art: {
+                name: `${sectionId}.png`,
+                bytes: await renderDividerArtPng(content.number, sectionIndex),
+            },
             chapters: await pMap(requests, createChapter, { concurrency: 1 }),
         });
     }
     return sections;
-}
-
-/** Kindle does not show SVG reliably. */
-function renderDividerArt(content: IssueContent, sectionIndex: number): Promise<Buffer> {
-    const svg = renderDividerArtSvg(content.number, sectionIndex);
-    return sharp(Buffer.from(svg)).resize(DIVIDER_ART_WIDTH_PIXELS).removeAlpha().png().toBuffer();
 }

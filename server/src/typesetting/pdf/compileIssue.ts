@@ -3,23 +3,19 @@ import { renderDividerArtSvg } from '../coverArt.js';
 import type { IssueArticle, IssueContent } from '../issueContent.js';
 import { formatIssueSummary, formatIssueTitle, formatTotals } from '../issueLabels.js';
 import { compilePdf } from '../typstCompiler.js';
-import { addLineBreaks } from './lineBreaks.js';
+import { fitTitle } from './fitTitle.js';
 import type { PreparedArticle } from './prepareArticle.js';
 
-const DIVIDER_LINE_WIDTH_EM = 11.5;
-
-/** Returns the PDF of `content`, with those of its articles that are in `preparedArticles`. */
-export function compileIssue(
-    content: IssueContent,
-    preparedArticles: Map<IssueArticle, PreparedArticle>,
-): Buffer {
-    const articles = [...preparedArticles.keys()];
+/** `preparedArticles` has one entry for each article of `content`, in reading order. */
+export function compileIssue(content: IssueContent, preparedArticles: PreparedArticle[]): Buffer {
+    const articles = content.sections.flatMap((section) => section.articles);
+    const remainingArticles = preparedArticles.map(({ data }) => data);
     const sections = content.sections.map((section, sectionIndex) => ({
+        ...fitTitle(section.title),
         id: `section-${sectionIndex}`,
-        title: addLineBreaks(section.title, DIVIDER_LINE_WIDTH_EM),
         summary: formatTotals(section.articles),
         artSvg: renderDividerArtSvg(content.number, sectionIndex),
-        articles: section.articles.flatMap((article) => preparedArticles.get(article)?.data ?? []),
+        articles: remainingArticles.splice(0, section.articles.length),
     }));
     return compilePdf({
         templateName: 'issueDocument.typ',
@@ -29,6 +25,6 @@ export function compileIssue(
             cover: createCover({ ...content, itemCount: articles.length }),
             sections,
         },
-        files: [...preparedArticles.values()].flatMap(({ files }) => files),
+        files: preparedArticles.flatMap(({ files }) => files),
     });
 }

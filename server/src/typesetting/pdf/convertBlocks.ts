@@ -2,6 +2,7 @@ import { getBlockText, getInlineText } from '../../articles/articleText.js';
 import type { Block, Inline } from '../../articles/articleTree.js';
 import { convertInlines, convertMath, type InlineContext } from './convertInlines.js';
 import { addLineBreaks, LINE_WIDTH_EM } from './lineBreaks.js';
+import { canFloat, isShortTable } from './pageBreaks.js';
 import type { CodeLine, PdfBlock, PdfImage } from './pdfTree.js';
 import { getCellWidthEm, layOutTable } from './tableLayout.js';
 
@@ -9,11 +10,8 @@ const CONTAINER_INDENT_EM = 2.5;
 const HEADING_SCALE = 1.45;
 const MAX_BOLD_HEADING_LENGTH = 90;
 const MAX_CODE_INDENT = 32;
-const MAX_SHORT_TABLE_ROW_COUNT = 9;
-const MAX_SHORT_TABLE_LENGTH = 400;
+const CODE_CHARACTER_WIDTH_EM = 0.45;
 const TAB_SPACES = '    ';
-/** About the text that a figure passes when it moves to the top or bottom of its page. */
-const FLOAT_CLEARANCE_CHARACTERS = 600;
 
 export interface BlockContext extends InlineContext {
     imagesBySrc: Map<string, PdfImage>;
@@ -29,7 +27,7 @@ export function convertBlocks(blocks: Block[], context: BlockContext): PdfBlock[
 export function convertTopLevelBlocks(blocks: Block[], context: BlockContext): PdfBlock[] {
     return blocks.flatMap((block, index) =>
         block.type === 'figure'
-            ? convertFigure(block, context, isAmidText(blocks, index))
+            ? convertFigure(block, context, canFloat(blocks, index))
             : convertBlock(block, context),
     );
 }
@@ -85,6 +83,7 @@ function convertCodeLine(line: string, { lineWidthEm }: BlockContext): CodeLine 
     const text = expandedLine.trimStart();
     const maxIndent = Math.max(0, (MAX_CODE_INDENT * lineWidthEm) / LINE_WIDTH_EM);
     const indent = Math.min(expandedLine.length - text.length, maxIndent);
+    if (indent + text.length <= lineWidthEm / CODE_CHARACTER_WIDTH_EM) return { indent, text };
     // The greatest indent leaves half of the line.
     return { indent, text: addLineBreaks(text, lineWidthEm / 2) };
 }
@@ -110,7 +109,7 @@ function convertTable(table: BlockOfType<'table'>, context: BlockContext): PdfBl
     return layOutTable(table.rows, context.lineWidthEm).map((layout, index) => ({
         ...layout,
         type: 'table',
-        isBreakable: !isShortTable(table, context),
+        isBreakable: context.lineWidthEm < LINE_WIDTH_EM || !isShortTable(table),
         caption: index === 0 ? convertInlines(table.caption, context) : [],
         cells: layout.cells.map((cell) => ({
             ...cell,
@@ -121,33 +120,4 @@ function convertTable(table: BlockOfType<'table'>, context: BlockContext): PdfBl
             }),
         })),
     }));
-}
-
-/** A short table is kept on one page, so it must be certain to fit on one. */
-function isShortTable(table: BlockOfType<'table'>, { lineWidthEm }: BlockContext): boolean {
-    const blocks = table.rows.flat().flatMap((cell) => cell.blocks);
-    const text = getBlockText(table);
-    return (
-        lineWidthEm === LINE_WIDTH_EM &&
-        table.rows.length <= MAX_SHORT_TABLE_ROW_COUNT &&
-        text.length <= MAX_SHORT_TABLE_LENGTH &&
-        blocks.length <= table.rows.flat().length &&
-        blocks.every((block) => block.type === 'paragraph' && !getBlockText(block).includes('\n'))
-    );
-}
-
-function isAmidText(blocks: Block[], figureIndex: number): boolean {
-    return [-1, 1].every((step) => {
-        let textLength = 0;
-        for (
-            let index = figureIndex + step;
-            textLength < FLOAT_CLEARANCE_CHARACTERS;
-            index += step
-        ) {
-            const block = blocks[index];
-            if (block?.type !== 'paragraph') return false;
-            textLength += getInlineText(block.children).length;
-        }
-        return true;
-    });
 }

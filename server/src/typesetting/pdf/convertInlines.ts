@@ -1,12 +1,17 @@
 import { getInlineText } from '../../articles/articleText.js';
 import type { Footnote, Inline, MathExpression, MathNode } from '../../articles/articleTree.js';
-import { addLineBreaks, LINE_WIDTH_EM } from './lineBreaks.js';
+import {
+    addLineBreaks,
+    estimateLongestTokenWidthEm,
+    LINE_WIDTH_EM,
+    ZERO_WIDTH_SPACE,
+} from './lineBreaks.js';
 import type { PdfInline } from './pdfTree.js';
 
 /** A longer note would displace most of its page, so it becomes an endnote. */
 const MAX_FOOTNOTE_LENGTH = 1200;
 /** Deeper formulas exceed Typst's call depth. */
-const MAX_MATH_DEPTH = 16;
+const MAX_MATH_DEPTH = 24;
 const MARKER_SEPARATOR: PdfInline = { type: 'styled', style: 'sup', children: [','] };
 
 export interface Note extends Footnote {
@@ -24,12 +29,17 @@ export interface InlineContext {
 }
 
 export function convertInlines(inlines: Inline[], context: InlineContext): PdfInline[] {
+    // A token that spans several nodes can exceed the line although each of its parts fits.
+    const breaksBetweenNodes =
+        inlines.length > 1 &&
+        estimateLongestTokenWidthEm(getInlineText(inlines)) > context.lineWidthEm;
     return inlines.flatMap((inline, index) => {
         const converted = convertInline(inline, context);
         // Markers 1 and 2 would otherwise read as 12.
         const isAdjacentMarker =
             inline.type === 'footnoteReference' && inlines[index - 1]?.type === inline.type;
-        return isAdjacentMarker ? [MARKER_SEPARATOR, converted] : [converted];
+        if (isAdjacentMarker) return [MARKER_SEPARATOR, ZERO_WIDTH_SPACE, converted];
+        return breaksBetweenNodes ? [converted, ZERO_WIDTH_SPACE] : [converted];
     });
 }
 

@@ -1,15 +1,15 @@
 /** Equals `line-width` in assets/pdf/theme.typ. */
 export const LINE_WIDTH_EM = 33;
 
-const ZERO_WIDTH_SPACE = '\u200B';
+export const ZERO_WIDTH_SPACE = '\u200B';
 /** Text in which Typst may find no break: no space, and no script that breaks without spaces. */
 const TOKEN_PATTERN =
     /[^ \n\u200B\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}\p{sc=Hangul}\p{sc=Thai}]+/gu;
 /** Wider tokens, such as URLs, leave gaps in justified text unless they break at separators. */
 const MAX_UNBROKEN_WIDTH_EM = 12;
 const AFTER_SEPARATOR_PATTERN = /(?<=[/\\._=&?:,(\u00A0])(?=\p{Letter})/u;
-/** Between characters, except inside a combining sequence or a joined emoji. */
-const CHARACTER_BOUNDARY_PATTERN = /(?<!\u200D)(?!\p{Mark}|\p{Emoji_Modifier}|\u200D)/u;
+/** A character with its combining marks, or a joined emoji. `Intl.Segmenter` is quadratic. */
+const CHARACTER_PATTERN = /.(?:\p{Mark}|\p{Emoji_Modifier}|\u200D.?)*/gsu;
 
 const NARROW_CHARACTER_PATTERN = /[ !"'(),./:;[\]a-ln-vx-z-]/;
 const WIDE_CHARACTER_PATTERN = /[mwMW@%—ЖШЩЮжшщю\u2100-\u{10FFFF}]/u;
@@ -31,15 +31,13 @@ export function estimateLongestTokenWidthEm(text: string): number {
 export function addLineBreaks(text: string, lineWidthEm: number): string {
     return text.replace(TOKEN_PATTERN, (token) => {
         if (estimateWidthEm(token) <= Math.min(MAX_UNBROKEN_WIDTH_EM, lineWidthEm)) return token;
-        return token
-            .split(AFTER_SEPARATOR_PATTERN)
-            .flatMap((part) =>
-                estimateWidthEm(part) <= lineWidthEm
-                    ? part
-                    : part.split(CHARACTER_BOUNDARY_PATTERN),
-            )
-            .join(ZERO_WIDTH_SPACE);
+        const parts = token.split(AFTER_SEPARATOR_PATTERN);
+        return parts.flatMap((part) => splitToFit(part, lineWidthEm)).join(ZERO_WIDTH_SPACE);
     });
+}
+
+function splitToFit(text: string, lineWidthEm: number): string[] {
+    return estimateWidthEm(text) <= lineWidthEm ? [text] : (text.match(CHARACTER_PATTERN) ?? []);
 }
 
 function estimateCharacterWidthEm(character: string): number {

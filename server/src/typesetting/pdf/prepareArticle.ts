@@ -6,35 +6,33 @@ import { parseArticleHtml } from '../../articles/parseArticleHtml.js';
 import { getArticleLocale, type ArticleLocale } from '../articleLocale.js';
 import type { IssueArticle } from '../issueContent.js';
 import { formatByline } from '../issueLabels.js';
-import { loadImages } from '../loadImages.js';
+import { listImageSources, loadImages } from '../loadImages.js';
 import { truncateText } from '../normalizeContent.js';
 import { getOriginalAddress, type OriginalAddress } from '../originalAddress.js';
 import { readPlainParagraphs } from '../plainParagraphs.js';
 import type { TypstFile } from '../typstCompiler.js';
 import { convertBlocks, convertTopLevelBlocks } from './convertBlocks.js';
 import type { Note } from './convertInlines.js';
+import { fitTitle, type FittedTitle } from './fitTitle.js';
 import { addLineBreaks, LINE_WIDTH_EM } from './lineBreaks.js';
 import type { PdfBlock, PdfImage } from './pdfTree.js';
 
-const TITLE_LINE_WIDTH_EM = 13;
 const ENDNOTE_LINE_WIDTH_EM = 28;
 const MAX_RUNNING_TITLE_LENGTH = 70;
-
-/** How an article is printed, from the most faithful form to the one that cannot fail. */
-export type ArticleForm = 'originalPages' | 'formattedText' | 'plainParagraphs';
 
 export interface ArticleRequest {
     /** Unique in the issue. */
     id: string;
     article: IssueArticle;
+    /** How the article is printed, from the most faithful form to the one that cannot fail. */
+    form: 'originalPages' | 'formattedText' | 'plainParagraphs';
     imagePathsBySrc: Record<string, string>;
     maxImageBytes: number;
 }
 
 /** The data of assets/pdf/article.typ. */
-export interface PdfArticle extends ArticleLocale {
+interface PdfArticle extends ArticleLocale, FittedTitle {
     id: string;
-    title: string;
     runningTitle: string;
     byline: string;
     address: OriginalAddress | null;
@@ -48,21 +46,17 @@ export interface PreparedArticle {
     files: TypstFile[];
 }
 
-export async function prepareArticle(
-    request: ArticleRequest,
-    form: ArticleForm,
-): Promise<PreparedArticle> {
-    const { id, article, imagePathsBySrc, maxImageBytes } = request;
+export async function prepareArticle(request: ArticleRequest): Promise<PreparedArticle> {
+    const { id, article, form, imagePathsBySrc, maxImageBytes } = request;
     if (form === 'originalPages' && article.originalPdf) {
         const file = { path: `${id}.pdf`, bytes: await readFile(article.originalPdf.path) };
         const originalPdf = { ...article.originalPdf, path: file.path };
         const data = convertArticle(request, { blocks: [], footnotes: [] }, new Map());
         return { data: { ...data, originalPdf }, files: [file] };
     }
-    const tree = (form === 'plainParagraphs' ? readPlainParagraphs : parseArticleHtml)(
-        article.html,
-    );
-    const images = await loadImages(tree, imagePathsBySrc, maxImageBytes);
+    const readTree = form === 'plainParagraphs' ? readPlainParagraphs : parseArticleHtml;
+    const tree = readTree(article.html);
+    const images = await loadImages(listImageSources(tree), imagePathsBySrc, maxImageBytes);
     const files = images.map((image, index) => ({
         ...image,
         path: `${id}-image-${index}.${image.extension}`,
@@ -83,7 +77,7 @@ function convertArticle(
         ...getArticleLocale(article.language, getArticleText(tree)),
         ...convertTree(id, tree, imagesBySrc),
         id,
-        title: addLineBreaks(article.title, TITLE_LINE_WIDTH_EM),
+        ...fitTitle(article.title),
         runningTitle: addLineBreaks(
             truncateText(article.title, MAX_RUNNING_TITLE_LENGTH),
             LINE_WIDTH_EM,

@@ -25,7 +25,6 @@ export interface TableLayout<Cell = PlacedCell> {
     fontScale: number;
     /** In em of the table's font, padding included. */
     columnWidthsEm: number[];
-    rowCount: number;
     /** Leading rows that are repeated on every page. */
     headerRowCount: number;
     cells: Cell[];
@@ -55,7 +54,6 @@ export function layOutTable(rows: TableCell[][], lineWidthEm: number): TableLayo
     return groupColumns(columns, tableWidthEm).map((group) => ({
         fontScale,
         columnWidthsEm: distributeWidth(group, tableWidthEm),
-        rowCount: rows.length,
         headerRowCount: countHeaderRows(gridCells),
         cells: selectColumns(
             cells,

@@ -1,77 +1,93 @@
 import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
+import pMap from 'p-map';
+import { findMaxImageBytes, readFileSizes } from '../imageBudget.js';
 import type { IssueArticle, IssueContent } from '../issueContent.js';
 import { formatIssueTitle } from '../issueLabels.js';
-import { sumBytes } from '../loadImages.js';
 import { normalizeContent } from '../normalizeContent.js';
 import type { TypesetPdfResult, TypesetRequest } from '../typesettingTasks.js';
 import { compileIssue } from './compileIssue.js';
-import {
-    prepareArticle,
-    type ArticleForm,
-    type ArticleRequest,
-    type PreparedArticle,
-} from './prepareArticle.js';
+import { prepareArticle, type ArticleRequest, type PreparedArticle } from './prepareArticle.js';
 
 /** Leaves room for text and fonts within the reMarkable's import limit of 100 MB. */
 const MAX_EMBEDDED_BYTES = 85_000_000;
-/** Kept for each later article, so that a gallery early in the issue cannot use the whole limit. */
-const RESERVED_BYTES_PER_ARTICLE = 400_000;
+/** Uploaded PDFs cannot be downscaled. Those beyond this total are printed as reflowed text. */
+const MAX_ORIGINAL_PDF_BYTES = 65_000_000;
 
 export async function typesetPdf(request: TypesetRequest): Promise<TypesetPdfResult> {
     const content = normalizeContent(request.content);
     const fallbackErrors: string[] = [];
+    const requests = await createArticleRequests(content);
     // Typst does not say which article failed, so after a failure each is compiled alone first.
-    const bytes = await buildPdf(content, (article) =>
-        prepareArticle(article, 'originalPages'),
-    ).catch(() =>
-        buildPdf(content, (article) => prepareWithFallback(content, article, fallbackErrors)),
+    const bytes = await buildPdf(content, requests, prepareArticle).catch(() =>
+        buildPdf(content, requests, (article) =>
+            prepareWithFallback(content, article, fallbackErrors),
+        ),
     );
     const fileName = `${formatIssueTitle(content)}.pdf`;
     await writeFile(join(request.outputDirectory, fileName), bytes);
     return { fileName, fallbackErrors };
 }
 
-async function buildPdf(
-    content: IssueContent,
-    prepare: (request: ArticleRequest) => Promise<PreparedArticle>,
-): Promise<Buffer> {
+async function createArticleRequests(content: IssueContent): Promise<ArticleRequest[]> {
+    const { imagePathsBySrc } = content;
     const articles = content.sections.flatMap((section) => section.articles);
-    const preparedArticles = new Map<IssueArticle, PreparedArticle>();
-    let remainingBytes = MAX_EMBEDDED_BYTES;
-    for (const [index, article] of articles.entries()) {
-        const reservedBytes = (articles.length - index - 1) * RESERVED_BYTES_PER_ARTICLE;
-        const preparedArticle = await prepare({
-            id: `article-${index}`,
-            article,
-            imagePathsBySrc: content.imagePathsBySrc,
-            maxImageBytes: Math.max(remainingBytes - reservedBytes, RESERVED_BYTES_PER_ARTICLE),
-        });
-        preparedArticles.set(article, preparedArticle);
-        remainingBytes -= sumBytes(preparedArticle.files);
-    }
-    return compileIssue(content, preparedArticles);
+    const originals = await selectOriginals(articles);
+    const imageSizes = await readFileSizes(Object.values(imagePathsBySrc));
+    const maxImageBytes = findMaxImageBytes(imageSizes, MAX_EMBEDDED_BYTES - originals.totalBytes);
+    return articles.map((article, index) => ({
+        id: `article-${index}`,
+        article,
+        form: originals.articles.includes(article) ? 'originalPages' : 'formattedText',
+        imagePathsBySrc,
+        maxImageBytes,
+    }));
 }
 
-/** Returns the most faithful form of the article that compiles, and appends failures to `errors`. */
+/** Returns the uploaded PDFs whose original pages fit within `MAX_ORIGINAL_PDF_BYTES`. */
+async function selectOriginals(
+    candidates: IssueArticle[],
+): Promise<{ articles: IssueArticle[]; totalBytes: number }> {
+    const articles: IssueArticle[] = [];
+    let totalBytes = 0;
+    for (const article of candidates) {
+        if (!article.originalPdf) continue;
+        const [size = 0] = await readFileSizes([article.originalPdf.path]);
+        if (totalBytes + size > MAX_ORIGINAL_PDF_BYTES) continue;
+        articles.push(article);
+        totalBytes += size;
+    }
+    return { articles, totalBytes };
+}
+
+async function buildPdf(
+    content: IssueContent,
+    requests: ArticleRequest[],
+    prepare: (request: ArticleRequest) => Promise<PreparedArticle>,
+): Promise<Buffer> {
+    return compileIssue(
+        content,
+        await pMap(requests, (request) => prepare(request), { concurrency: 1 }),
+    );
+}
+
+/** Returns the most faithful form of the article that compiles; appends failures to `errors`. */
 async function prepareWithFallback(
     content: IssueContent,
     request: ArticleRequest,
     errors: string[],
 ): Promise<PreparedArticle> {
-    const { id, article } = request;
-    const forms: ArticleForm[] = article.originalPdf
-        ? ['originalPages', 'formattedText']
-        : ['formattedText'];
-    for (const form of forms) {
-        try {
-            const preparedArticle = await prepareArticle(request, form);
-            const sections = content.sections.filter(({ articles }) => articles.includes(article));
-            compileIssue({ ...content, sections }, new Map([[article, preparedArticle]]));
-            return preparedArticle;
-        } catch (error) {
-            errors.push(`${id} failed in form=${form}: ${String(error)}`);
-        }
+    const { id, article, form } = request;
+    if (form === 'plainParagraphs') return prepareArticle(request);
+    try {
+        const preparedArticle = await prepareArticle(request);
+        compileIssue({ ...content, sections: [{ title: id, articles: [article] }] }, [
+            preparedArticle,
+        ]);
+        return preparedArticle;
+    } catch (error) {
+        errors.push(`Article id=${id} failed in form=${form}: ${String(error)}`);
+        const nextForm = form === 'originalPages' ? 'formattedText' : 'plainParagraphs';
+        return prepareWithFallback(content, { ...request, form: nextForm }, errors);
     }
-    return prepareArticle(request, 'plainParagraphs');
 }

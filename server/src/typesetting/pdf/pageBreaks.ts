@@ -1,0 +1,39 @@
+import { getBlockText } from '../../articles/articleText.js';
+import type { Block } from '../../articles/articleTree.js';
+
+const MAX_SHORT_TABLE_ROW_COUNT = 9;
+const MAX_SHORT_TABLE_LENGTH = 400;
+/** A floating figure cannot break, so its caption must fit on the page with the image. */
+const MAX_FLOAT_CAPTION_LENGTH = 300;
+/** About the text that a figure passes when it moves to the top or bottom of its page. */
+const FLOAT_CLEARANCE_LENGTH = 600;
+
+/** Whether `table` is certain to fit on one page, so that it can be kept whole. */
+export function isShortTable(table: Extract<Block, { type: 'table' }>): boolean {
+    return (
+        table.rows.length <= MAX_SHORT_TABLE_ROW_COUNT &&
+        getBlockText(table).length <= MAX_SHORT_TABLE_LENGTH &&
+        table.rows.flat().every(({ blocks }) => blocks.length <= 1 && blocks.every(isRunningText))
+    );
+}
+
+/** Whether the figure at `figureIndex` can move without passing a heading or another figure. */
+export function canFloat(blocks: Block[], figureIndex: number): boolean {
+    const figure = blocks[figureIndex];
+    if (!figure || getBlockText(figure).length > MAX_FLOAT_CAPTION_LENGTH) return false;
+    return hasClearance(blocks, figureIndex, -1) && hasClearance(blocks, figureIndex, 1);
+}
+
+function hasClearance(blocks: Block[], figureIndex: number, step: 1 | -1): boolean {
+    let textLength = 0;
+    for (let index = figureIndex + step; textLength < FLOAT_CLEARANCE_LENGTH; index += step) {
+        const block = blocks[index];
+        if (!block || !isRunningText(block)) return false;
+        textLength += getBlockText(block).length;
+    }
+    return true;
+}
+
+function isRunningText(block: Block): boolean {
+    return block.type === 'paragraph' && !getBlockText(block).includes('\n');
+}
