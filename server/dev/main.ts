@@ -10,12 +10,16 @@ import { createTabletControlRouter } from './fakes/tabletClient.fake.js';
 import { createLocalDependencies } from './localSetup.js';
 import { createMailLogRouter, logMessage } from './mailLog.js';
 import { prepareDevConfig } from './prepareDevConfig.js';
+import { startSampleSite } from './sampleSite/startSampleSite.js';
+import { seedDemoAccount } from './seedDemoAccount.js';
 import { startSmtpSink } from './smtpSink.js';
 
 await runEntryPoint(async () => {
     const sink = await startSmtpSink();
     const config = await prepareDevConfig(sink.url);
     sink.onMessage = (message) => logMessage(config, message);
+
+    const sampleSite = await startSampleSite({ host: '127.0.0.1', port: config.port + 1 });
 
     const dependencies = createLocalDependencies(
         config,
@@ -37,6 +41,12 @@ await runEntryPoint(async () => {
         createPushControlRouter(dependencies.pushSender, server.context),
     );
     console.log(`API: ${config.publicUrl}`);
+    console.log(`Inbound mail: smtp://localhost:${server.smtpPort}`);
+    console.log(`Sample site: ${sampleSite.url}`);
+
+    await seedDemoAccount(server, sampleSite.url);
+    controlRouter.get('/dev/ready', (_request, response) => response.end());
+    console.log('The demo account is ready: tap "Continue with Google".');
 
     await waitForShutdownSignal();
     await server.close();
