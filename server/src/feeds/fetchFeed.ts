@@ -47,6 +47,7 @@ export async function fetchFeed(
     context: ServerContext,
     url: string,
 ): Promise<FetchedFeed | FeedFailure> {
+    if (url.length > MAX_FEED_URL_LENGTH) return { status: 'failed', cause: 'invalid_url' };
     try {
         return await parseResource(context, url, await context.fetchUrl(url, REQUEST_HEADERS));
     } catch (error) {
@@ -72,10 +73,10 @@ export async function fetchFeedIfModified(context: ServerContext, feed: Feed): P
             ...(etag && { 'if-none-match': etag }),
             ...(lastModified && { 'if-modified-since': lastModified }),
         });
+        if (!isUnchanged(feed, resource)) return await parseResource(context, url, resource);
         // A new URL is stored only once it has parsed as a feed, which takes a response body.
         if (resource.hasMovedPermanently) return await fetchFeed(context, url);
-        if (isUnchanged(feed, resource)) return { status: 'not_modified' };
-        return await parseResource(context, url, resource);
+        return { status: 'not_modified' };
     } catch (error) {
         return convertToFeedFailure(error);
     }

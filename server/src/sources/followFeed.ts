@@ -5,7 +5,7 @@ import { toSingleLine } from '../database/storableText.js';
 import { discoverFeed } from '../feeds/discoverFeed.js';
 import type { FeedFailure } from '../feeds/feedFailure.js';
 import { findOrCreateFeed, recordPollResult } from '../feeds/feedQueries.js';
-import { feeds, MAX_FEED_URL_LENGTH } from '../feeds/feedTables.js';
+import { feeds } from '../feeds/feedTables.js';
 import { fetchFeed, type FetchedFeed } from '../feeds/fetchFeed.js';
 import { ingestEntries } from '../feeds/ingestEntries.js';
 import { getSiteHost, parseLink } from '../items/parseLink.js';
@@ -29,7 +29,7 @@ export type FollowResult = { status: 'added' | 'already_followed'; sourceId: str
 /** Also reads `feed://example.org/rss` and `feed:https://example.org/rss`. */
 function parseFeedAddress(address: string): string | null {
     const url = parseLink(address.replace(/^\s*feed:\/\/(?!https?:)/i, 'http://'));
-    return url && url.length <= MAX_FEED_URL_LENGTH ? url.replace(/#.*/, '') : null;
+    return url?.replace(/#.*/, '') ?? null;
 }
 
 /** Matches both the URL that a source was followed at and the one that its feed has moved to. */

@@ -3,6 +3,7 @@ import { parseFeedDate } from './parseFeedDate.js';
 
 it.each([
     'Mon, 04 Jan 2027 13:00:00 PST',
+    'Mon, 04 Jan 2027 13:00:00 PST (Pacific Standard Time)',
     'Mon, 04 Jan 2027 21:00:00 GMT',
     'Mon, 04 Jan 2027 21:00:00',
     'Mon,  4 Jan 27 22:00 +0100',

@@ -34,7 +34,8 @@ const OFFSET_BY_ZONE = new Map(
 function parseOffset(zone: string): string {
     const [, sign, hours, minutes = '00'] = NUMERIC_OFFSET_PATTERN.exec(zone) ?? [];
     if (sign && hours) return `${sign}${hours.padStart(2, '0')}${minutes}`;
-    return OFFSET_BY_ZONE.get(zone.trim().toUpperCase()) ?? '+0000';
+    const [abbreviation = ''] = zone.trim().split(' ');
+    return OFFSET_BY_ZONE.get(abbreviation.toUpperCase()) ?? '+0000';
 }
 
 /** Reads an ISO 8601 or RFC 822 date. `Date` alone would also accept text such as `issue 5`. */
