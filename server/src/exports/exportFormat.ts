@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { toStorableText } from '../database/storableText.js';
 import { highlightContentSchema } from '../highlights/highlightSchemas.js';
 import { itemChangesSchema, itemSchema } from '../items/itemSchemas.js';
 
@@ -11,11 +12,11 @@ export const EXPORT_DATA_PATHS = {
 
 const instantSchema = z.iso.datetime().regex(/^[12]/);
 
-export const exportedFolderSchema = z.object({ name: z.string() });
+export const exportedFolderSchema = z.object({ name: z.string().trim().min(1) });
 
 export const exportedSourceSchema = z.object({
     kind: z.enum(['feed', 'newsletter']),
-    url: z.string().min(1),
+    url: z.string().overwrite(toStorableText).min(1),
     title: z.string(),
     folderName: z.string().nullable(),
     muted: z.boolean(),
@@ -28,7 +29,6 @@ export const exportedItemSchema = itemSchema
         origin: true,
         sourceTitle: true,
         url: true,
-        fileFormat: true,
         title: true,
         author: true,
         isSummary: true,

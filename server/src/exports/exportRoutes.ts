@@ -1,5 +1,7 @@
-import { ApiError } from '../http/apiError.js';
 import { defineRoute, type Route } from '../http/defineRoute.js';
+import { readLibraryFiles } from './exportLibrary.js';
+import { listExportedSources, renderOpml } from './exportSources.js';
+import { writeZip } from './writeZip.js';
 
 export const exportRoutes: Route[] = [
     defineRoute(
@@ -11,7 +13,10 @@ export const exportRoutes: Route[] = [
             access: 'user',
             responseMediaType: 'application/zip',
         },
-        () => Promise.reject(new ApiError('not_configured', 'Exporting is not implemented yet')),
+        async ({ context, userId, response }) => {
+            response.attachment('inkfold-library.zip').set('Cache-Control', 'no-store');
+            await writeZip(readLibraryFiles(context, userId), response);
+        },
     ),
     defineRoute(
         {
@@ -22,6 +27,9 @@ export const exportRoutes: Route[] = [
             access: 'user',
             responseMediaType: 'text/x-opml',
         },
-        () => Promise.reject(new ApiError('not_configured', 'Exporting is not implemented yet')),
+        async ({ context, userId, response }) => {
+            const opml = renderOpml(await listExportedSources(context.database, userId));
+            response.attachment('inkfold-feeds.opml').send(opml);
+        },
     ),
 ];

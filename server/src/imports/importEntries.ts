@@ -1,3 +1,4 @@
+import { toSingleLine } from '../database/storableText.js';
 import type { ExportedItem } from '../exports/exportFormat.js';
 
 export const IMPORT_FORMATS = [
@@ -37,7 +38,7 @@ export interface SourceEntry {
     muted: boolean;
 }
 
-export interface FolderEntry {
+interface FolderEntry {
     kind: 'folder';
     name: string;
 }
@@ -54,6 +55,7 @@ export interface ArticleEntry {
     html?: string | null;
     /** Set by Inkfold's own export, which holds more than the others. */
     exportedItem?: ExportedItem;
+    originalFileBase64?: string;
 }
 
 export interface FailedEntry extends ImportFailure {
@@ -66,5 +68,29 @@ export type ImportEntry = SourceEntry | FolderEntry | ArticleEntry | FailedEntry
 /** A file whose format is recognised. */
 export interface ImportReader {
     format: ImportFormat;
-    readEntries: () => AsyncIterable<ImportEntry> | Iterable<ImportEntry>;
+    readEntries: () => AsyncIterable<ImportEntry>;
+}
+
+export interface BatchResult {
+    addedCount: number;
+    skippedCount: number;
+    failures: ImportFailure[];
+}
+
+const MAX_FAILURE_TEXT_LENGTH = 300;
+
+export function createFailedEntry(
+    reason: ImportFailure['reason'],
+    { title, url }: Partial<Omit<ImportFailure, 'reason'>> = {},
+): FailedEntry {
+    return {
+        kind: 'failure',
+        reason,
+        title: toSingleLine(title ?? '', MAX_FAILURE_TEXT_LENGTH) || null,
+        url: toSingleLine(url ?? '', MAX_FAILURE_TEXT_LENGTH) || null,
+    };
+}
+
+export function isSourceEntry(entry: ImportEntry): entry is SourceEntry {
+    return entry.kind === 'feed' || entry.kind === 'newsletter';
 }

@@ -7,10 +7,11 @@ import {
     pgTable,
     primaryKey,
     text,
+    timestamp,
     uuid,
 } from 'drizzle-orm/pg-core';
 import { userIdColumn } from '../accounts/accountTables.js';
-import { createdAtColumn, idColumn } from '../database/columns.js';
+import { createdAtColumn, idColumn, INSTANT } from '../database/columns.js';
 import { IMPORT_FORMATS, type ImportEntry, type ImportFailure } from './importEntries.js';
 
 export const importFormatEnum = pgEnum('import_format', IMPORT_FORMATS);
@@ -47,6 +48,8 @@ export const importBatches = pgTable(
         batchIndex: integer().notNull(),
         /** `json`, because `jsonb` refuses the NUL characters that a file may hold. */
         entries: json().$type<ImportEntry[]>().notNull(),
+        /** Set by the first attempt at a batch of sources, which commit one by one. */
+        startedAt: timestamp(INSTANT),
     },
     (table) => [primaryKey({ columns: [table.importId, table.batchIndex] })],
 );

@@ -1,0 +1,61 @@
+import { readFile } from 'node:fs/promises';
+import path from 'node:path';
+import { eq } from 'drizzle-orm';
+import { renderArticleHtml } from '../articles/renderArticleHtml.js';
+import { getImagePath } from '../images/imagePaths.js';
+import { itemContents, type Item } from '../items/itemTables.js';
+import { getOriginalFilePath } from '../items/saveFile.js';
+import type { ServerContext } from '../serverContext.js';
+import { isResourceLimitError } from '../workers/processPool.js';
+import { listPageImageIds, renderArticlePage } from './articlePage.js';
+import type { LibraryItem } from './exportedItems.js';
+import type { ZipEntry } from './writeZip.js';
+
+/** A deferred item has only its supplied HTML, which is sanitized here and keeps remote images. */
+async function loadArticleHtml(
+    { database, extractionPool }: ServerContext,
+    item: Item,
+): Promise<string | null> {
+    const [content] = await database
+        .select({ html: itemContents.html, suppliedHtml: itemContents.suppliedHtml })
+        .from(itemContents)
+        .where(eq(itemContents.itemId, item.id));
+    if (!content?.suppliedHtml) return content?.html ?? null;
+
+    const fragment = { html: content.suppliedHtml, baseUrl: item.url, title: item.title };
+    const result = await extractionPool
+        .runTask('extractFragment', fragment)
+        .catch((error: unknown) => {
+            if (isResourceLimitError(error)) return null;
+            throw error;
+        });
+    return result?.ok ? renderArticleHtml(result.value.tree) : null;
+}
+
+/** Yields nothing if the file was deleted, with its item, during the export. */
+async function* readStoredFile(filePath: string, entryPath: string): AsyncGenerator<ZipEntry> {
+    const content = await readFile(filePath).catch((error: NodeJS.ErrnoException) => {
+        if (error.code === 'ENOENT') return null;
+        throw error;
+    });
+    if (content) yield { path: entryPath, content };
+}
+
+/** Yields the item's uploaded original, its page and the page's images. */
+export async function* readArticleFiles(
+    context: ServerContext,
+    { item, exported: { articlePath, originalPath } }: LibraryItem,
+): AsyncGenerator<ZipEntry> {
+    if (originalPath)
+        yield* readStoredFile(getOriginalFilePath(context.config, item), originalPath);
+
+    const html = articlePath && (await loadArticleHtml(context, item));
+    if (!html) return;
+    const page = renderArticlePage(item, html);
+    yield { path: articlePath, content: page };
+
+    for (const imageId of new Set(listPageImageIds(page))) {
+        const imagePath = getImagePath(context.config, item.userId, imageId);
+        yield* readStoredFile(imagePath, `${path.posix.dirname(articlePath)}/${imageId}`);
+    }
+}

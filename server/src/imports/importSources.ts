@@ -1,0 +1,156 @@
+import { and, eq, gte, isNull } from 'drizzle-orm';
+import pMap from 'p-map';
+import type { Database } from '../database/database.js';
+import { toSingleLine } from '../database/storableText.js';
+import type { FeedFailure } from '../feeds/feedFailure.js';
+import { items } from '../items/itemTables.js';
+import { findOrCreateNewsletterSource } from '../newsletters/newsletterSources.js';
+import type { ServerContext } from '../serverContext.js';
+import { findOrCreateFolder } from '../sources/folders.js';
+import { followFeed, type FollowResult } from '../sources/followFeed.js';
+import { sources } from '../sources/sourceTables.js';
+import { commitBatch, markBatchStarted } from './importBatches.js';
+import {
+    createFailedEntry,
+    isSourceEntry,
+    type ImportFailure,
+    type SourceEntry,
+} from './importEntries.js';
+import type { Import, ImportBatch } from './importTables.js';
+
+const FETCH_CONCURRENCY = 8;
+const MAX_NEWSLETTER_KEY_LENGTH = 320;
+
+function getFailureReason(cause: FeedFailure['cause']): ImportFailure['reason'] {
+    switch (cause) {
+        case 'invalid_url':
+        case 'unknown_host':
+        case 'not_found':
+        case 'not_a_feed':
+        case 'too_large':
+            return cause;
+        case 'gone':
+            return 'not_found';
+        default:
+            return 'blocked';
+    }
+}
+
+async function addSource(
+    context: ServerContext,
+    userId: string,
+    entry: SourceEntry,
+): Promise<FollowResult> {
+    const title = entry.title ?? '';
+    if (entry.kind === 'feed')
+        return followFeed(context, userId, {
+            url: entry.url,
+            title,
+            muted: entry.muted,
+            isImported: true,
+        });
+
+    const sourceKey = toSingleLine(entry.url, MAX_NEWSLETTER_KEY_LENGTH);
+    const existingCount = await context.database.$count(
+        sources,
+        and(eq(sources.userId, userId), eq(sources.url, sourceKey)),
+    );
+    const source = await findOrCreateNewsletterSource(context.database, userId, {
+        sourceKey,
+        sourceTitle: title,
+    });
+    return { status: existingCount > 0 ? 'already_followed' : 'added', sourceId: source.id };
+}
+
+/** Returns the sources that an interrupted attempt at the batch added but did not count. */
+async function listUncountedSourceIds(
+    database: Database,
+    userId: string,
+    { startedAt }: ImportBatch,
+): Promise<string[]> {
+    if (!startedAt) return [];
+    const rows = await database
+        .select({ id: sources.id })
+        .from(sources)
+        .where(and(eq(sources.userId, userId), gte(sources.createdAt, startedAt)));
+    return rows.map(({ id }) => id);
+}
+
+/** Inkfold's export lists items before their sources, and names each item's source by its title. */
+async function linkRestoredItems(
+    database: Database,
+    sourceId: string,
+    origin: SourceEntry['kind'],
+): Promise<void> {
+    await database
+        .update(items)
+        .set({ sourceId })
+        .from(sources)
+        .where(
+            and(
+                eq(sources.id, sourceId),
+                eq(items.userId, sources.userId),
+                eq(items.sourceTitle, sources.title),
+                eq(items.origin, origin),
+                isNull(items.sourceId),
+            ),
+        );
+}
+
+async function applySourceSettings(
+    transaction: Database,
+    userId: string,
+    sourceId: string,
+    { folderName, muted }: SourceEntry,
+): Promise<void> {
+    const folder = folderName ? await findOrCreateFolder(transaction, userId, folderName) : null;
+    await transaction
+        .update(sources)
+        .set({ folderId: folder?.id, muted })
+        .where(eq(sources.id, sourceId));
+}
+
+/** Only an added source is filed, so a failed or skipped one leaves no empty folder. */
+export async function importSources(
+    context: ServerContext,
+    { userId, format }: Import,
+    batch: ImportBatch,
+): Promise<void> {
+    const { database } = context;
+    const uncountedSourceIds = await listUncountedSourceIds(database, userId, batch);
+    await markBatchStarted(database, batch);
+    const outcomes = await pMap(
+        batch.entries.filter(isSourceEntry),
+        async (entry) => ({ entry, result: await addSource(context, userId, entry) }),
+        { concurrency: FETCH_CONCURRENCY, stopOnError: false },
+    );
+
+    const addedEntriesBySourceId = new Map<string, SourceEntry>();
+    const failures: ImportFailure[] = [];
+    const addedSourceIds = outcomes.flatMap(({ result }) =>
+        result.status === 'added' ? result.sourceId : [],
+    );
+    const unassignedSourceIds = new Set([...uncountedSourceIds, ...addedSourceIds]);
+    for (const { entry, result } of outcomes) {
+        if (result.status === 'failed') {
+            failures.push(createFailedEntry(getFailureReason(result.cause), entry));
+        } else if (unassignedSourceIds.has(result.sourceId)) {
+            // A feed that is listed twice belongs to its first entry, whichever fetch ended first.
+            unassignedSourceIds.delete(result.sourceId);
+            addedEntriesBySourceId.set(result.sourceId, entry);
+            if (format === 'inkfold')
+                await linkRestoredItems(database, result.sourceId, entry.kind);
+        }
+    }
+
+    await commitBatch(database, userId, batch, async (transaction) => {
+        for (const [sourceId, entry] of addedEntriesBySourceId)
+            await applySourceSettings(transaction, userId, sourceId, entry);
+        const addedCount = addedEntriesBySourceId.size;
+        return {
+            addedCount,
+            skippedCount: outcomes.length - addedCount - failures.length,
+            failures,
+        };
+    });
+}
