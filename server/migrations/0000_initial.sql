@@ -151,6 +151,7 @@ CREATE TABLE "import_batches" (
 	"import_id" uuid NOT NULL,
 	"batch_index" integer NOT NULL,
 	"entries" json NOT NULL,
+	"started_at" timestamp (3) with time zone,
 	CONSTRAINT "import_batches_import_id_batch_index_pk" PRIMARY KEY("import_id","batch_index")
 );
 --> statement-breakpoint

@@ -5,7 +5,7 @@ import type supertest from 'supertest';
 import type { ImportEntry } from '../src/imports/importEntries.js';
 import type { ImportFile } from '../src/imports/importFiles.js';
 import type { Import } from '../src/imports/importTables.js';
-import type { Item } from '../src/items/itemTables.js';
+import { fetchItems } from './feedFixtures.js';
 import type { TestServer, TestUser } from './testServer.js';
 
 /** Returns a sample export with two links, whose addresses are below `baseUrl`. */
@@ -19,10 +19,6 @@ export function createZip(contentsByPath: Record<string, string | Uint8Array>): 
         ([path, content]) => [path, Buffer.from(content)] as const,
     );
     return Buffer.from(zipSync(Object.fromEntries(entries)));
-}
-
-export function createRssFeed(title: string, itemsXml = ''): string {
-    return `<rss version="2.0"><channel><title>${title}</title>${itemsXml}</channel></rss>`;
 }
 
 export function uploadImport(
@@ -45,10 +41,8 @@ export async function importFile(
 }
 
 /** Returns the first page of the inbox, then that of the archive. */
-export async function listLibraryItems(user: TestUser): Promise<Item[]> {
-    const inbox = await user.api.get('/items');
-    const archive = await user.api.get('/items?filter=archived');
-    return [...inbox.body.items, ...archive.body.items];
+export async function listLibraryItems(user: TestUser): ReturnType<typeof fetchItems> {
+    return [...(await fetchItems(user)), ...(await fetchItems(user, 'archived'))];
 }
 
 /** Runs a format's reader on a file in memory. */

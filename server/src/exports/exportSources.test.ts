@@ -1,6 +1,6 @@
 import { parseOpml } from 'feedsmith';
 import { describe, expect, it } from 'vitest';
-import { createRssFeed } from '../../test/importFixtures.js';
+import { serveFeed } from '../../test/feedFixtures.js';
 import { startTestServer } from '../../test/testServer.js';
 import { startTestSite } from '../../test/testSite.js';
 import { findOrCreateNewsletterSource } from '../newsletters/newsletterSources.js';
@@ -11,7 +11,7 @@ const site = await startTestSite();
 describe('GET /exports/opml', () => {
     it('groups feeds by folder, with markup in names escaped', async () => {
         const user = await server.createUser();
-        const url = `${site.serveContent(createRssFeed('River Notes'), 'text/xml')}?a=1&b=2`;
+        const url = `${serveFeed(site).url}?a=1&b=2`;
         const folder = await user.api.post('/folders').send({ name: 'D&D <"5e">' });
         const source = await user.api.post('/sources').send({ url });
         await user.api.patch(`/sources/${source.body.id}`).send({ folderId: folder.body.id });

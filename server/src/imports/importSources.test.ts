@@ -1,5 +1,6 @@
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
-import { createRssFeed, importFile } from '../../test/importFixtures.js';
+import { serveFeed } from '../../test/feedFixtures.js';
+import { importFile } from '../../test/importFixtures.js';
 import { advanceClock } from '../../test/testClock.js';
 import { startTestServer, type TestUser } from '../../test/testServer.js';
 import { startTestSite } from '../../test/testSite.js';
@@ -9,8 +10,8 @@ import { listFolders } from '../sources/folders.js';
 const server = await startTestServer();
 const site = await startTestSite();
 
-function serveFeed(): string {
-    return site.serveContent(createRssFeed('River Notes'), 'application/rss+xml');
+function createFeedUrl(): string {
+    return serveFeed(site).url;
 }
 
 function serveStatus(status: number): string {
@@ -38,8 +39,8 @@ describe('OPML import', () => {
     it('acceptance check 4: 2 groups with 10 feeds, one invalid, give 2 folders, 9 added and 1 failed', async () => {
         const user = await server.createUser();
         const opml = createOpml({
-            News: Array.from({ length: 5 }, serveFeed),
-            Essays: [...Array.from({ length: 4 }, serveFeed), 'not a url'],
+            News: Array.from({ length: 5 }, createFeedUrl),
+            Essays: [...Array.from({ length: 4 }, createFeedUrl), 'not a url'],
         });
 
         const result = await importFile(server, user, opml);
@@ -56,7 +57,7 @@ describe('OPML import', () => {
 
     it('skips a followed feed without creating its folder', async () => {
         const user = await server.createUser();
-        const url = serveFeed();
+        const url = createFeedUrl();
         await user.api.post('/sources').send({ url });
 
         const result = await importFile(server, user, createOpml({ News: [url] }));
@@ -67,7 +68,7 @@ describe('OPML import', () => {
 
     it('files a feed that two groups list under the first', async () => {
         const user = await server.createUser();
-        const url = serveFeed();
+        const url = createFeedUrl();
 
         const result = await importFile(server, user, createOpml({ News: [url], Essays: [url] }));
 
@@ -78,7 +79,7 @@ describe('OPML import', () => {
     it('cuts a folder name to 40 characters', async () => {
         const user = await server.createUser();
 
-        await importFile(server, user, createOpml({ ['x'.repeat(50)]: [serveFeed()] }));
+        await importFile(server, user, createOpml({ ['x'.repeat(50)]: [createFeedUrl()] }));
 
         expect(await listFolderNames(user)).toEqual(['x'.repeat(40)]);
     });
@@ -100,7 +101,7 @@ describe('OPML import', () => {
         const user = await server.createUser();
         rejectNextFetch(new FetchError('unknown_host', 'ENOTFOUND'));
 
-        const result = await importFile(server, user, createOpml({ News: [serveFeed()] }));
+        const result = await importFile(server, user, createOpml({ News: [createFeedUrl()] }));
 
         expect(result.failures).toMatchObject([{ reason: 'unknown_host' }]);
     });
@@ -119,7 +120,7 @@ describe('OPML import', () => {
         const interrupted = await importFile(
             server,
             user,
-            createOpml({ News: [serveFeed(), serveFeed()] }),
+            createOpml({ News: [createFeedUrl(), createFeedUrl()] }),
         );
 
         advanceClock({ minutes: 1 });
