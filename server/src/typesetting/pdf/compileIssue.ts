@@ -1,6 +1,6 @@
 import { createCover } from '../cover.js';
 import { renderDividerArtSvg } from '../coverArt.js';
-import type { IssueArticle, IssueContent } from '../issueContent.js';
+import type { IssueContent } from '../issueContent.js';
 import { formatIssueSummary, formatIssueTitle, formatTotals } from '../issueLabels.js';
 import { compilePdf } from '../typstCompiler.js';
 import { fitTitle } from './fitTitle.js';

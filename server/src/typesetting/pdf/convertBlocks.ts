@@ -1,4 +1,4 @@
-import { getBlockText, getInlineText } from '../../articles/articleText.js';
+import { getInlineText } from '../../articles/articleText.js';
 import type { Block, Inline } from '../../articles/articleTree.js';
 import { convertInlines, convertMath, type InlineContext } from './convertInlines.js';
 import { addLineBreaks, LINE_WIDTH_EM } from './lineBreaks.js';
