@@ -4,7 +4,8 @@ import type { JobName } from './enqueueJob.js';
 /** Each pool has its own workers, so a backlog or a hanging peer in one never delays another. */
 export const JOB_POOLS = [
     { name: 'interactive', concurrency: 16 },
-    { name: 'issues', concurrency: 8 },
+    { name: 'issues', concurrency: 4 },
+    { name: 'deliveries', concurrency: 8 },
     { name: 'feeds', concurrency: 24 },
     { name: 'background', concurrency: 6 },
 ] as const;
