@@ -26,6 +26,8 @@ export interface FetchedResource {
 export type UrlFetcher = (
     url: string,
     headers?: Record<string, string>,
+    /** Makes the request a POST with this body. */
+    form?: URLSearchParams,
 ) => Promise<FetchedResource>;
 
 async function readBody(response: Response): Promise<Buffer> {
@@ -96,9 +98,11 @@ export function createUrlFetcher(
 ): UrlFetcher {
     const dispatcher = createGuardedAgent(config.fetchAllowedCidrs);
     const userAgent = `Mozilla/5.0 (compatible; Inkfold/1.0; +${config.publicUrl})`;
-    return (url, headers) =>
+    return (url, headers, form) =>
         fetchFollowingRedirects(url, {
             dispatcher,
+            method: form ? 'POST' : 'GET',
+            body: form,
             headers: { 'user-agent': userAgent, ...headers },
             signal: AbortSignal.timeout(timeoutMs),
         }).catch((error: Error) => {

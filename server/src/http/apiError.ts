@@ -40,6 +40,7 @@ export const HTTP_STATUS_BY_ERROR_CODE = {
     tablet_unavailable: 502,
     provider_unavailable: 502,
     store_unavailable: 502,
+    unsubscribe_failed: 502,
 } as const;
 
 export type ErrorCode = keyof typeof HTTP_STATUS_BY_ERROR_CODE;
