@@ -1,4 +1,4 @@
-import { and, eq, inArray, isNotNull, type SQL } from 'drizzle-orm';
+import { and, eq, gt, inArray, type SQL } from 'drizzle-orm';
 import type { Database } from '../database/database.js';
 import { listDevices } from '../devices/deviceQueries.js';
 import type { Device } from '../devices/deviceTables.js';
@@ -57,7 +57,7 @@ export async function updateDelivery(
     await database.update(deliveries).set(changes).where(eq(deliveries.id, deliveryId));
 }
 
-/** Ends the retry delay of the matching deliveries. An attempt in progress is not repeated. */
+/** Ends the retry delay of the matching deliveries. A due or running attempt is not repeated. */
 export async function retryDeliveriesNow(
     transaction: Database,
     condition: SQL | undefined,
@@ -65,7 +65,7 @@ export async function retryDeliveriesNow(
     const rows = await transaction
         .update(deliveries)
         .set({ nextAttemptAt: null, error: null })
-        .where(and(condition, isNotNull(deliveries.nextAttemptAt)))
+        .where(and(condition, gt(deliveries.nextAttemptAt, new Date())))
         .returning({ id: deliveries.id });
     await enqueueJobs(
         transaction,

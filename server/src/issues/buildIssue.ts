@@ -1,12 +1,14 @@
 import { and, eq, type SQL } from 'drizzle-orm';
 import { runWithUserLock } from '../accounts/accountQueries.js';
-import type { Database } from '../database/database.js';
 import { listDeliveries } from '../deliveries/deliveryQueries.js';
 import { deliveries } from '../deliveries/deliveryTables.js';
 import { enqueueJobs } from '../jobs/enqueueJob.js';
 import { enqueuePush } from '../push/enqueuePush.js';
 import { createBuildFailedMessage } from '../push/pushMessages.js';
 import type { ServerContext } from '../serverContext.js';
+import { getUserDirectory } from '../storage/dataFiles.js';
+import { enqueueDirectoryDeletion } from '../storage/directoryDeletion.js';
+import { getIssueDirectory } from './issueFiles.js';
 import { releaseReservedItems } from './issueItems.js';
 import { issues, type Issue, type IssueFileNames } from './issueTables.js';
 import { typesetIssue } from './typesetIssue.js';
@@ -18,11 +20,21 @@ function matchBuildingIssue(issueId: string): SQL | undefined {
 }
 
 function recordBuildSuccess(
-    database: Database,
+    { config, database }: ServerContext,
     issue: Issue,
     fileNames: IssueFileNames,
 ): Promise<void> {
     return runWithUserLock(database, issue.userId, async (transaction) => {
+        if ((await transaction.$count(issues, eq(issues.id, issue.id))) === 0) {
+            // The account was deleted during the build, which has recreated its directory.
+            await enqueueDirectoryDeletion(
+                transaction,
+                config,
+                getUserDirectory(config, issue.userId),
+            );
+            return;
+        }
+
         const { rowCount } = await transaction
             .update(issues)
             .set({ status: 'ready', fileNames })
@@ -34,7 +46,7 @@ function recordBuildSuccess(
     });
 }
 
-function recordBuildFailure(database: Database, issue: Issue): Promise<void> {
+function recordBuildFailure({ config, database }: ServerContext, issue: Issue): Promise<void> {
     return runWithUserLock(database, issue.userId, async (transaction) => {
         const { rowCount } = await transaction
             .update(issues)
@@ -47,6 +59,7 @@ function recordBuildFailure(database: Database, issue: Issue): Promise<void> {
             .set({ status: 'failed', error: 'build_failed' })
             .where(eq(deliveries.issueId, issue.id));
         await releaseReservedItems(transaction, issue.id);
+        await enqueueDirectoryDeletion(transaction, config, getIssueDirectory(config, issue));
         await enqueuePush(transaction, issue.userId, createBuildFailedMessage(issue));
     });
 }
@@ -61,10 +74,10 @@ export async function buildIssue(
     if (!issue) return;
 
     try {
-        await recordBuildSuccess(database, issue, await typesetIssue(context, issue));
+        await recordBuildSuccess(context, issue, await typesetIssue(context, issue));
     } catch (error) {
         if (attemptNumber < MAX_BUILD_ATTEMPT_COUNT) throw error;
         logger.error({ error, issueId }, 'Building an issue failed');
-        await recordBuildFailure(database, issue);
+        await recordBuildFailure(context, issue);
     }
 }

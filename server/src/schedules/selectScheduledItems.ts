@@ -8,6 +8,8 @@ import { listQueuedItems } from '../items/queue.js';
 import { sources } from '../sources/sourceTables.js';
 import type { Schedule } from './scheduleTables.js';
 
+type SelectionSettings = Pick<Schedule, 'userId' | 'folderIds' | 'includeUnfiled' | 'maxMinutes'>;
+
 const isAvailable = and(
     eq(items.state, 'inbox'),
     eq(items.status, 'ready'),
@@ -23,7 +25,7 @@ const isEligibleWithoutQueueing = and(
     or(ne(items.origin, 'newsletter'), gte(items.wordCount, MIN_ARTICLE_WORD_COUNT)),
 );
 
-function listUnreadCandidates(database: Database, schedule: Schedule): Promise<Item[]> {
+function listUnreadCandidates(database: Database, schedule: SelectionSettings): Promise<Item[]> {
     const isInSelectedFolder = or(
         inArray(sources.folderId, schedule.folderIds),
         // After the left join, this also matches the items that have no source.
@@ -62,7 +64,7 @@ export function takeWithinMinutes<Candidate extends { minutes: number }>(
 /** Selects the queue in its order, then the unread items of the selected folders, oldest first. */
 export async function selectScheduledItems(
     database: Database,
-    schedule: Schedule,
+    schedule: SelectionSettings,
 ): Promise<Item[]> {
     const candidates = [
         ...selectBuildableItems(await listQueuedItems(database, schedule.userId)),
