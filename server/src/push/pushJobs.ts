@@ -1,4 +1,6 @@
 import type { JobDefinition } from '../jobs/jobDefinition.js';
 import { sendPush } from './sendPush.js';
 
-export const pushJobs: JobDefinition[] = [{ name: 'sendPush', pool: 'issues', runJob: sendPush }];
+export const pushJobs: JobDefinition[] = [
+    { name: 'sendPush', pool: 'deliveries', runJob: sendPush },
+];
