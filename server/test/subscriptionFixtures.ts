@@ -1,3 +1,4 @@
+import { createFakePurchaseToken, type FakeStatus } from '../dev/fakes/purchaseVerifiers.fake.js';
 import type { Subscription } from '../src/subscriptions/subscriptionSchemas.js';
 import { setClock } from './testClock.js';
 import type { TestServer, TestUser } from './testServer.js';
@@ -16,4 +17,10 @@ export async function runJobsAfterDays(server: TestServer, dayCount: number): Pr
 
 export async function fetchSubscription(user: TestUser): Promise<Subscription> {
     return (await user.api.get('/account')).body.subscription;
+}
+
+/** Creates or updates the user's monthly purchase in the fake store. */
+export async function submitFakePurchase(user: TestUser, status: FakeStatus): Promise<void> {
+    const purchaseToken = createFakePurchaseToken(user.id, status, 'monthly');
+    await user.api.post('/purchases').send({ store: 'apple', purchaseToken }).expect(200);
 }

@@ -27,7 +27,7 @@ const tokenFieldsSchema = z.tuple([
     z.coerce.number().int(),
 ]);
 
-type FakeStatus = z.output<typeof statusSchema>;
+export type FakeStatus = z.output<typeof statusSchema>;
 
 export interface FakePurchaseVerifiers extends PurchaseVerifiers {
     /** Makes the user's tokens up to now report `status`, and returns the token that says so. */

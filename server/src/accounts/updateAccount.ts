@@ -1,5 +1,6 @@
 import { eq } from 'drizzle-orm';
 import type { Database } from '../database/database.js';
+import { rescheduleNextRun } from '../schedules/scheduleQueries.js';
 import type { ServerContext } from '../serverContext.js';
 import { generateMailAddress, runWithUserLock } from './accountQueries.js';
 import { users } from './accountTables.js';
@@ -11,6 +12,7 @@ export function changeTimezone(
 ): Promise<void> {
     return runWithUserLock(database, userId, async (transaction) => {
         await transaction.update(users).set({ timezone }).where(eq(users.id, userId));
+        await rescheduleNextRun(transaction, userId);
     });
 }
 

@@ -6,8 +6,7 @@ import {
     listAssistantTokens,
     revokeAssistantToken,
 } from './assistantTokens.js';
-
-const MCP_PATH = '/mcp';
+import { MCP_PATH, mcpRoutes } from './mcpRoutes.js';
 
 export const assistantRoutes: Route[] = [
     defineRoute(
@@ -50,4 +49,5 @@ export const assistantRoutes: Route[] = [
         },
         ({ context, userId, params }) => revokeAssistantToken(context.database, userId, params.id),
     ),
+    ...mcpRoutes,
 ];
