@@ -1,11 +1,16 @@
+import { Temporal } from 'temporal-polyfill';
 import { z } from 'zod';
 import { subscriptionSchema } from '../subscriptions/subscriptionSchemas.js';
 import { authProviderEnum } from './accountTables.js';
 
+/** Excludes the UTC offsets and timestamps that Temporal accepts in place of a name. */
+const ZONE_NAME_PATTERN = /^[a-z][\w/+-]*$/i;
+
+/** Asks Temporal, which computes with the zone, because Intl also accepts names such as "PST". */
 function isKnownTimezone(timeZone: string): boolean {
     try {
-        new Intl.DateTimeFormat('en', { timeZone });
-        return true;
+        Temporal.Now.zonedDateTimeISO(timeZone);
+        return ZONE_NAME_PATTERN.test(timeZone);
     } catch {
         return false;
     }

@@ -25,7 +25,7 @@ describe('PATCH /account', () => {
         expect((await user.api.get('/schedule')).body.nextRunAt).toBe('2027-01-09T12:00:00.000Z');
     });
 
-    it.each(['Mars/Gale', '', 'PST'])('refuses timezone=%j', async (timezone) => {
+    it.each(['Mars/Gale', '', 'PST', '+01:00'])('refuses timezone=%j', async (timezone) => {
         const user = await server.createUser();
 
         const response = await user.api.patch('/account').send({ timezone });

@@ -1,0 +1,110 @@
+import { readdir } from 'node:fs/promises';
+import path from 'node:path';
+import { sql } from 'drizzle-orm';
+import { describe, expect, it, vi } from 'vitest';
+import {
+    createFollower,
+    fetchItemTitles,
+    createPost,
+    runPolls,
+    serveFeed,
+} from '../../test/feedFixtures.js';
+import { createPopulatedUser } from '../../test/populatedUser.js';
+import { createAssistant } from '../../test/signInFixtures.js';
+import { advanceClock } from '../../test/testClock.js';
+import { startTestServer } from '../../test/testServer.js';
+import { startTestSite } from '../../test/testSite.js';
+import { getUserDirectory, writeDataFile } from '../storage/dataFiles.js';
+
+/** Every account on this server is deleted by its test, so any remaining data is a leak. */
+const server = await startTestServer();
+const sharedServer = await startTestServer();
+const site = await startTestSite();
+const { config, database } = server.context;
+
+/** Hashed counters, which expire within an hour and must outlive an account to limit anything. */
+const RATE_LIMIT_TABLE = 'rate_limits';
+
+async function listNonEmptyTables(): Promise<string[]> {
+    const tables = await database.execute<{ name: string }>(
+        sql`select tablename as name from pg_tables where schemaname = 'public'`,
+    );
+    const tableNames: string[] = [];
+    for (const { name } of tables.rows) {
+        const { rowCount } = await database.execute(sql`select from ${sql.identifier(name)}`);
+        if (rowCount) tableNames.push(name);
+    }
+    return tableNames;
+}
+
+async function listJobKeys(): Promise<string[]> {
+    const jobs = await database.execute<{ key: string }>(sql`select key from graphile_worker.jobs`);
+    return jobs.rows.map(({ key }) => key);
+}
+
+async function listDataFiles(): Promise<string[]> {
+    const entries = await readdir(config.dataDirectory, { recursive: true, withFileTypes: true });
+    return entries.filter((entry) => entry.isFile()).map((entry) => entry.name);
+}
+
+describe('DELETE /account', () => {
+    it.each(['waiting', 'completed'])(
+        'leaves no row, file or job of an account with %s jobs',
+        async (jobState) => {
+            const user = await createPopulatedUser(server, site);
+            if (jobState === 'completed') await server.runDueJobs();
+
+            await user.api.delete('/account').expect(204);
+
+            expect(await listNonEmptyTables()).toEqual([RATE_LIMIT_TABLE]);
+            expect(await listDataFiles()).toEqual([]);
+            expect(
+                (await listJobKeys()).filter((key) => !key.startsWith('deleteDirectory:')),
+            ).toEqual([]);
+        },
+    );
+
+    it('deletes a file that a running job writes afterwards', async () => {
+        const user = await server.createUser();
+        await user.api.delete('/account');
+        await writeDataFile(path.join(getUserDirectory(config, user.id), 'late.pdf'), Buffer.of(1));
+        advanceClock({ minutes: 30 });
+
+        await server.runDueJobs();
+
+        expect(await listDataFiles()).toEqual([]);
+    });
+
+    it('invalidates session and assistant tokens', async () => {
+        const user = await server.createUser({ isSubscribed: true });
+        const assistant = await createAssistant(server, user);
+
+        await user.api.delete('/account');
+
+        expect((await user.api.get('/items')).status).toBe(401);
+        expect((await assistant.api.get('/items')).status).toBe(401);
+    });
+
+    it('revokes the tablet link', async () => {
+        const user = await server.createUser({ isSubscribed: true });
+        const { tabletClient } = server.dependencies;
+        vi.spyOn(tabletClient, 'pairDevice').mockResolvedValueOnce('device-token');
+        await user.api.post('/devices').send({ kind: 'tablet', code: 'abcdefgh' });
+
+        await user.api.delete('/account');
+
+        expect(tabletClient.isRevoked('device-token')).toBe(true);
+    });
+
+    it('keeps polling a feed that another user follows', async () => {
+        const feed = serveFeed(site, [createPost(1)]);
+        const deletedFollower = await createFollower(sharedServer, feed.url);
+        const remainingFollower = await createFollower(sharedServer, feed.url);
+        await deletedFollower.api.delete('/account');
+        feed.items.push(createPost(2));
+
+        await runPolls(sharedServer);
+
+        expect(await fetchItemTitles(remainingFollower)).toEqual(['Post 2', 'Post 1']);
+    });
+});
