@@ -60,7 +60,11 @@ async function populateDelivery(server: TestServer, { api, id }: TestUser): Prom
     await createResource(api.put('/schedule').send({ ...SCHEDULE_BODY, folderIds: [] }));
     await createResource(api.post('/catalog/credential'));
     await createResource(api.put('/push-token').send({ platform: 'ios', token: randomUUID() }));
-    await enqueuePush(server.context.database, id, PUSH_MESSAGE);
+    await enqueuePush(server.context.database, id, {
+        title: 'Nothing to send',
+        body: '',
+        data: { kind: 'schedule' },
+    });
     await createResource(api.post('/devices').send({ kind: 'tablet', code: 'abcdefgh' }));
     return {
         devices: await createResource(
