@@ -1,0 +1,3 @@
+export function DevMenu(): null {
+    return null;
+}

@@ -1,0 +1,12 @@
+const path = require('node:path');
+const { getDefaultConfig } = require('expo/metro-config');
+
+const rootConfig = require('../metro.config');
+
+const config = getDefaultConfig(__dirname);
+
+// src/ and node_modules/ are in the parent directory.
+config.watchFolders = [path.dirname(__dirname)];
+config.resolver.blockList = rootConfig.resolver.blockList;
+
+module.exports = config;

@@ -1,0 +1,5 @@
+import type { ProviderSignIn } from '@/services/providerSignIn/providerSignIn';
+
+export function createFakeProviderSignIn(): ProviderSignIn {
+    return {};
+}

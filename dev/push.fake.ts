@@ -1,0 +1,5 @@
+import type { Push } from '@/services/push/push';
+
+export function createFakePush(): Push {
+    return {};
+}

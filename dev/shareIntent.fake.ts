@@ -1,0 +1,5 @@
+import type { ShareIntent } from '@/services/shareIntent/shareIntent';
+
+export function createFakeShareIntent(): ShareIntent {
+    return {};
+}

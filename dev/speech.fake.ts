@@ -1,0 +1,5 @@
+import type { Speech } from '@/services/speech/speech';
+
+export function createFakeSpeech(): Speech {
+    return {};
+}

@@ -1,0 +1,24 @@
+function createProject(platform) {
+    return {
+        displayName: platform,
+        preset: `jest-expo/${platform}`,
+        roots: ['<rootDir>/src', '<rootDir>/dev'],
+        testMatch: ['**/*.test.ts?(x)'],
+        setupFiles: ['react-native-gesture-handler/jestSetup'],
+        setupFilesAfterEnv: ['<rootDir>/test/nativeMocks.ts', '<rootDir>/test/setup.ts'],
+        moduleNameMapper: {
+            '^@/(.*)$': '<rootDir>/src/$1',
+            '^@test/(.*)$': '<rootDir>/test/$1',
+            '^lucide-react-native/icons/(.*)$':
+                '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
+            '^react-native-gesture-handler/ReanimatedSwipeable$':
+                '<rootDir>/node_modules/react-native-gesture-handler/src/components/ReanimatedSwipeable',
+        },
+    };
+}
+
+module.exports = {
+    projects: ['ios', 'android'].map(createProject),
+    // The first render of a run also transforms React Native's lazily required modules.
+    testTimeout: 60_000,
+};

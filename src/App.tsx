@@ -1,0 +1,24 @@
+import type { ReactElement, ReactNode } from 'react';
+
+import { AppProviders } from '@/AppProviders';
+import { useSession } from '@/features/auth/stores/sessionStore';
+import { SignedInStack } from '@/navigation/SignedInStack';
+import { SignedOutStack } from '@/navigation/SignedOutStack';
+import type { Services } from '@/services/services';
+
+interface AppProps {
+    services: Services;
+    /** Rendered above the screens, inside every provider. */
+    children?: ReactNode;
+}
+
+export function App({ services, children }: AppProps): ReactElement {
+    const session = useSession();
+
+    return (
+        <AppProviders services={services}>
+            {session ? <SignedInStack /> : <SignedOutStack />}
+            {children}
+        </AppProviders>
+    );
+}

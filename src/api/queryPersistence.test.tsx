@@ -1,0 +1,49 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import type { ReactElement } from 'react';
+
+import { Text } from '@/components/Text';
+import { useAccountQuery } from '@/features/account/hooks/accountQueries';
+import { endSession, startSession } from '@/features/auth/stores/sessionStore';
+import type { FakeApi } from '@test/fakeApi';
+import { createAccount, TEST_SESSION } from '@test/fixtures/account';
+import { renderScreen } from '@test/renderScreen';
+
+const STORAGE_KEY = `queries.${TEST_SESSION.userId}`;
+const { email } = createAccount();
+
+function AccountEmail(): ReactElement {
+    return <Text>{useAccountQuery().data?.email}</Text>;
+}
+
+async function persistAccountAndDisconnect(): Promise<FakeApi> {
+    const { api } = await renderScreen(<AccountEmail />);
+    await waitFor(async () => expect(await AsyncStorage.getItem(STORAGE_KEY)).toContain(email));
+    api.setReachable(false);
+    return api;
+}
+
+it('shows persisted data after a restart with an unreachable server', async () => {
+    const api = await persistAccountAndDisconnect();
+    screen.unmount();
+
+    await renderScreen(<AccountEmail />, { api });
+
+    expect(await screen.findByText(email)).toBeOnTheScreen();
+});
+
+it('shows no data of the previous account to the next one', async () => {
+    await persistAccountAndDisconnect();
+
+    await act(async () => startSession({ token: 'next-token', userId: 'next-user' }));
+
+    expect(screen.queryByText(email)).not.toBeOnTheScreen();
+});
+
+it('deletes persisted data at sign-out', async () => {
+    await persistAccountAndDisconnect();
+
+    await act(async () => endSession());
+
+    expect(await AsyncStorage.getItem(STORAGE_KEY)).toBeNull();
+});

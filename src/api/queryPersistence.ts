@@ -1,0 +1,42 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import type { PersistQueryClientProviderProps } from '@tanstack/react-query-persist-client';
+import Constants from 'expo-constants';
+
+import { serializeQueryCache } from '@/api/serializeQueryCache';
+import { getSession } from '@/features/auth/stores/sessionStore';
+
+type PersistOptions = PersistQueryClientProviderProps['persistOptions'];
+
+function getStorageKey(userId: string | undefined): string {
+    return `queries.${userId}`;
+}
+
+/** Persists the queries of `userId`. Nothing is written while `userId` is undefined. */
+export function createPersistOptions(userId: string | undefined): PersistOptions {
+    // Writes are throttled, so one can run after sign-out has deleted the stored value.
+    async function writeIfSignedIn(key: string, value: string): Promise<void> {
+        if (userId && getSession()?.userId === userId) await AsyncStorage.setItem(key, value);
+    }
+
+    return {
+        persister: createAsyncStoragePersister({
+            key: getStorageKey(userId),
+            storage: { ...AsyncStorage, setItem: writeIfSignedIn },
+            serialize: serializeQueryCache,
+        }),
+        maxAge: Infinity,
+        // Another version of the app may expect other response fields.
+        buster: Constants.expoConfig?.version,
+        dehydrateOptions: {
+            // The default would drop the data of a query whose last refetch failed.
+            shouldDehydrateQuery: ({ state, meta }) =>
+                state.data !== undefined && meta?.isPersisted !== false,
+            shouldDehydrateMutation: () => false,
+        },
+    };
+}
+
+export function deletePersistedQueries(userId: string): Promise<void> {
+    return AsyncStorage.removeItem(getStorageKey(userId));
+}

@@ -1,0 +1,58 @@
+import type { ReactElement, ReactNode } from 'react';
+
+import { Box } from '@/components/Box';
+import { Text } from '@/components/Text';
+import { Tile, type TileContent } from '@/components/Tile';
+import type { ColorName } from '@/theme/theme';
+
+export interface RowContentProps {
+    title: string;
+    subtitle?: string;
+    tile?: TileContent;
+    titleColor?: ColorName;
+    subtitleColor?: ColorName;
+    isDestructive?: boolean;
+    /** Non-interactive content at the end of the row, such as a chip or an icon. */
+    trailing?: ReactNode;
+}
+
+/** The layout that `Row` and `SelectableRow` share. */
+export function RowContent({
+    title,
+    subtitle,
+    tile,
+    titleColor = 'onSurface',
+    subtitleColor = 'onSurfaceVariant',
+    isDestructive = false,
+    trailing,
+}: RowContentProps): ReactElement {
+    return (
+        <Box
+            flexDirection="row"
+            alignItems="center"
+            gap="m"
+            minHeight={48}
+            paddingHorizontal="l"
+            paddingVertical="m"
+        >
+            {tile !== undefined && (
+                <Tile content={tile} tone={isDestructive ? 'error' : 'neutral'} />
+            )}
+            <Box flex={1}>
+                <Text
+                    variant="rowLabel"
+                    color={isDestructive ? 'error' : titleColor}
+                    numberOfLines={3}
+                >
+                    {title}
+                </Text>
+                {subtitle ? (
+                    <Text variant="metadata" color={subtitleColor}>
+                        {subtitle}
+                    </Text>
+                ) : null}
+            </Box>
+            {trailing}
+        </Box>
+    );
+}

@@ -1,0 +1,106 @@
+import type { LucideIcon } from 'lucide-react-native';
+import { useState, type ReactElement, type Ref } from 'react';
+import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+
+import { Box } from '@/components/Box';
+import { FieldError } from '@/components/FieldError';
+import { Icon } from '@/components/Icon';
+import { InlineAction } from '@/components/InlineAction';
+import type { LabeledAction } from '@/components/labeledAction';
+import { Text } from '@/components/Text';
+import { useIsDarkTheme } from '@/theme/appearanceStore';
+import { textVariants } from '@/theme/textVariants';
+import { useAppTheme } from '@/theme/theme';
+
+interface TextFieldProps extends TextInputProps {
+    label: string;
+    /** Keeps `label` for screen readers only, where a title already names the field. */
+    isLabelHidden?: boolean;
+    icon?: LucideIcon;
+    action?: LabeledAction;
+    hint?: string;
+    errorMessage?: string | null;
+    ref?: Ref<TextInput>;
+}
+
+export function TextField({
+    label,
+    isLabelHidden = false,
+    icon,
+    action,
+    hint,
+    errorMessage,
+    style,
+    onFocus,
+    onBlur,
+    ...inputProps
+}: TextFieldProps): ReactElement {
+    const { colors } = useAppTheme();
+    const isDark = useIsDarkTheme();
+    const [isFocused, setIsFocused] = useState(false);
+    const validBorderColor = isFocused ? 'onSurface' : 'outline';
+
+    return (
+        <Box gap="s">
+            {!isLabelHidden && (
+                <Text aria-hidden variant="controlLabel">
+                    {label}
+                </Text>
+            )}
+            <Box
+                flexDirection="row"
+                alignItems="center"
+                gap="m"
+                paddingHorizontal="m"
+                borderRadius="input"
+                borderWidth={1.5}
+                borderColor={errorMessage ? 'error' : validBorderColor}
+                backgroundColor="surfaceVariant"
+            >
+                {icon && <Icon icon={icon} size={18} />}
+                <TextInput
+                    aria-label={label}
+                    placeholderTextColor={colors.onSurfaceVariant}
+                    cursorColor={colors.accent}
+                    keyboardAppearance={isDark ? 'dark' : 'light'}
+                    style={[
+                        styles.input,
+                        inputProps.multiline && styles.multilineInput,
+                        { color: colors.onSurface },
+                        style,
+                    ]}
+                    onFocus={(event) => {
+                        setIsFocused(true);
+                        onFocus?.(event);
+                    }}
+                    onBlur={(event) => {
+                        setIsFocused(false);
+                        onBlur?.(event);
+                    }}
+                    {...inputProps}
+                />
+                {action && <InlineAction {...action} />}
+            </Box>
+            {errorMessage ? <FieldError message={errorMessage} /> : null}
+            {hint && !errorMessage ? <Text variant="metadata">{hint}</Text> : null}
+        </Box>
+    );
+}
+
+const { fontFamily, fontSize, fontVariant } = textVariants.defaults;
+
+const styles = StyleSheet.create({
+    input: {
+        flex: 1,
+        minWidth: 0,
+        minHeight: 48,
+        padding: 0,
+        fontFamily,
+        fontSize,
+        fontVariant,
+        // The container's border shows the focus.
+        outlineStyle: 'solid',
+        outlineWidth: 0,
+    },
+    multilineInput: { minHeight: 104, paddingVertical: 12, textAlignVertical: 'top' },
+});

@@ -1,0 +1,10 @@
+import { setStringAsync } from 'expo-clipboard';
+
+import { showToast } from '@/components/toast/showToast';
+import { i18n } from '@/i18n/i18n';
+
+/** Writes `text` to the clipboard and confirms it with a toast. */
+export async function copyText(text: string): Promise<void> {
+    await setStringAsync(text);
+    showToast({ message: i18n.t('clipboard.copied'), tone: 'success' });
+}

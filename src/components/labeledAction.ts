@@ -1,0 +1,5 @@
+/** An action that a component renders as a button. */
+export interface LabeledAction {
+    label: string;
+    onPress: () => void;
+}

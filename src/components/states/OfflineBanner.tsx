@@ -1,0 +1,20 @@
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useIsOnline } from '@/api/connectivity';
+import { Box } from '@/components/Box';
+import { Notice } from '@/components/Notice';
+
+export function OfflineBanner(): ReactElement | null {
+    const { t } = useTranslation();
+    const isOnline = useIsOnline();
+
+    if (isOnline) return null;
+
+    return (
+        <Box aria-live="polite" paddingHorizontal="l" paddingBottom="s">
+            <Notice icon={CloudOff} message={t('offline.banner')} />
+        </Box>
+    );
+}

@@ -1,0 +1,39 @@
+import { useEffect, type ReactElement } from 'react';
+import Toast, {
+    type ToastConfig,
+    type ToastConfigParams,
+    type ToastPosition,
+} from 'react-native-toast-message';
+
+import { useFloatingButtonInset, useScreenInsets } from '@/components/screen/screenInsets';
+import { restoreToast, type ToastContent } from '@/components/toast/showToast';
+import { ToastCard } from '@/components/toast/ToastCard';
+
+const toastRenderers: ToastConfig = {
+    // The library keeps a hidden toast mounted, where a screen reader could still run its action.
+    card: ({ isVisible, props }: ToastConfigParams<ToastContent>) =>
+        isVisible && <ToastCard {...props} />,
+};
+
+interface ToastHostProps {
+    position: ToastPosition;
+}
+
+/** Displays toasts. The most recently mounted host receives them. */
+export function ToastHost({ position }: ToastHostProps): ReactElement {
+    const { top } = useScreenInsets();
+    const bottomOffset = useFloatingButtonInset();
+
+    // A toast outlives the sheet in which it appeared.
+    useEffect(() => restoreToast, []);
+
+    return (
+        <Toast
+            type="card"
+            config={toastRenderers}
+            position={position}
+            topOffset={top}
+            bottomOffset={bottomOffset}
+        />
+    );
+}

@@ -1,0 +1,10 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { StackScreen } from '@/components/screen/StackScreen';
+
+export function DeleteAccountScreen(): ReactElement {
+    const { t } = useTranslation('account');
+
+    return <StackScreen title={t('deleteAccount.title')} />;
+}

@@ -1,0 +1,10 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { StackScreen } from '@/components/screen/StackScreen';
+
+export function EmailSignInScreen(): ReactElement {
+    const { t } = useTranslation('auth');
+
+    return <StackScreen title={t('emailSignIn.title')} />;
+}

@@ -1,0 +1,3 @@
+export function EntitlementSync(): null {
+    return null;
+}

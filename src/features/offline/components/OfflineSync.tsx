@@ -1,0 +1,3 @@
+export function OfflineSync(): null {
+    return null;
+}

@@ -1,0 +1,3 @@
+export function ShareReceiver(): null {
+    return null;
+}

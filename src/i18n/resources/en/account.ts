@@ -1,0 +1,5 @@
+export const account = {
+    account: { title: 'Account' },
+    timeZone: { title: 'Time zone' },
+    deleteAccount: { title: 'Delete account' },
+} as const;

@@ -1,0 +1,5 @@
+export const auth = {
+    welcome: { title: 'Welcome' },
+    emailSignIn: { title: 'Sign in' },
+    codeEntry: { title: 'Enter your code' },
+} as const;

@@ -1,0 +1,3 @@
+export const billing = {
+    paywall: { title: 'Your own magazine, every week' },
+} as const;

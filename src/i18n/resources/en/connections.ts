@@ -1,0 +1,3 @@
+export const connections = {
+    connections: { title: 'Connections' },
+} as const;

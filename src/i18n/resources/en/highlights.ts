@@ -1,0 +1,3 @@
+export const highlights = {
+    highlights: { title: 'Highlights' },
+} as const;

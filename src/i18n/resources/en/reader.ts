@@ -1,0 +1,4 @@
+export const reader = {
+    reader: { title: 'Article' },
+    issueReader: { title: 'Issue' },
+} as const;

@@ -1,0 +1,39 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { StackScreenProps } from '@react-navigation/stack';
+
+export type TabParamList = {
+    Inbox: undefined;
+    Sources: undefined;
+    Issue: undefined;
+    Account: undefined;
+};
+
+export type RootStackParamList = {
+    Welcome: undefined;
+    EmailSignIn: undefined;
+    CodeEntry: { email: string };
+    Tabs: NavigatorScreenParams<TabParamList> | undefined;
+    Search: undefined;
+    SourceItems: { sourceId: string; title: string };
+    ImportExport: undefined;
+    ImportProgress: { importId: string };
+    Reader: { itemId: string; highlightId?: string };
+    IssueReader: { issueId: string };
+    Highlights: undefined;
+    IssuePreview: undefined;
+    IssueHistory: undefined;
+    Schedule: undefined;
+    Devices: undefined;
+    LinkMailIn: undefined;
+    LinkTablet: undefined;
+    LinkCatalog: undefined;
+    Connections: undefined;
+    TimeZone: undefined;
+    DeleteAccount: undefined;
+    Paywall: undefined;
+};
+
+export type RootScreenProps<Name extends keyof RootStackParamList> = StackScreenProps<
+    RootStackParamList,
+    Name
+>;

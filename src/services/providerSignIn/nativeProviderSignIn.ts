@@ -1,0 +1,3 @@
+import type { ProviderSignIn } from '@/services/providerSignIn/providerSignIn';
+
+export const nativeProviderSignIn: ProviderSignIn = {};

@@ -1,0 +1,1 @@
+export type ProviderSignIn = Record<string, never>;

@@ -1,0 +1,3 @@
+import type { Push } from '@/services/push/push';
+
+export const nativePush: Push = {};

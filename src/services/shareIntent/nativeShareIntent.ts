@@ -1,0 +1,3 @@
+import type { ShareIntent } from '@/services/shareIntent/shareIntent';
+
+export const nativeShareIntent: ShareIntent = {};

@@ -1,0 +1,1 @@
+export type ShareIntent = Record<string, never>;

@@ -1,0 +1,4 @@
+export interface TimePickerProps {
+    /** Local time as `HH:mm`. */
+    time: string;
+}
