@@ -6,6 +6,8 @@ function createProject(platform) {
         testMatch: ['**/*.test.ts?(x)'],
         setupFiles: ['react-native-gesture-handler/jestSetup'],
         setupFilesAfterEnv: ['<rootDir>/test/nativeMocks.ts', '<rootDir>/test/setup.ts'],
+        // React's scheduler uses these; faking them makes a rendering test hang.
+        fakeTimers: { doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] },
         moduleNameMapper: {
             '^@/(.*)$': '<rootDir>/src/$1',
             '^@test/(.*)$': '<rootDir>/test/$1',
