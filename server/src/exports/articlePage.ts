@@ -54,6 +54,8 @@ export function listPageImageIds(page: string): string[] {
     return page.match(PAGE_IMAGE_PATTERN) ?? [];
 }
 
-export function replacePageImages(page: string, urlsByImageId: Map<string, string>): string {
-    return page.replace(PAGE_IMAGE_PATTERN, (imageId) => urlsByImageId.get(imageId) ?? '');
+/** `urls` are in the order of `listPageImageIds`. */
+export function replacePageImages(page: string, urls: string[]): string {
+    const remainingUrls = urls.toReversed();
+    return page.replace(PAGE_IMAGE_PATTERN, () => remainingUrls.pop() ?? '');
 }

@@ -15,7 +15,10 @@ export const exportRoutes: Route[] = [
         },
         async ({ context, userId, response }) => {
             response.attachment('inkfold-library.zip').set('Cache-Control', 'no-store');
-            await writeZip(readLibraryFiles(context, userId), response);
+            await writeZip(readLibraryFiles(context, userId), response).catch((error: unknown) => {
+                const isCancelledByClient = response.destroyed;
+                if (!isCancelledByClient) throw error;
+            });
         },
     ),
     defineRoute(

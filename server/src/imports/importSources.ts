@@ -76,6 +76,23 @@ async function listUncountedSourceIds(
     return rows.map(({ id }) => id);
 }
 
+/** A feed that is listed twice belongs to its first entry, whichever fetch ended first. */
+function mapAddedEntries(
+    outcomes: { entry: SourceEntry; result: FollowResult }[],
+    uncountedSourceIds: string[],
+): Map<string, SourceEntry> {
+    const newSourceIds = new Set([
+        ...uncountedSourceIds,
+        ...outcomes.flatMap(({ result }) => (result.status === 'added' ? result.sourceId : [])),
+    ]);
+    const entriesBySourceId = new Map<string, SourceEntry>();
+    for (const { entry, result } of outcomes) {
+        if (result.status === 'failed' || entriesBySourceId.has(result.sourceId)) continue;
+        if (newSourceIds.has(result.sourceId)) entriesBySourceId.set(result.sourceId, entry);
+    }
+    return entriesBySourceId;
+}
+
 /** Inkfold's export lists items before their sources, and names each item's source by its title. */
 async function linkRestoredItems(
     database: Database,
@@ -125,22 +142,13 @@ export async function importSources(
         { concurrency: FETCH_CONCURRENCY, stopOnError: false },
     );
 
-    const addedEntriesBySourceId = new Map<string, SourceEntry>();
-    const failures: ImportFailure[] = [];
-    const addedSourceIds = outcomes.flatMap(({ result }) =>
-        result.status === 'added' ? result.sourceId : [],
+    const addedEntriesBySourceId = mapAddedEntries(outcomes, uncountedSourceIds);
+    const failures = outcomes.flatMap(({ entry, result }) =>
+        result.status === 'failed' ? createFailedEntry(getFailureReason(result.cause), entry) : [],
     );
-    const unassignedSourceIds = new Set([...uncountedSourceIds, ...addedSourceIds]);
-    for (const { entry, result } of outcomes) {
-        if (result.status === 'failed') {
-            failures.push(createFailedEntry(getFailureReason(result.cause), entry));
-        } else if (unassignedSourceIds.has(result.sourceId)) {
-            // A feed that is listed twice belongs to its first entry, whichever fetch ended first.
-            unassignedSourceIds.delete(result.sourceId);
-            addedEntriesBySourceId.set(result.sourceId, entry);
-            if (format === 'inkfold')
-                await linkRestoredItems(database, result.sourceId, entry.kind);
-        }
+    if (format === 'inkfold') {
+        for (const [sourceId, entry] of addedEntriesBySourceId)
+            await linkRestoredItems(database, sourceId, entry.kind);
     }
 
     await commitBatch(database, userId, batch, async (transaction) => {

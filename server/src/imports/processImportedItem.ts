@@ -1,11 +1,10 @@
-import { and, desc, eq, gte } from 'drizzle-orm';
+import { and, desc, eq } from 'drizzle-orm';
 import type { Database } from '../database/database.js';
 import { isNotArchived } from '../items/itemConditions.js';
 import { items } from '../items/itemTables.js';
 import { processItem } from '../items/processItem.js';
 import { enqueueJobs } from '../jobs/enqueueJob.js';
 import type { ServerContext } from '../serverContext.js';
-import type { Import } from './importTables.js';
 
 // Two items a second leave most of the background pool to other users' feed entries.
 const GROUP_SIZE = 20;
@@ -13,15 +12,12 @@ const GROUP_INTERVAL_MS = 10_000;
 
 const isWaiting = and(eq(items.status, 'processing'), eq(items.isDeferred, true));
 
-/** Spreads the processing of an import's items over time, from the top of the inbox down. */
-export async function scheduleImportedItems(
-    transaction: Database,
-    { userId, createdAt }: Import,
-): Promise<void> {
+/** Spreads the processing of the user's waiting items over time, from the top of the inbox down. */
+export async function scheduleImportedItems(transaction: Database, userId: string): Promise<void> {
     const rows = await transaction
         .select({ id: items.id })
         .from(items)
-        .where(and(eq(items.userId, userId), gte(items.createdAt, createdAt), isWaiting))
+        .where(and(eq(items.userId, userId), isWaiting))
         .orderBy(desc(isNotArchived), desc(items.savedAt));
 
     for (let offset = 0; offset < rows.length; offset += GROUP_SIZE) {

@@ -14,7 +14,7 @@ const TIME_SLICE_MS = 5000;
 
 function completeImport({ database }: ServerContext, runningImport: Import): Promise<void> {
     return database.transaction(async (transaction) => {
-        await scheduleImportedItems(transaction, runningImport);
+        await scheduleImportedItems(transaction, runningImport.userId);
         await transaction
             .update(imports)
             .set({ status: 'completed' })

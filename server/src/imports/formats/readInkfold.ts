@@ -10,12 +10,17 @@ import {
 import { parseWebUrl } from '../../items/parseLink.js';
 import { BYTES_PER_MEGABYTE } from '../../storage/dataFiles.js';
 import { createFailedEntry, type ImportEntry } from '../importEntries.js';
-import { readFileBytes, type ImportFiles } from '../importFiles.js';
+import { readFileBytes, type ImportFile, type ImportFiles } from '../importFiles.js';
 import { readJsonArray } from './jsonArray.js';
 
 const MAX_FILE_BYTES = 20 * BYTES_PER_MEGABYTE;
 /** The images of one article beyond this total are left out. */
 const MAX_IMAGE_TOTAL_BYTES = 50 * BYTES_PER_MEGABYTE;
+
+async function readDataUrl(image: ImportFile, imageId: string): Promise<string> {
+    const mediaType = imageId.endsWith('.png') ? 'image/png' : 'image/jpeg';
+    return `data:${mediaType};base64,${(await readFileBytes(image)).toString('base64')}`;
+}
 
 /** Returns the article with `data:` images, which is then sanitized like any supplied HTML. */
 async function readArticleHtml(files: ImportFiles, articlePath: string): Promise<string | null> {
@@ -23,20 +28,15 @@ async function readArticleHtml(files: ImportFiles, articlePath: string): Promise
     if (!page) return null;
     const html = getPageBody((await readFileBytes(page)).toString());
 
-    const dataUrlsByImageId = new Map<string, string>();
+    const dataUrls: string[] = [];
     let totalByteCount = 0;
     for (const imageId of listPageImageIds(html)) {
         const image = files.get(`${path.posix.dirname(articlePath)}/${imageId}`);
         totalByteCount += image?.byteCount ?? 0;
-        if (!image || totalByteCount > MAX_IMAGE_TOTAL_BYTES) {
-            dataUrlsByImageId.delete(imageId);
-            continue;
-        }
-        const mediaType = imageId.endsWith('.png') ? 'image/png' : 'image/jpeg';
-        const base64 = (await readFileBytes(image)).toString('base64');
-        dataUrlsByImageId.set(imageId, `data:${mediaType};base64,${base64}`);
+        if (totalByteCount > MAX_IMAGE_TOTAL_BYTES) break;
+        dataUrls.push(image ? await readDataUrl(image, imageId) : '');
     }
-    return replacePageImages(html, dataUrlsByImageId);
+    return replacePageImages(html, dataUrls);
 }
 
 async function convertItem(item: ExportedItem, files: ImportFiles): Promise<ImportEntry> {
