@@ -7,6 +7,7 @@ export const JOB_POOLS = [
     { name: 'issues', concurrency: 4 },
     { name: 'deliveries', concurrency: 8 },
     { name: 'feeds', concurrency: 24 },
+    { name: 'imports', concurrency: 4 },
     { name: 'background', concurrency: 6 },
 ] as const;
 

@@ -36,6 +36,8 @@ export function createProcessPool<Tasks extends TaskMap<Tasks>>(
         maxWorkers: Math.min(options.maxProcessCount, availableParallelism()),
         forkOpts: {
             serialization: 'advanced',
+            // glibc otherwise keeps an arena per thread of sharp and Typst, about 40 MB a process.
+            env: { ...process.env, MALLOC_ARENA_MAX: '2' },
             execArgv: [...process.execArgv, `--max-old-space-size=${options.maxHeapMegabytes}`],
         },
     });
