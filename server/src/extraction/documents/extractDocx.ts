@@ -6,7 +6,7 @@ import type { ExtractedArticle } from '../extractionTasks.js';
 import { detachFootnotes } from '../html/detachFootnotes.js';
 import { getText, parseDocument, replaceElement, selectAll } from '../html/dom.js';
 import { normalizeCode } from '../html/normalizeCode.js';
-import { tidyTree } from '../html/tidyTree.js';
+import { tidyTree } from '../tidyTree.js';
 
 /** Word's headings move down one level, because level 1 is the title. */
 const STYLE_MAP = [

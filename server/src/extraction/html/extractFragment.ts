@@ -7,7 +7,7 @@ import { parseDocument } from './dom.js';
 import { normalizeContent } from './normalizeContent.js';
 import { listHiddenElements } from './normalizeStyles.js';
 import { unwrapLayoutTables } from './normalizeTables.js';
-import { tidyTree } from './tidyTree.js';
+import { tidyTree } from '../tidyTree.js';
 
 export async function extractFragment({
     html,

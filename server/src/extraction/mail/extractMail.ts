@@ -6,7 +6,7 @@ import type { ArticleTree } from '../../articles/articleTree.js';
 import { createArticle, normalizeLabel } from '../createArticle.js';
 import { ExtractionError } from '../extractionError.js';
 import type { ExtractedMail } from '../extractionTasks.js';
-import { tidyTree } from '../html/tidyTree.js';
+import { tidyTree } from '../tidyTree.js';
 import { parseForward, removeForwardHeader } from './forwardedMail.js';
 import { getListId, getListPostUrl } from './mailingList.js';
 import { readMailBody } from './readMailBody.js';

@@ -6,7 +6,8 @@ import type { ExtractedArticle } from '../extractionTasks.js';
 import { parseDocument } from '../html/dom.js';
 import { normalizeContent } from '../html/normalizeContent.js';
 import { unwrapLayoutTables } from '../html/normalizeTables.js';
-import { tidyTree } from '../html/tidyTree.js';
+import { tidyTree } from '../tidyTree.js';
+import { measureInternalLinkShare } from './blockMeasures.js';
 import { findLeadFigure } from './findLeadFigure.js';
 import { locateArticle } from './locateArticle.js';
 import { readPageMetadata } from './readPageMetadata.js';
@@ -16,6 +17,8 @@ import { runReadability } from './runReadability.js';
 
 /** A result of at least this many words is a short article, not a failure to locate one. */
 const MIN_LOCATED_WORD_COUNT = 50;
+/** A page whose text mostly links to other pages of its site is a front page or an archive. */
+const MAX_INTERNAL_LINK_SHARE = 0.6;
 
 /** Returns the article of a web page, however short. */
 export async function extractHtmlPage(html: string, url: string): Promise<ExtractedArticle> {
@@ -73,6 +76,8 @@ function convertContent(
     metadata: ArticleMetadata,
 ): Promise<ExtractedArticle> {
     const tree = parseArticleHtml(html);
-    const blocks = removeBoilerplate(tree.blocks, pageUrl.hostname);
+    const isIndexPage =
+        measureInternalLinkShare(tree.blocks, pageUrl.hostname) > MAX_INTERNAL_LINK_SHARE;
+    const blocks = isIndexPage ? [] : removeBoilerplate(tree.blocks, pageUrl.hostname);
     return createArticle(tidyTree({ ...tree, blocks }, metadata.title ?? null), metadata);
 }

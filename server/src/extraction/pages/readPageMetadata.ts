@@ -1,7 +1,7 @@
 import { parseWebUrl } from '../../articles/safeValues.js';
 import { normalizeLabel, type ArticleMetadata } from '../createArticle.js';
 import { getText, selectAll } from '../html/dom.js';
-import { getComparisonKey } from '../html/tidyTree.js';
+import { getComparisonKey } from '../tidyTree.js';
 import type { ReadabilityResult } from './runReadability.js';
 
 const SEGMENT_SEPARATOR_PATTERN = / (?:[-–—|•·»]|::) /;

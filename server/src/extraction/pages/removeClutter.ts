@@ -32,6 +32,7 @@ const PULL_QUOTE_SAMPLE_LENGTH = 40;
 export function removeClutter(root: Element, isArticle: (element: Element) => boolean): void {
     for (const aside of selectAll(root, 'aside').filter(isCallout))
         replaceElement(aside, 'blockquote');
+    for (const list of selectAll(root, 'ul, ol').filter(isTableOfContents)) list.remove();
     const namedClutter = selectAll(root, '[class], [id]').filter(hasClutterName);
     for (const element of [...selectAll(root, CLUTTER_SELECTOR), ...namedClutter]) {
         if (!isArticle(element) && !isInsideText(element) && !isEmbeddedPost(element))
@@ -50,6 +51,12 @@ function hasClutterName(element: Element): boolean {
 function isClutterName(name: string): boolean {
     const kebabName = name.replace(/_|(?<=[a-z])(?=[A-Z])/g, '-').toLowerCase();
     return CLUTTER_NAME_PATTERN.test(kebabName) && !DESCRIPTIVE_NAME_PATTERN.test(kebabName);
+}
+
+/** Links into the same page lead nowhere in the article format. */
+function isTableOfContents(list: Element): boolean {
+    const linkedText = selectAll(list, 'a[href^="#"]').map(getText).join(' ');
+    return linkedText !== '' && linkedText.length >= getText(list).length;
 }
 
 /** An aside of prose between paragraphs is the author's, unless it repeats them as a pull quote. */

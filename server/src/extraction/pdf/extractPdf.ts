@@ -2,7 +2,7 @@ import { MIN_ARTICLE_WORD_COUNT } from '../../articles/readingTime.js';
 import { createArticle } from '../createArticle.js';
 import { ExtractionError } from '../extractionError.js';
 import type { ExtractedArticle } from '../extractionTasks.js';
-import { tidyTree } from '../html/tidyTree.js';
+import { tidyTree } from '../tidyTree.js';
 import { readPdf } from './readPdf.js';
 import { reflowLines } from './reflowLines.js';
 import { removeRunningHeads } from './removeRunningHeads.js';

@@ -1,5 +1,7 @@
-import { getBlockText } from '../../articles/articleText.js';
-import type { ArticleTree, Block } from '../../articles/articleTree.js';
+import { getBlockText } from '../articles/articleText.js';
+import type { ArticleTree, Block } from '../articles/articleTree.js';
+import { parseArticleHtml } from '../articles/parseArticleHtml.js';
+import { renderArticleHtml } from '../articles/renderArticleHtml.js';
 
 /** A repeated title may follow a logo, a lead image, a section label or a date. */
 const MAX_TITLE_INDEX = 5;
@@ -8,7 +10,7 @@ const HEADING_LEVELS = [2, 3, 4] as const;
 /** Removes a repeated `title`, repeated images and stray rules, and starts headings at level 2. */
 export function tidyTree(tree: ArticleTree, title: string | null): ArticleTree {
     const blocks = removeRepeatedTitle(tree.blocks, title ?? '');
-    return { ...tree, blocks: promoteHeadings(removeRedundantBlocks(blocks)) };
+    return renumberFootnotes({ ...tree, blocks: promoteHeadings(removeRedundantBlocks(blocks)) });
 }
 
 /** Returns only the lowercase letters and digits of `text`, for comparing titles. */
@@ -36,6 +38,11 @@ function removeRedundantBlocks(blocks: Block[]): Block[] {
         if (block.type !== 'figure' || next?.type !== 'figure') return true;
         return block.image.src !== next.image.src || block.caption.length > 0;
     });
+}
+
+/** Parsing drops a footnote whose reference was removed with its block, and numbers the rest. */
+function renumberFootnotes(tree: ArticleTree): ArticleTree {
+    return tree.footnotes.length > 0 ? parseArticleHtml(renderArticleHtml(tree)) : tree;
 }
 
 function promoteHeadings(blocks: Block[]): Block[] {
