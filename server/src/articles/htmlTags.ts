@@ -2,7 +2,7 @@ import type { InlineStyle } from './articleTree.js';
 
 /** Elements whose content is never article text. */
 export const DROPPED_TAGS = parseTagList(`
-    audio button canvas datalist dialog embed head iframe input map noembed noframes object rp
+    audio canvas datalist dialog embed head iframe input map noembed noframes object rp
     script select style svg template textarea title video
 `);
 

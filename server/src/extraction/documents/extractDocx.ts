@@ -61,8 +61,8 @@ function findTitle(body: Element): string | null {
 }
 
 function attachToPrecedingImage(caption: Element): void {
-    const paragraph = caption.previousElementSibling;
-    if (paragraph?.localName === 'p' && paragraph.querySelector('img')) {
-        replaceElement(paragraph, 'figure').append(caption);
+    const previous = caption.previousElementSibling;
+    if (previous?.matches('img, p:has(img)')) {
+        replaceElement(previous, 'figure', [previous.cloneNode(true), caption]);
     }
 }

@@ -6,6 +6,7 @@ import {
     type HtmlElement,
     type HtmlNode,
 } from '../../articles/htmlNodes.js';
+import { BLOCK_TAGS } from '../../articles/htmlTags.js';
 
 const OMITTED_TAGS = new Set(['link', 'select', 'style', 'svg', 'template', 'textarea']);
 /** Scripts that hold metadata or TeX. */
@@ -19,8 +20,12 @@ const UNUSED_ATTRIBUTE_PATTERN = /^(?:data-|aria-(?!hidden|modal)|on|target|titl
  * because linkedom's own parser does not repair malformed markup as a browser does.
  */
 export function parseDocument(html: string): Document {
+    return createDocument(parseHtmlNodes(html));
+}
+
+export function createDocument(nodes: HtmlNode[]): Document {
     const { document } = parseHTML('');
-    appendNodes(document, document, parseHtmlNodes(html));
+    appendNodes(document, document, nodes);
     return document;
 }
 
@@ -54,14 +59,20 @@ export function replaceElement(
 }
 
 function appendNodes(document: Document, parent: Node, nodes: HtmlNode[]): void {
-    for (const node of nodes) {
-        if ('value' in node) parent.appendChild(document.createTextNode(node.value));
+    for (const [index, node] of nodes.entries()) {
+        if ('value' in node && !isIndentation(node.value, nodes[index - 1], nodes[index + 1])) {
+            parent.appendChild(document.createTextNode(node.value));
+        }
         if (!isElement(node) || isOmitted(node)) continue;
         const element = document.createElement(node.tagName);
         for (const { name, value } of listUsedAttributes(node)) element.setAttribute(name, value);
         parent.appendChild(element);
         appendNodes(document, element, node.childNodes);
     }
+}
+
+function isIndentation(text: string, ...siblings: (HtmlNode | undefined)[]): boolean {
+    return text.trim() === '' && siblings.some((node) => node && BLOCK_TAGS.has(node.nodeName));
 }
 
 function isOmitted(element: HtmlElement): boolean {

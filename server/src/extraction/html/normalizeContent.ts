@@ -2,7 +2,7 @@ import { detachFootnotes } from './detachFootnotes.js';
 import { normalizeCaptions } from './normalizeCaptions.js';
 import { normalizeCode } from './normalizeCode.js';
 import { normalizeImages } from './normalizeImages.js';
-import { replaceVideoEmbeds, resolveLinks } from './normalizeLinks.js';
+import { removeButtons, replaceVideoEmbeds, resolveLinks } from './normalizeLinks.js';
 import { normalizeMath } from './normalizeMath.js';
 import { normalizeEmphasis, removePermalinks } from './normalizeStyles.js';
 
@@ -19,6 +19,7 @@ export async function normalizeContent(
     await normalizeMath(root);
     normalizeImages(root, baseUrl);
     replaceVideoEmbeds(root, baseUrl);
+    removeButtons(root);
     normalizeCaptions(root);
     normalizeEmphasis(root);
     removePermalinks(root);

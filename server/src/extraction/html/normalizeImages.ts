@@ -11,6 +11,8 @@ const MAX_SPACER_HEIGHT_PIXELS = 3;
 const LAZY_SRCSET_PATTERN = /^data-.*srcset$/;
 const LAZY_SRC_PATTERN = /-src$|^data-(?:original|lazy|lazyload)$/;
 const SRCSET_CANDIDATE_PATTERN = /([^\s,]\S*?)(?:\s+([\d.]+)([wx])\s*(?:,|$)|\s*,\s|\s*$)/g;
+/** An empty SVG that reserves the space of a lazy image. */
+const PLACEHOLDER_PATTERN = /^data:image\/svg\+xml.{0,250}$/;
 const EMOJI_PATTERN = /^(?:\p{Extended_Pictographic}|\p{Regional_Indicator})[^\p{L}\s]{0,10}$/u;
 
 /** Gives every image one absolute `src` of a useful size, and removes icons and pixels. */
@@ -47,26 +49,30 @@ function normalizeImage(image: Element, baseUrl: string | undefined): void {
     }
 }
 
-/** Returns candidate URLs, best first. A lazy image's `src` is only a placeholder. */
+/** Returns candidate URLs, best first. The `src` of a lazy image is only a placeholder. */
 function listSources(image: Element): string[] {
     const picture = image.closest('picture');
-    const sources = [image, ...(picture ? selectAll(picture, 'source') : [])].flatMap((element) => [
+    const elements = [image, ...(picture ? selectAll(picture, 'source') : [])];
+    return [
+        ...elements.flatMap(listLazySources),
+        ...elements.map((element) => selectSrcsetUrl(element.getAttribute('srcset') ?? '')),
+        image.getAttribute('src') ?? '',
+    ].filter((source) => source.trim() !== '' && !PLACEHOLDER_PATTERN.test(source));
+}
+
+function listLazySources(element: Element): string[] {
+    return [
         ...listAttributeValues(element, LAZY_SRCSET_PATTERN).map(selectSrcsetUrl),
         ...listAttributeValues(element, LAZY_SRC_PATTERN),
-        selectSrcsetUrl(element.getAttribute('srcset') ?? ''),
-        element.getAttribute('src') ?? '',
-    ]);
-    return sources
-        .filter((source) => source.trim() !== '')
-        .sort(
-            (left, right) => Number(left.startsWith('data:')) - Number(right.startsWith('data:')),
-        );
+    ];
 }
 
 function listAttributeValues(element: Element, namePattern: RegExp): string[] {
-    return [...element.attributes]
-        .filter(({ name, value }) => namePattern.test(name) && /[./]/.test(value))
-        .map(({ value }) => value);
+    return element
+        .getAttributeNames()
+        .filter((name) => namePattern.test(name))
+        .map((name) => element.getAttribute(name) ?? '')
+        .filter((value) => /[./]/.test(value));
 }
 
 /** Returns the smallest candidate of at least `TARGET_WIDTH_PIXELS`, else the largest. */
@@ -87,8 +93,11 @@ function resolveSource(source: string, baseUrl: string | undefined): string | un
 }
 
 function isIcon(image: Element): boolean {
+    const width = getDeclaredPixels(image, 'width');
+    // One pixel is then the size of the placeholder.
+    if (width <= 1 && listLazySources(image).length > 0) return false;
     return (
-        getDeclaredPixels(image, 'width') <= MAX_ICON_WIDTH_PIXELS ||
+        width <= MAX_ICON_WIDTH_PIXELS ||
         getDeclaredPixels(image, 'height') <= MAX_SPACER_HEIGHT_PIXELS
     );
 }

@@ -1,5 +1,7 @@
 import { parseWebUrl } from '../../articles/safeValues.js';
-import { replaceElement, selectAll } from './dom.js';
+import { getText, replaceElement, selectAll } from './dom.js';
+
+const HEADING_SELECTOR = 'h2, h3, h4, h5, h6';
 
 /** Each pattern captures the media id in the URL of an embedded player. */
 const PLAYERS = [
@@ -31,6 +33,22 @@ export function resolveLinks(root: Element, baseUrl: string | undefined): void {
             link.setAttribute(
                 'href',
                 url.href.startsWith(`${pageUrl}#`) ? url.hash || '#' : url.href,
+            );
+    }
+}
+
+/** Removes controls, except where a button is the label of a link, a heading or a picture. */
+export function removeButtons(root: Element): void {
+    for (const button of selectAll(root, 'button')) {
+        const text = getText(button);
+        const isLabel =
+            text !== '' && text === getText(button.closest(`a[href], ${HEADING_SELECTOR}`));
+        if (isLabel || button.querySelector(HEADING_SELECTOR)) replaceElement(button, 'span');
+        else
+            replaceElement(
+                button,
+                'span',
+                button.closest('figure') ? selectAll(button, 'img') : [],
             );
     }
 }

@@ -5,6 +5,7 @@ import type { Block } from '../../articles/articleTree.js';
 /** The parser's patterns can backtrack, so it receives only the start of the text. */
 const MAX_HEADER_SEARCH_LENGTH = 4000;
 const MAX_SUBJECT_LENGTH = 500;
+const SENDER_LABEL_PATTERN = /(?:^|\n)\p{L}{1,12} ?[:：]\s*.{0,100}$|<$/u;
 const HEADER_FIELD_PATTERN = /^[\p{L} -]{1,20}[:：]/u;
 /** The value of an address field or a date field. */
 const HEADER_VALUE_PATTERN = /\S@\S|\d[:.]\d\d/;
@@ -49,20 +50,20 @@ export function removeForwardHeader(blocks: Block[], forward: Forward): Block[] 
             forward,
         );
     }
-    const bodyIndex = followingBlocks.findIndex((block) => !isHeaderField(block, subject));
-    return bodyIndex === -1 || !isHeaderBlock(header, sender)
-        ? blocks
-        : followingBlocks.slice(bodyIndex);
+    const [textBeforeAddress = '', textAfterAddress = ''] = getBlockText(header).split(
+        sender.address,
+    );
+    // The address may also occur in the message, such as in its footer.
+    if (!SENDER_LABEL_PATTERN.test(textBeforeAddress)) return blocks;
+    // The other fields are either further lines of the same block or one block each.
+    const bodyIndex = textAfterAddress.includes('\n')
+        ? 0
+        : followingBlocks.findIndex((block) => !isHeaderField(block, subject));
+    return followingBlocks[bodyIndex] ? followingBlocks.slice(bodyIndex) : blocks;
 }
 
 function unwrapQuote(block: Block): Block[] {
     return block.type === 'quote' ? block.blocks : [block];
-}
-
-/** The address may also occur in the message, such as in its footer. */
-function isHeaderBlock(block: Block, sender: Mailbox): boolean {
-    const [textBeforeAddress = ''] = getBlockText(block).split(sender.address, 1);
-    return /(?:^|\n)\p{L}{1,12} ?[:：]\s*.{0,100}$|<$/u.test(textBeforeAddress);
 }
 
 function isHeaderField(block: Block, subject: string): boolean {

@@ -3,13 +3,13 @@ import { MIN_ARTICLE_WORD_COUNT } from '../../articles/readingTime.js';
 import { parseWebUrl } from '../../articles/safeValues.js';
 import { createArticle, type ArticleMetadata } from '../createArticle.js';
 import type { ExtractedArticle } from '../extractionTasks.js';
-import { parseDocument } from '../html/dom.js';
 import { normalizeContent } from '../html/normalizeContent.js';
 import { unwrapLayoutTables } from '../html/normalizeTables.js';
 import { tidyTree } from '../tidyTree.js';
 import { measureInternalLinkShare } from './blockMeasures.js';
 import { findLeadFigure } from './findLeadFigure.js';
 import { locateArticle } from './locateArticle.js';
+import { parsePage } from './parsePage.js';
 import { readPageMetadata } from './readPageMetadata.js';
 import { removeBoilerplate } from './removeBoilerplate.js';
 import { removeInvisibleContent } from './removeInvisibleContent.js';
@@ -61,7 +61,7 @@ async function preparePage(
     html: string,
     pageUrl: URL,
 ): Promise<{ document: Document; endnotesHtml: string }> {
-    const document = parseDocument(html);
+    const document = parsePage(html, pageUrl);
     const declaredBase = document.querySelector('base[href]')?.getAttribute('href') ?? '';
     const baseUrl = parseWebUrl(declaredBase, pageUrl.href) ?? pageUrl;
     const { endnotesHtml } = await normalizeContent(document.body, baseUrl.href);

@@ -23,11 +23,16 @@ async function extractByType(page: FetchedPage): Promise<ExtractedArticle> {
     if (hasPdfSignature(page.bytes)) return extractDocument(page.bytes, 'pdf');
     if (PLAIN_TEXT_TYPE_PATTERN.test(contentType)) return extractDocument(page.bytes, 'text');
     if (!HTML_TYPE_PATTERN.test(contentType)) throw new ExtractionError('unsupported_type');
-    const html = decodeBuffer(Buffer.from(page.bytes), {
-        transportLayerEncodingLabel: /charset=["']?([\w:.-]+)/i.exec(contentType)?.[1],
-        defaultEncoding: isUtf8(page.bytes) ? 'utf-8' : 'windows-1252',
-        maxBytes: ENCODING_SEARCH_BYTES,
-    });
+    const html = decodeHtml(page.bytes, contentType);
     if (isBinaryText(html)) throw new ExtractionError('unsupported_type');
     return extractHtmlPage(html, page.url);
+}
+
+function decodeHtml(bytes: Uint8Array, contentType: string): string {
+    const charset = /charset=["']?([\w:.-]+)/i.exec(contentType)?.[1];
+    return decodeBuffer(Buffer.from(bytes), {
+        transportLayerEncodingLabel: charset,
+        defaultEncoding: isUtf8(bytes) ? 'utf-8' : 'windows-1252',
+        maxBytes: charset ? undefined : ENCODING_SEARCH_BYTES,
+    });
 }

@@ -9,7 +9,7 @@ const TITLE_SUFFIX_PATTERN = new RegExp(`^(.+)${SEGMENT_SEPARATOR_PATTERN.source
 /** A heading that makes up less of the declared title is the name of a section or of the site. */
 const MIN_HEADLINE_SHARE = 0.35;
 const AUTHOR_SELECTOR = '[itemprop="author"] [itemprop="name"], [rel="author"], .author-name';
-const BYLINE_PREFIX_PATTERN = /^(?:.*\bby\b|authors?\b|von |par |por |&)[: ]*/i;
+const BYLINE_PREFIX_PATTERN = /^(?:.*\bby\b|(?:the )?authors?\b|von |par |por |&)[: ]*/i;
 const NAME_PATTERN = /^\p{L}[^\d@/:]{1,80}$/u;
 
 /** Refines the metadata that Readability read from JSON-LD and `<meta>` elements. */

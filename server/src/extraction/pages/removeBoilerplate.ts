@@ -87,9 +87,11 @@ function removeOpeningLabels(blocks: Block[]): Block[] {
     );
 }
 
+/** Removes a heading or lead-in at the end, whose content other rules have removed. */
 function removeTrailingHeadings(blocks: Block[]): Block[] {
     const lastIndex = blocks.findLastIndex(
-        ({ type }) => type !== 'heading' && type !== 'thematicBreak',
+        (block) =>
+            !['heading', 'thematicBreak'].includes(block.type) && !getLabel(block).endsWith(':'),
     );
     return blocks.slice(0, lastIndex + 1);
 }

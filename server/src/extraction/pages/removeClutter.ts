@@ -3,6 +3,7 @@ import { scoreProse } from './scoreProse.js';
 
 const CLUTTER_SELECTOR = [
     'aside, dialog, footer, form, label, nav',
+    'a[href*="pinterest.com/pin/create"], a[href*="/sharer"], a[href*="/intent/tweet"]',
     'a[class*="button"], a[class*="btn"], a[role="button"]',
     '[role="navigation"], [role="complementary"], [role="contentinfo"], [role="banner"]',
     '[role="dialog"], [role="alertdialog"], [role="menu"], [role="search"], [role="tooltip"]',
@@ -35,6 +36,7 @@ export function removeClutter(root: Element, isArticle: (element: Element) => bo
     for (const list of selectAll(root, 'ul, ol').filter(isTableOfContents)) list.remove();
     const namedClutter = selectAll(root, '[class], [id]').filter(hasClutterName);
     for (const element of [...selectAll(root, CLUTTER_SELECTOR), ...namedClutter]) {
+        if (!element.isConnected) continue;
         if (!isArticle(element) && !isInsideText(element) && !isEmbeddedPost(element))
             element.remove();
     }

@@ -5,7 +5,6 @@ import { listHiddenElements } from '../html/normalizeStyles.js';
 const REVEALED_SELECTOR = '[id^="S:"], [role="region"], [role="tabpanel"]';
 const PAGE_CONTENT_SELECTOR = 'main, article h1';
 const CONSENT_NAME_PATTERN = /consent|cookie.?(?:banner|bar|law|notice|wall)|onetrust|cookiebot/i;
-const HEADING_SELECTOR = 'h2, h3, h4, h5, h6';
 /** Above this share, `<noscript>` holds the only copy of the content and not a second one. */
 const MIN_NOSCRIPT_CONTENT_SHARE = 0.6;
 
@@ -24,14 +23,6 @@ export function removeInvisibleContent(body: Element): void {
             replaceElement(noscript, 'div');
         else noscript.remove();
     }
-    // The button of an accordion holds its heading.
-    for (const button of selectAll(body, 'button')) {
-        if (button.querySelector(HEADING_SELECTOR) || isWholeHeading(button))
-            replaceElement(button, 'span');
-        else if (button.querySelector('img') && button.closest('figure'))
-            replaceElement(button, 'span', selectAll(button, 'img'));
-        else button.remove();
-    }
 }
 
 function holdsPageContent(element: Element): boolean {
@@ -45,8 +36,4 @@ function isConsentNotice(element: Element): boolean {
         !element.closest('article, main') &&
         !holdsPageContent(element)
     );
-}
-
-function isWholeHeading(button: Element): boolean {
-    return getText(button) === getText(button.closest(HEADING_SELECTOR));
 }

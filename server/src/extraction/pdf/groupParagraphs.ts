@@ -1,5 +1,5 @@
 import { endsSentence, getLineSeparator, startsListItem } from '../documents/textBlocks.js';
-import type { PdfLine } from './readPdf.js';
+import type { PdfLine } from './buildLines.js';
 
 /** A column's edges are measured over this many lines before and after a line. */
 const NEIGHBOR_LINE_COUNT = 4;
@@ -79,6 +79,7 @@ function startsParagraph(previous: ColumnLine, line: ColumnLine, maxStepEm: numb
         line.indentEm - previous.indentEm > MIN_INDENT_EM && !startsListItem(previous.text);
     return (
         startsListItem(line.text) ||
+        (previous.isRow && line.isRow) ||
         previous.remainderEm > measureFirstWordEm(line) + MAX_RAGGED_SPACE_EM ||
         (isIndented && endsSentence(previous.text))
     );

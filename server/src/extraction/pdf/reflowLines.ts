@@ -1,7 +1,8 @@
 import type { Block } from '../../articles/articleTree.js';
 import { appendTextBlock, endsSentence, getLineSeparator } from '../documents/textBlocks.js';
+import type { PdfLine } from './buildLines.js';
 import { findDominantValue, groupParagraphs } from './groupParagraphs.js';
-import type { PdfLine } from './readPdf.js';
+import { restoreSoftHyphens } from './restoreSoftHyphens.js';
 
 const MIN_HEADING_SIZE_RATIO = 1.12;
 const MAX_HEADING_LENGTH = 200;
@@ -19,17 +20,19 @@ interface Paragraph {
 
 /** Converts positioned lines to blocks. The title is an opening heading larger than all others. */
 export function reflowLines(pages: PdfLine[][]): { title: string | null; blocks: Block[] } {
-    const paragraphs = joinInterruptedParagraphs(readParagraphs(pages));
-    const title = findTitle(paragraphs);
+    const bodySize = findDominantValue(pages.flat(), ({ fontSize }) => fontSize) ?? 0;
+    const paragraphs = joinInterruptedParagraphs(
+        readParagraphs(pages.map(restoreSoftHyphens), bodySize),
+    );
+    const title = findTitle(paragraphs, bodySize);
     return {
         title: title?.text ?? null,
         blocks: createBlocks(paragraphs.filter((paragraph) => paragraph !== title)),
     };
 }
 
-function readParagraphs(pages: PdfLine[][]): Paragraph[] {
+function readParagraphs(pages: PdfLine[][], bodySize: number): Paragraph[] {
     const allLines = pages.flat();
-    const bodySize = findDominantValue(allLines, ({ fontSize }) => fontSize) ?? 0;
     const bodyFont = findDominantValue(allLines, ({ fontName }) => fontName);
     const compounds = new Set(
         allLines.flatMap(({ text }) => text.toLowerCase().match(/(?<!\p{L})\p{L}+-\p{L}+/gu) ?? []),
@@ -63,7 +66,8 @@ function joinLines(lines: PdfLine[], compounds: Set<string>): string {
         const isCompound = !suffix || compounds.has(`${prefix.toLowerCase()}-${suffix}`);
         return isCompound ? text : text.slice(0, -1);
     });
-    return parts.join('');
+    // A soft hyphen that remains is before a new word.
+    return parts.join('').replaceAll('\u00AD', ' ').trim();
 }
 
 /** Rejoins a sentence that footnotes or a figure interrupt at the end of a column. */
@@ -85,9 +89,9 @@ function joinInterruptedParagraphs(paragraphs: Paragraph[]): Paragraph[] {
     return joinedParagraphs;
 }
 
-function findTitle(paragraphs: Paragraph[]): Paragraph | undefined {
+function findTitle(paragraphs: Paragraph[], bodySize: number): Paragraph | undefined {
     const [largest, secondLargest] = sortHeadings(paragraphs);
-    if (!largest || largest.fontSize === secondLargest?.fontSize) return undefined;
+    if (!largest || largest.fontSize <= (secondLargest?.fontSize ?? bodySize)) return undefined;
     const precedingParagraphs = paragraphs.slice(0, paragraphs.indexOf(largest));
     const followsProse = precedingParagraphs.some(({ text }) => text.length > MAX_HEADING_LENGTH);
     return followsProse ? undefined : largest;

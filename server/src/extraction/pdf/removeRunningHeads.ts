@@ -1,9 +1,12 @@
-import type { PdfLine, PdfPage } from './readPdf.js';
+import type { PdfLine } from './buildLines.js';
+import type { PdfPage } from './readPdf.js';
 
 /** The share of the page's height, at the top and at the bottom, that can hold a running head. */
 const MARGIN_RATIO = 0.14;
 /** A running head is further than this from the text. */
-const MIN_SEPARATION_EM = 1.7;
+const MIN_SEPARATION_EM = 1.45;
+/** Larger text that repeats, such as "Chapter 2", is a heading. */
+const MAX_FONT_SIZE_POINTS = 13;
 const PAGE_NUMBER_PATTERN =
     /^[-–— ]*(?:page )?(?:\d{1,4}|[ivx]{1,6})(?: ?(?:of|\/) ?\d{1,4})?[-–— ]*$/i;
 
@@ -19,14 +22,26 @@ export function removeRunningHeads(pages: PdfPage[]): PdfLine[][] {
                 PAGE_NUMBER_PATTERN.test(line.text) ||
                 countsByKey.get(getRepetitionKey(line)) !== 1,
         );
-        const textLines = page.lines.filter((line) => !candidates.includes(line));
-        return page.lines.filter((line) => textLines.some((textLine) => isNear(line, textLine)));
+        return removeDetachedLines(page.lines, candidates);
     });
+}
+
+/** Removes the `candidates` that no chain of adjacent lines connects to the rest of the text. */
+function removeDetachedLines(lines: PdfLine[], candidates: PdfLine[]): PdfLine[] {
+    const textLines = lines.filter((line) => !candidates.includes(line));
+    const detachedLines = candidates.filter(
+        (candidate) => !textLines.some((line) => isNear(candidate, line)),
+    );
+    return detachedLines.length === candidates.length
+        ? textLines
+        : removeDetachedLines(lines, detachedLines);
 }
 
 function listMarginLines({ lines, height }: PdfPage): PdfLine[] {
     return lines.filter(
-        ({ baseline }) => Math.min(baseline, height - baseline) < height * MARGIN_RATIO,
+        ({ baseline, fontSize }) =>
+            fontSize <= MAX_FONT_SIZE_POINTS &&
+            Math.min(baseline, height - baseline) < height * MARGIN_RATIO,
     );
 }
 

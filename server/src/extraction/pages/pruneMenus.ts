@@ -1,0 +1,87 @@
+import {
+    getAttribute,
+    getTextContent,
+    isElement,
+    type HtmlElement,
+    type HtmlNode,
+} from '../../articles/htmlNodes.js';
+
+const MIN_MENU_LINK_COUNT = 3;
+const MIN_MENU_LINK_SHARE = 0.7;
+/** Unlinked text that is longer than this is a sentence and not the label of a menu. */
+const MAX_LABEL_LENGTH = 60;
+const WRAPPER_TAGS = new Set(['aside', 'div', 'footer', 'header', 'nav', 'section', 'ul']);
+const MEDIA_TAGS = new Set(['amp-img', 'embed', 'hr', 'iframe', 'img', 'video']);
+const ARTICLE_TAGS = new Set(['figcaption', 'h1', 'meta', 'pre', 'script', 'th']);
+
+/** What a subtree contains once it is pruned. */
+interface Contents {
+    textLength: number;
+    linkedLength: number;
+    linkCount: number;
+    hasMedia: boolean;
+    hasArticleContent: boolean;
+}
+
+const NO_CONTENTS: Contents = {
+    textLength: 0,
+    linkedLength: 0,
+    linkCount: 0,
+    hasMedia: false,
+    hasArticleContent: false,
+};
+
+/** Empties the wrappers that hold nothing, or little besides links to pages of `hostname`. */
+export function pruneMenus(nodes: HtmlNode[], hostname: string): void {
+    for (const node of nodes) pruneNode(node, hostname);
+}
+
+function pruneNode(node: HtmlNode, hostname: string): Contents {
+    if (!isElement(node)) {
+        const textLength = getTextContent(node).trim().length;
+        return { ...NO_CONTENTS, textLength, hasArticleContent: textLength > MAX_LABEL_LENGTH };
+    }
+    const contents = pruneChildren(node, hostname);
+    if (isInternalLink(node, hostname) && contents.textLength > 0) {
+        return { ...contents, linkedLength: contents.textLength, linkCount: 1 };
+    }
+    if (!WRAPPER_TAGS.has(node.tagName) || !isDispensable(node, contents)) return contents;
+    // The empty element stays, because it separates the text before it from the text after it.
+    node.childNodes = [];
+    node.attrs = [];
+    return NO_CONTENTS;
+}
+
+function pruneChildren({ tagName, childNodes }: HtmlElement, hostname: string): Contents {
+    const total = {
+        ...NO_CONTENTS,
+        hasMedia: MEDIA_TAGS.has(tagName),
+        hasArticleContent: ARTICLE_TAGS.has(tagName),
+    };
+    for (const child of childNodes) {
+        const contents = pruneNode(child, hostname);
+        total.textLength += contents.textLength;
+        total.linkedLength += contents.linkedLength;
+        total.linkCount += contents.linkCount;
+        total.hasMedia ||= contents.hasMedia;
+        total.hasArticleContent ||= contents.hasArticleContent;
+    }
+    return total;
+}
+
+function isDispensable({ tagName, parentNode }: HtmlElement, contents: Contents): boolean {
+    if (contents.hasArticleContent) return false;
+    if (tagName === 'nav') return true;
+    if (contents.textLength === 0) return !contents.hasMedia;
+    return (
+        contents.linkCount >= MIN_MENU_LINK_COUNT &&
+        contents.linkedLength >= contents.textLength * MIN_MENU_LINK_SHARE &&
+        // Links among paragraphs are judged later, together with the label above them.
+        !parentNode?.childNodes.some(({ nodeName }) => nodeName === 'p')
+    );
+}
+
+function isInternalLink(element: HtmlElement, hostname: string): boolean {
+    const href = element.tagName === 'a' ? getAttribute(element, 'href') : '';
+    return href.startsWith('/') || href.includes(`//${hostname}`);
+}

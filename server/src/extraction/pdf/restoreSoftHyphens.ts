@@ -1,0 +1,36 @@
+import type { PdfLine } from './buildLines.js';
+
+/** A right edge that this many different lines share is the edge of a justified column. */
+const MIN_ALIGNED_LINE_COUNT = 4;
+const MIN_ALIGNED_LINE_SHARE = 0.1;
+const MIN_HYPHEN_WIDTH_EM = 0.1;
+const MAX_HYPHEN_WIDTH_EM = 0.45;
+
+/**
+ * PDF.js omits soft hyphens. In justified text, a line that ended in one is recognizable by ending
+ * a hyphen's width before the edge of its column.
+ */
+export function restoreSoftHyphens(pageLines: PdfLine[]): PdfLine[] {
+    const edges = listJustifiedEdges(pageLines.filter(endsInLetter));
+    return pageLines.map((line) => {
+        const lacksHyphen = edges
+            .map((edge) => (edge - line.right) / line.fontSize)
+            .some((gapEm) => gapEm >= MIN_HYPHEN_WIDTH_EM && gapEm <= MAX_HYPHEN_WIDTH_EM);
+        return lacksHyphen && endsInLetter(line) ? { ...line, text: `${line.text}\u00AD` } : line;
+    });
+}
+
+function listJustifiedEdges(lines: PdfLine[]): number[] {
+    const textsByEdge = new Map<number, Set<string>>();
+    for (const { text, right } of lines) {
+        const edge = Math.round(right * 10) / 10;
+        textsByEdge.set(edge, (textsByEdge.get(edge) ?? new Set<string>()).add(text));
+    }
+    const minCount = Math.max(MIN_ALIGNED_LINE_COUNT, lines.length * MIN_ALIGNED_LINE_SHARE);
+    return [...textsByEdge].filter(([, texts]) => texts.size >= minCount).map(([edge]) => edge);
+}
+
+/** Punctuation may hang into the margin, so only letters mark the edge. */
+function endsInLetter({ text }: PdfLine): boolean {
+    return /\p{Ll}/u.test(text.slice(-1));
+}
