@@ -139,8 +139,8 @@ function readList(element: HtmlElement, context: BlockContext): Block[] {
         const blocks = readBlocks([child], context);
         if (blocks.length === 0) continue;
         // Editors often write a nested list as a sibling of the item that it belongs to.
-        const precedingBlocks = child.nodeName === 'li' ? [] : (items.pop() ?? []);
-        items.push([...precedingBlocks, ...blocks]);
+        if (child.nodeName === 'li' || items.length === 0) items.push([]);
+        for (const block of blocks) items.at(-1)?.push(block);
     }
     const ordered = element.tagName === 'ol';
     const start = ordered ? (getIntegerAttribute(element, 'start') ?? 1) : 1;

@@ -38,6 +38,18 @@ export function getText(node: Node | null): string {
     return (node?.textContent ?? '').replace(/\s+/g, ' ').trim();
 }
 
+/**
+ * Counts the characters of `node` other than whitespace. Stops once the count exceeds `limit`, so
+ * that measuring the parent of each of many elements is not quadratic.
+ */
+export function countCharacters(node: Node, limit = Infinity): number {
+    let count = node.nodeValue?.replace(/\s/g, '').length ?? 0;
+    for (let child = node.firstChild; child && count <= limit; child = child.nextSibling) {
+        count += countCharacters(child, limit - count);
+    }
+    return count;
+}
+
 export function listTextNodes(root: Node, textNodes: Text[] = []): Text[] {
     for (let node = root.firstChild; node; node = node.nextSibling) {
         if (node.nodeType === node.TEXT_NODE) textNodes.push(node as Text);

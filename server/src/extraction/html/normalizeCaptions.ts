@@ -1,4 +1,4 @@
-import { getText, listTextNodes, replaceElement, selectAll } from './dom.js';
+import { countCharacters, getText, listTextNodes, replaceElement, selectAll } from './dom.js';
 
 const CAPTION_SELECTOR = 'figcaption, [class*="caption" i]';
 /** A wrapper with more text than this holds part of the article besides the caption. */
@@ -19,7 +19,7 @@ function attachCaption(caption: Element): void {
 }
 
 function wrapNearestImage(wrapper: Element | null): Element | null {
-    if (!wrapper || getText(wrapper).length > MAX_CAPTION_LENGTH) return null;
+    if (!wrapper || countCharacters(wrapper, MAX_CAPTION_LENGTH) > MAX_CAPTION_LENGTH) return null;
     const [image, ...otherImages] = selectAll(wrapper, 'img');
     if (!image) return wrapNearestImage(wrapper.parentElement);
     if (otherImages.some((other) => other.getAttribute('alt') !== image.getAttribute('alt')))

@@ -1,4 +1,4 @@
-import { getText, replaceElement, selectAll } from './dom.js';
+import { countCharacters, replaceElement, selectAll } from './dom.js';
 
 const LINE_NUMBER_SELECTOR = [
     '.gutter',
@@ -38,12 +38,11 @@ function unwrapLineNumberTable(table: Element): void {
     if (gutter && otherCells.length === 1 && isNumeric(gutter)) table.replaceWith(pre);
 }
 
+/** Returns whether `code` has several lines and stands alone, but lacks its `<pre>`. */
 function isUnwrappedCodeBlock(code: Element): boolean {
-    return (
-        code.textContent.trim().includes('\n') &&
-        !code.closest('pre') &&
-        getText(code) === getText(code.parentElement)
-    );
+    if (!code.textContent.trim().includes('\n') || code.closest('pre')) return false;
+    const characterCount = countCharacters(code);
+    return countCharacters(code.parentNode ?? code, characterCount) === characterCount;
 }
 
 function isNumeric(element: Element): boolean {

@@ -7,6 +7,7 @@ const LAYOUT_WIDTH_PIXELS = 600;
 /** Icons, avatars, spacers and tracking pixels declare a width of at most this. */
 const MAX_ICON_WIDTH_PIXELS = 50;
 const MAX_SPACER_HEIGHT_PIXELS = 3;
+const MAX_SRCSET_LENGTH = 10_000;
 
 const LAZY_SRCSET_PATTERN = /^data-.*srcset$/;
 const LAZY_SRC_PATTERN = /-src$|^data-(?:original|lazy|lazyload)$/;
@@ -77,7 +78,7 @@ function listAttributeValues(element: Element, namePattern: RegExp): string[] {
 
 /** Returns the smallest candidate of at least `TARGET_WIDTH_PIXELS`, else the largest. */
 function selectSrcsetUrl(srcset: string): string {
-    if (srcset.startsWith('data:')) return '';
+    if (srcset.startsWith('data:') || srcset.length > MAX_SRCSET_LENGTH) return '';
     const candidates = [...srcset.matchAll(SRCSET_CANDIDATE_PATTERN)]
         .map(([, url = '', size = '1', unit]) => ({
             url,

@@ -31,8 +31,7 @@ const PULL_QUOTE_SAMPLE_LENGTH = 40;
 
 /** Removes the elements whose tag, role or name marks them as clutter, unless `isArticle`. */
 export function removeClutter(root: Element, isArticle: (element: Element) => boolean): void {
-    for (const aside of selectAll(root, 'aside').filter(isCallout))
-        replaceElement(aside, 'blockquote');
+    convertCallouts(root);
     for (const list of selectAll(root, 'ul, ol').filter(isTableOfContents)) list.remove();
     const namedClutter = selectAll(root, '[class], [id]').filter(hasClutterName);
     for (const element of [...selectAll(root, CLUTTER_SELECTOR), ...namedClutter]) {
@@ -62,11 +61,20 @@ function isTableOfContents(list: Element): boolean {
 }
 
 /** An aside of prose between paragraphs is the author's, unless it repeats them as a pull quote. */
-function isCallout(aside: Element): boolean {
-    if (!aside.previousElementSibling?.matches('p, pre, ul, ol') || hasClutterName(aside))
-        return false;
-    const openingText = getText(aside.querySelector('p')).slice(1, PULL_QUOTE_SAMPLE_LENGTH);
-    return scoreProse(aside) > 0 && getText(aside.parentElement).split(openingText).length === 2;
+function convertCallouts(root: Element): void {
+    const asides = selectAll(root, 'aside').filter(
+        (aside) =>
+            aside.previousElementSibling?.matches('p, pre, ul, ol') &&
+            !hasClutterName(aside) &&
+            scoreProse(aside) > 0,
+    );
+    if (asides.length === 0) return;
+    const pageText = getText(root);
+    for (const aside of asides) {
+        // Index 0 may be the quotation mark of a pull quote.
+        const sample = getText(aside.querySelector('p')).slice(1, PULL_QUOTE_SAMPLE_LENGTH);
+        if (pageText.split(sample, 3).length === 2) replaceElement(aside, 'blockquote');
+    }
 }
 
 /** A name or a date inside a sentence, a quotation or a table is part of it. */

@@ -1,10 +1,12 @@
 import type { PdfLine } from './buildLines.js';
 
-/** A right edge that this many different lines share is the edge of a justified column. */
+/** A right edge that this many lines share is the edge of a justified column. */
 const MIN_ALIGNED_LINE_COUNT = 4;
 const MIN_ALIGNED_LINE_SHARE = 0.1;
 const MIN_HYPHEN_WIDTH_EM = 0.1;
 const MAX_HYPHEN_WIDTH_EM = 0.45;
+/** A line that ends further beyond an edge belongs to another column. */
+const MAX_RAGGED_OVERRUN_EM = 5;
 
 /**
  * PDF.js omits soft hyphens. In justified text, a line that ended in one is recognizable by ending
@@ -21,13 +23,24 @@ export function restoreSoftHyphens(pageLines: PdfLine[]): PdfLine[] {
 }
 
 function listJustifiedEdges(lines: PdfLine[]): number[] {
-    const textsByEdge = new Map<number, Set<string>>();
+    const textsByEdge = new Map<number, string[]>();
     for (const { text, right } of lines) {
         const edge = Math.round(right * 10) / 10;
-        textsByEdge.set(edge, (textsByEdge.get(edge) ?? new Set<string>()).add(text));
+        textsByEdge.set(edge, [...(textsByEdge.get(edge) ?? []), text]);
     }
     const minCount = Math.max(MIN_ALIGNED_LINE_COUNT, lines.length * MIN_ALIGNED_LINE_SHARE);
-    return [...textsByEdge].filter(([, texts]) => texts.size >= minCount).map(([edge]) => edge);
+    return (
+        [...textsByEdge]
+            // Repetitions of one line also align in ragged text.
+            .filter(([, texts]) => texts.length >= minCount && new Set(texts).size > 1)
+            .map(([edge]) => edge)
+            .filter((edge) => !lines.some((line) => overrunsEdge(line, edge)))
+    );
+}
+
+function overrunsEdge({ right, fontSize }: PdfLine, edge: number): boolean {
+    const overrunEm = (right - edge) / fontSize;
+    return overrunEm >= MIN_HYPHEN_WIDTH_EM && overrunEm <= MAX_RAGGED_OVERRUN_EM;
 }
 
 /** Punctuation may hang into the margin, so only letters mark the edge. */
