@@ -331,6 +331,7 @@ CREATE TABLE "sources" (
 	"muted" boolean DEFAULT false NOT NULL,
 	"ingested_content_hash" text,
 	"unsubscribe_url" text,
+	"has_one_click_unsubscribe" boolean DEFAULT false NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "sources_userId_url_unique" UNIQUE("user_id","url"),
 	CONSTRAINT "sources_feedId_userId_unique" UNIQUE("feed_id","user_id")

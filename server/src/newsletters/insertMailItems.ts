@@ -43,11 +43,11 @@ export function insertMailItems(
     headers: MailHeaders,
 ): Promise<string[]> {
     const { userId } = mail;
-    const { unsubscribeUrl } = headers;
+    const { unsubscribeLink } = headers;
     return runWithUserLock(database, userId, async (transaction) => {
         const newItems: NewItem[] = [];
         for (const { sourceKey, sourceTitle, ...draft } of listItemDrafts(extraction, headers)) {
-            const newsletter = { sourceKey, sourceTitle, unsubscribeUrl };
+            const newsletter = { sourceKey, sourceTitle, unsubscribeLink };
             const source = await findOrCreateNewsletterSource(transaction, userId, newsletter);
             newItems.push({
                 ...draft,

@@ -1,16 +1,29 @@
-import { simpleParser } from 'mailparser';
+import { simpleParser, type HeaderLines } from 'mailparser';
 import { toSingleLine } from '../database/storableText.js';
 import { parseWebUrl } from '../items/parseLink.js';
 
 const MAX_HEADER_BYTES = 256 * 1024;
 const MAX_ADDRESS_LENGTH = 254;
 
+export interface UnsubscribeLink {
+    unsubscribeUrl: string;
+    hasOneClickUnsubscribe: boolean;
+}
+
 export interface MailHeaders {
     messageId: string | undefined;
     subject: string;
     senderAddress: string;
     senderName: string;
-    unsubscribeUrl: string | undefined;
+    unsubscribeLink: UnsubscribeLink | undefined;
+}
+
+function parseUnsubscribeLink(headerLines: HeaderLines): UnsubscribeLink | undefined {
+    const line = headerLines.find(({ key }) => key === 'list-unsubscribe')?.line ?? '';
+    const [, link = ''] = /<(https?:[^<>]+)>/i.exec(line.replace(/\s/g, '')) ?? [];
+    const unsubscribeUrl = parseWebUrl(link);
+    const hasOneClickUnsubscribe = headerLines.some(({ key }) => key === 'list-unsubscribe-post');
+    return unsubscribeUrl ? { unsubscribeUrl, hasOneClickUnsubscribe } : undefined;
 }
 
 /** Parses only the header section, which is cheap enough for the server's own process. */
@@ -25,13 +38,11 @@ export async function parseMailHeaders(rawMessage: Buffer): Promise<MailHeaders>
     const sender = from?.value[0];
     const senderAddress =
         toSingleLine(sender?.address ?? '', MAX_ADDRESS_LENGTH) || 'Unknown sender';
-    const unsubscribeLine = headerLines.find(({ key }) => key === 'list-unsubscribe')?.line ?? '';
-    const [, unsubscribeUrl = ''] = /<\s*(https?:[^<>]+)>/i.exec(unsubscribeLine) ?? [];
     return {
         messageId,
         subject,
         senderAddress,
         senderName: sender?.name || senderAddress,
-        unsubscribeUrl: parseWebUrl(unsubscribeUrl.replace(/\s/g, '')) ?? undefined,
+        unsubscribeLink: parseUnsubscribeLink(headerLines),
     };
 }

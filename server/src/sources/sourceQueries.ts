@@ -1,4 +1,4 @@
-import { and, count, eq, sql, type SQL } from 'drizzle-orm';
+import { and, count, eq, type SQL } from 'drizzle-orm';
 import { runWithUserLock } from '../accounts/accountQueries.js';
 import type { Database } from '../database/database.js';
 import { deleteUnfollowedFeeds } from '../feeds/feedQueries.js';

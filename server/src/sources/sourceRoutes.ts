@@ -4,6 +4,7 @@ import { pollFeed } from '../feeds/pollFeed.js';
 import { ApiError } from '../http/apiError.js';
 import { idParamsSchema } from '../http/commonSchemas.js';
 import { defineRoute, type Route } from '../http/defineRoute.js';
+import { unsubscribeFromNewsletter } from '../newsletters/unsubscribe.js';
 import { followFeed } from './followFeed.js';
 import {
     deleteSource,
@@ -113,5 +114,16 @@ export const sourceRoutes: Route[] = [
             if (feedId) await pollFeed(context, feedId);
             return getSourceDetail(context.database, userId, params.id);
         },
+    ),
+    defineRoute(
+        {
+            operationId: 'unsubscribeFromNewsletter',
+            summary: 'Ask the publisher to stop a newsletter, and delete its source',
+            method: 'post',
+            path: '/sources/{id}/unsubscribe',
+            access: 'user',
+            params: idParamsSchema,
+        },
+        ({ context, userId, params }) => unsubscribeFromNewsletter(context, userId, params.id),
     ),
 ];

@@ -11,6 +11,9 @@ export const sourceSchema = z
         url: z.string().describe("The feed's address, or the newsletter's List-Id or sender"),
         siteUrl: z.string().nullable(),
         unsubscribeUrl: z.string().nullable().describe("The newsletter's unsubscribe page"),
+        hasOneClickUnsubscribe: z
+            .boolean()
+            .describe('If false, the user unsubscribes by opening unsubscribeUrl'),
         title: z.string(),
         muted: z.boolean(),
         unreadCount: z.int(),

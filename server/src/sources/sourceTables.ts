@@ -45,6 +45,7 @@ export const sources = pgTable(
         ingestedContentHash: text(),
         /** From a newsletter's `List-Unsubscribe` header. */
         unsubscribeUrl: text(),
+        hasOneClickUnsubscribe: boolean().notNull().default(false),
         ...createdAtColumn,
     },
     (table) => [
