@@ -6,5 +6,5 @@ import { StackScreen } from '@/components/screen/StackScreen';
 export function SourceItemsScreen(): ReactElement {
     const { t } = useTranslation('inbox');
 
-    return <StackScreen title={t('sourceItems.title')} />;
+    return <StackScreen title={t('inbox.title')} />;
 }

@@ -1,1 +1,31 @@
-export const offline = {} as const;
+export const offline = {
+    storageFailed: 'Couldn’t save that on this phone. Free up some space and try again.',
+    pendingSave: {
+        saving: 'Saving',
+        waiting: 'Waiting to save',
+        failed: 'Couldn’t save',
+        waitingMessage: 'This link is kept on your phone and will be saved when you’re online.',
+        failedMessage: 'Inkfold couldn’t take this link yet. It’s kept on your phone.',
+        copy: 'Copy link',
+        discard: 'Don’t save',
+    },
+    problems: {
+        failed_one: '{{count}} change couldn’t be synced.',
+        failed_other: '{{count}} changes couldn’t be synced.',
+        unreadable: 'Some offline changes couldn’t be read.',
+        review: 'Review',
+        title: 'Not synced yet',
+        message: 'These changes are kept on your phone until they go through.',
+        unreadableChanges: 'Earlier changes that couldn’t be read',
+        discard: 'Discard changes',
+    },
+    operations: {
+        updateItem: 'Article change',
+        updateProgress: 'Reading position',
+        retryItem: 'Another try',
+        deleteItem: 'Deletion',
+        reorderQueue: 'Queue order',
+        saveHighlight: 'Highlight',
+        deleteHighlight: 'Removed highlight',
+    },
+} as const;

@@ -1,1 +1,14 @@
-export const share = {} as const;
+export const share = {
+    saved: 'Saved',
+    willSaveWhenOnline: 'Will save when online',
+    willSaveAfterSignIn: 'Will save when you sign in',
+    willRetry: 'Not saved yet. Inkfold will keep trying.',
+    queue: 'Queue',
+    queued: 'Queued for your next issue',
+    noLink: 'There’s no link in what you shared. Share a web page or its address.',
+    signedOut: {
+        title: 'Sign in to save this link',
+        message: 'It’s kept on this phone and will be in your inbox as soon as you sign in.',
+        continue: 'Continue',
+    },
+} as const;

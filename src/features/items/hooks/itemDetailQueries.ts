@@ -1,0 +1,55 @@
+import { useQuery, type QueryClient } from '@tanstack/react-query';
+
+import { ApiError } from '@/api/errors';
+import type { Item, ItemDetail } from '@/api/generated/schema';
+import {
+    useOptimisticQuery,
+    type OptimisticQuery,
+} from '@/features/items/hooks/useOptimisticQuery';
+import { itemKeys } from '@/features/items/itemCache';
+import { downloadItem, readCachedItem } from '@/features/items/itemFiles';
+import { listPageItems, type ItemListData } from '@/features/items/itemPages';
+import { PROCESSING_POLL_INTERVAL_MS } from '@/features/items/itemPolling';
+import { applyOperations } from '@/features/items/pendingChanges';
+import type { Operation } from '@/features/offline/operations';
+import { useServices } from '@/services/ServicesProvider';
+
+/** A mounted list is polled, so it has a newer reading position than the item's file. */
+function findListedItem(queryClient: QueryClient, itemId: string): Item | undefined {
+    return queryClient
+        .getQueriesData<ItemListData>({ queryKey: itemKeys.lists, type: 'active' })
+        .flatMap(([, data]) => listPageItems(data?.pages ?? []))
+        .find(({ id }) => id === itemId);
+}
+
+// A deleted item stays on screen while its reader closes.
+function applyToItem(item: ItemDetail, operations: Operation[]): ItemDetail {
+    return applyOperations([item], operations)[0] ?? item;
+}
+
+/** Returns the item with its text: from the file cache at once, then from the server. */
+export function useItemQuery(itemId: string): OptimisticQuery<ItemDetail> {
+    const { fileCache } = useServices();
+
+    const query = useQuery({
+        queryKey: [...itemKeys.details, itemId],
+        queryFn: async ({ client, queryKey, signal }) => {
+            const cachedItem =
+                !client.getQueryData(queryKey) && (await readCachedItem(fileCache, itemId));
+            if (cachedItem)
+                client.setQueryData(queryKey, { ...cachedItem, ...findListedItem(client, itemId) });
+            return downloadItem(fileCache, itemId, signal);
+        },
+        refetchInterval: ({ state }) =>
+            state.data?.status === 'processing' && PROCESSING_POLL_INTERVAL_MS,
+        networkMode: 'always',
+        refetchOnReconnect: true,
+        gcTime: 0,
+        meta: { isPersisted: false },
+    });
+
+    // A link that redirects to an item the user already has is deleted while it is processing.
+    const isDeleted = query.error instanceof ApiError && query.error.code === 'not_found';
+    const optimisticQuery = useOptimisticQuery(query, applyToItem);
+    return isDeleted ? { ...optimisticQuery, data: undefined } : optimisticQuery;
+}

@@ -1,0 +1,28 @@
+import { useMemo } from 'react';
+
+import type { Operation } from '@/features/offline/operations';
+import { usePendingOperations } from '@/features/offline/stores/operationStore';
+
+export interface OptimisticQuery<Data> {
+    data: Data | undefined;
+    error: Error | null;
+    isFetching: boolean;
+    refetch: () => Promise<unknown>;
+}
+
+/**
+ * Applies the pending operations to the data of `query`. The query cache holds only what the server
+ * has confirmed, so a refetch cannot revert a pending change. `applyOperations` must be stable.
+ */
+export function useOptimisticQuery<Data, Result>(
+    { data: serverData, error, isFetching, refetch }: OptimisticQuery<Data>,
+    applyOperations: (data: Data, operations: Operation[]) => Result,
+): OptimisticQuery<Result> {
+    const operations = usePendingOperations();
+    const data = useMemo(
+        () => (serverData === undefined ? undefined : applyOperations(serverData, operations)),
+        [serverData, operations, applyOperations],
+    );
+
+    return { data, error, isFetching, refetch };
+}

@@ -1,0 +1,64 @@
+import type { QueryClient } from '@tanstack/react-query';
+
+import type { ItemCounts, ItemDetail, Queue, SearchResult } from '@/api/generated/schema';
+import type { ItemListParams } from '@/features/items/itemFilters';
+import { updatePages, type ItemListData } from '@/features/items/itemPages';
+import { adjustUnreadCount, updateItems, type ChangedItems } from '@/features/items/pendingChanges';
+import { updateQueue } from '@/features/items/queueOrder';
+import type { Operation } from '@/features/offline/operations';
+
+export const itemKeys = {
+    all: ['items'],
+    lists: ['items', 'list'],
+    listPolls: ['items', 'listPoll'],
+    details: ['items', 'detail'],
+    searches: ['items', 'search'],
+    queue: ['items', 'queue'],
+    counts: ['items', 'counts'],
+    newestUnread: ['items', 'newestUnread'],
+} as const;
+
+/** Refetches items after the server has changed them, for example by building an issue. */
+export function invalidateItems(queryClient: QueryClient): Promise<void> {
+    return queryClient.invalidateQueries({ queryKey: itemKeys.all });
+}
+
+/** Unlike `setQueriesData`, it leaves a stale query stale: the rest of its data is no newer. */
+function patchQueries<Data>(
+    queryClient: QueryClient,
+    keyPrefix: readonly string[],
+    patchData: (data: Data, queryKey: readonly unknown[]) => Data | undefined,
+): void {
+    for (const [queryKey, data] of queryClient.getQueriesData<Data>({ queryKey: keyPrefix })) {
+        const state = queryClient.getQueryState(queryKey);
+        if (!data || !state) continue;
+        const updatedAt = state.dataUpdatedAt;
+        queryClient.setQueryData(queryKey, patchData(data, queryKey), { updatedAt });
+        if (state.isInvalidated)
+            void queryClient.invalidateQueries({ queryKey, exact: true, refetchType: 'none' });
+    }
+}
+
+/** Writes the server's version of items to every loaded query, without a refetch. */
+export function writeChangedItems(queryClient: QueryClient, changedItems: ChangedItems): void {
+    patchQueries<ItemListData>(queryClient, itemKeys.lists, (data, queryKey) => ({
+        ...data,
+        pages: updatePages(data.pages, changedItems, queryKey.at(-1) as ItemListParams),
+    }));
+    patchQueries<Queue>(queryClient, itemKeys.queue, ({ items }) => ({
+        items: updateQueue(items, changedItems),
+    }));
+    patchQueries<SearchResult[]>(queryClient, itemKeys.searches, (results) =>
+        updateItems(results, changedItems),
+    );
+    patchQueries<ItemDetail>(queryClient, itemKeys.details, (item) =>
+        updateItems([item], changedItems).at(0),
+    );
+}
+
+export function writeUnreadCount(queryClient: QueryClient, operation: Operation): void {
+    patchQueries<ItemCounts>(queryClient, itemKeys.counts, (counts) => ({
+        ...counts,
+        unreadCount: adjustUnreadCount(counts.unreadCount, [operation]),
+    }));
+}

@@ -1,0 +1,36 @@
+import { Linking } from 'react-native';
+
+import { shareRemoteFile } from '@/api/fileRequests';
+import type { Item } from '@/api/generated/schema';
+import { getErrorMessage } from '@/api/getErrorMessage';
+import { showToast } from '@/components/toast/showToast';
+import { FILE_TYPES } from '@/features/items/fileFormats';
+import type { Services } from '@/services/services';
+
+const RESERVED_FILE_NAME_PATTERN = /[/\\:*?"<>|%#]/g;
+/** File systems allow 255 bytes, and a character takes up to 4. */
+const MAX_FILE_NAME_LENGTH = 60;
+
+export function hasOriginal(item: Item): boolean {
+    return item.url !== null || item.fileFormat !== null;
+}
+
+/** Opens the item's page in the browser, or offers its uploaded file to other apps. */
+export async function openOriginal(services: Services, item: Item): Promise<void> {
+    try {
+        if (item.url) {
+            await Linking.openURL(item.url);
+        } else if (item.fileFormat) {
+            const { extension, mimeType } = FILE_TYPES[item.fileFormat];
+            const fileName = createFileName(item.title) + extension;
+            await shareRemoteFile(services, `/items/${item.id}/original`, { fileName, mimeType });
+        }
+    } catch (error) {
+        showToast({ message: getErrorMessage(error), tone: 'error' });
+    }
+}
+
+function createFileName(title: string): string {
+    const characters = [...title.replace(RESERVED_FILE_NAME_PATTERN, '_')];
+    return characters.slice(0, MAX_FILE_NAME_LENGTH).join('');
+}

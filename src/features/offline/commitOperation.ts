@@ -1,0 +1,76 @@
+import type { QueryClient, QueryKey } from '@tanstack/react-query';
+
+import type { Item } from '@/api/generated/schema';
+import { itemKeys, writeChangedItems, writeUnreadCount } from '@/features/items/itemCache';
+import { updateItemFiles } from '@/features/items/itemFiles';
+import type { ChangedItems } from '@/features/items/pendingChanges';
+import type { Operation } from '@/features/offline/operations';
+import type { FileCache } from '@/services/fileCache/fileCache';
+
+const HIGHLIGHTS_KEY = ['highlights'];
+/** The queries that the server derives from items. */
+const DERIVED_QUERY_KEYS = [
+    itemKeys.counts,
+    itemKeys.newestUnread,
+    ['issues', 'preview'],
+    ['sources'],
+];
+
+interface Caches {
+    queryClient: QueryClient;
+    fileCache: FileCache;
+}
+
+/** Writes the result of a confirmed operation to every cache that shows its target. */
+export async function commitOperation(
+    { queryClient, fileCache }: Caches,
+    operation: Operation,
+    serverItems: Item[],
+): Promise<void> {
+    if (operation.type === 'saveHighlight')
+        return refetchHighlights(queryClient, operation.highlight.itemId);
+    if (operation.type === 'deleteHighlight')
+        return refetchHighlights(queryClient, operation.itemId);
+
+    const changedItems: ChangedItems = new Map(serverItems.map((item) => [item.id, item]));
+    if ('item' in operation && serverItems.length === 0) changedItems.set(operation.item.id, null);
+    await updateItemFiles(fileCache, changedItems);
+
+    await waitForFetches(queryClient, itemKeys.all);
+    writeChangedItems(queryClient, changedItems);
+    writeUnreadCount(queryClient, operation);
+    for (const queryKey of listOutdatedQueryKeys(operation)) {
+        void queryClient.invalidateQueries({ queryKey });
+    }
+}
+
+function listOutdatedQueryKeys(operation: Operation): QueryKey[] {
+    if (operation.type === 'updateProgress' && !operation.changes.isRead) return [];
+    if (operation.type === 'deleteItem') return [...DERIVED_QUERY_KEYS, HIGHLIGHTS_KEY];
+    return DERIVED_QUERY_KEYS;
+}
+
+async function refetchHighlights(queryClient: QueryClient, itemId: string): Promise<void> {
+    await waitForFetches(queryClient, HIGHLIGHTS_KEY);
+    await queryClient.invalidateQueries({ queryKey: HIGHLIGHTS_KEY });
+    // The article may be closed now and opened next without a connection.
+    await queryClient.refetchQueries({
+        queryKey: HIGHLIGHTS_KEY,
+        type: 'inactive',
+        predicate: ({ queryKey }) => queryKey.includes(itemId),
+    });
+}
+
+/** A request in flight may predate the operation, and its response would overwrite the result. */
+function waitForFetches(queryClient: QueryClient, queryKey: QueryKey): Promise<void> {
+    return new Promise((resolve) => {
+        const unsubscribe = queryClient.getQueryCache().subscribe(resolveIfIdle);
+        resolveIfIdle();
+
+        function resolveIfIdle(): void {
+            if (queryClient.isFetching({ queryKey }) > 0) return;
+            unsubscribe();
+            resolve();
+        }
+    });
+}
