@@ -25,11 +25,12 @@ export function createBearerAgent(server: Pick<TestServer, 'url'>, token: string
     return supertest.agent(server.url).auth(token, { type: 'bearer' });
 }
 
-/** Creates an assistant token for `user`, who must be subscribed. */
+/** Creates an assistant token for `subscriber`, by default a new one. */
 export async function createAssistant(
     server: TestServer,
-    user: TestUser,
+    subscriber?: TestUser,
 ): Promise<{ id: string; token: string; api: supertest.Agent }> {
+    const user = subscriber ?? (await server.createUser({ isSubscribed: true }));
     const { body } = await user.api.post('/assistant-tokens').send({ name: 'Laptop' }).expect(201);
     return { id: body.id, token: body.token, api: createBearerAgent(server, body.token) };
 }

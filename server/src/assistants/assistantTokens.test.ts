@@ -94,10 +94,7 @@ describe('assistant tokens', () => {
 
 describe('assistant rate limit', () => {
     it('answers 429 with Retry-After to the 61st call in a minute, across servers', async () => {
-        const assistant = await createAssistant(
-            server,
-            await server.createUser({ isSubscribed: true }),
-        );
+        const assistant = await createAssistant(server);
         setClock(Date.now());
         await sendAcceptedCalls(assistant.api, 30);
         await sendAcceptedCalls(createBearerAgent(await startSecondServer(), assistant.token), 30);
@@ -109,10 +106,7 @@ describe('assistant rate limit', () => {
     });
 
     it('accepts calls again in the next minute', async () => {
-        const assistant = await createAssistant(
-            server,
-            await server.createUser({ isSubscribed: true }),
-        );
+        const assistant = await createAssistant(server);
         await sendAcceptedCalls(assistant.api, 60);
         advanceClock({ minutes: 1 });
 

@@ -75,21 +75,25 @@ describe('/mcp', () => {
     });
 
     it('refuses a request from a foreign origin', async () => {
-        const assistant = await createAssistant(
-            server,
-            await server.createUser({ isSubscribed: true }),
-        );
+        const assistant = await createAssistant(server);
 
         const response = await assistant.api.post('/mcp').set('Origin', 'https://site.example');
 
         expect(response.status).toBe(403);
     });
 
+    it('refuses a batch of messages', async () => {
+        const assistant = await createAssistant(server);
+
+        const response = await assistant.api
+            .post('/mcp')
+            .send([{ jsonrpc: '2.0', id: 1, method: 'ping' }]);
+
+        expect(response).toMatchObject({ status: 400, body: { code: 'invalid_request' } });
+    });
+
     it('answers 405 to a request for a notification stream', async () => {
-        const assistant = await createAssistant(
-            server,
-            await server.createUser({ isSubscribed: true }),
-        );
+        const assistant = await createAssistant(server);
 
         const response = await assistant.api.get('/mcp').accept('text/event-stream');
 

@@ -1,6 +1,7 @@
 import { originValidation, toNodeHandler } from '@modelcontextprotocol/node';
 import { createMcpHandler, McpServer } from '@modelcontextprotocol/server';
 import type { Request, Response } from 'express';
+import { z } from 'zod';
 import { defineRoute, type Route } from '../http/defineRoute.js';
 import type { ToolCaller } from './defineTool.js';
 import { issueTools } from './issueTools.js';
@@ -10,6 +11,9 @@ export const MCP_PATH = '/mcp';
 
 const INSTRUCTIONS =
     "Inkfold is the reader's inbox of saved articles, newsletters and feeds. It typesets queued items as a magazine issue for their e-reader. To send an issue: find or add items, queue them, check list_queue, then call build_issue.";
+
+/** Refuses a JSON-RPC batch, whose many calls would count as one against the rate limit. */
+const singleMessageSchema = z.looseObject({});
 
 function createMcpServer(caller: ToolCaller): McpServer {
     const server = new McpServer(
@@ -42,6 +46,7 @@ export const mcpRoutes: Route[] = [
             method: 'post',
             path: MCP_PATH,
             access: 'assistant',
+            body: singleMessageSchema,
             responseMediaType: '*/*',
         },
         handleMcpRequest,

@@ -43,6 +43,20 @@ describe('describeSubscription', () => {
         expect(subscription).toMatchObject({ isEntitled: false, isSuspended: true });
     });
 
+    it('reports a suspended purchase rather than a refunded one with a later end', () => {
+        const purchases: Purchase[] = [
+            { ...MONTHLY_PURCHASE, status: 'expired', periodEndsAt: addDays(300) },
+            { ...MONTHLY_PURCHASE, status: 'suspended' },
+        ];
+
+        const subscription = describeSubscription(
+            { purchases, trialEndsAt: null, complimentaryEndsAt: null },
+            new Date(),
+        );
+
+        expect(subscription.isSuspended).toBe(true);
+    });
+
     it('offers no trial to a former subscriber', () => {
         const subscription = describePurchase({ status: 'expired' });
 

@@ -55,6 +55,10 @@ export function describeSubscription(
     const candidates = purchases.map((purchase) => describePurchase(purchase, trialEndsAt, now));
     if (complimentaryEndsAt) candidates.push(describeComplimentaryAccess(complimentaryEndsAt, now));
 
-    const access = candidates.find(({ isEntitled }) => isEntitled) ?? candidates[0] ?? NO_ACCESS;
+    const access =
+        candidates.find(({ isEntitled }) => isEntitled) ??
+        candidates.find(({ isSuspended, willRenew }) => isSuspended || willRenew) ??
+        candidates[0] ??
+        NO_ACCESS;
     return { ...access, trialEndsAt, isTrialEligible: !trialEndsAt && purchases.length === 0 };
 }
