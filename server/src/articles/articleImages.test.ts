@@ -15,7 +15,7 @@ describe('listArticleImages', () => {
 
 describe('replaceArticleImages', () => {
     it('writes a stored image that parseArticleHtml reads back', () => {
-        const storedImage = { src: '/images/4f2a-9c', alt: 'Pier', width: 800, height: 600 };
+        const storedImage = { src: '/images/4f2a-9c_7d.jpg', alt: 'Pier', width: 800, height: 600 };
 
         const tree = replaceArticleImages(parseArticleHtml('<img src="cid:a">'), () => storedImage);
 

@@ -3,7 +3,7 @@ const WEB_PROTOCOLS = ['http:', 'https:'];
 const HOSTNAME_PATTERN = /^(?:(?:[\w-]{1,63}\.)*[\w-]{1,63}\.?|\[[\da-f:]+\])$/;
 /** Characters that the WHATWG serializer leaves unescaped and RFC 3986 forbids. */
 const UNESCAPED_URL_PATTERN = /[^\w\-.~:/?@!$&'()*+,;=%]|%(?![\da-f]{2})/gi;
-const LOCAL_IMAGE_PATTERN = /^(?:cid:.|data:image\/|\/images\/[\w-]+$)/;
+const LOCAL_IMAGE_PATTERN = /^(?:cid:.|data:image\/|\/images\/[\w-]+(?:\.(?:jpg|png))?$)/;
 /** Control characters other than tab and line feed, noncharacters and byte order marks. */
 const INVALID_CHARACTER_PATTERN = /[^\P{Cc}\t\n]|[\p{Noncharacter_Code_Point}\uFEFF]/gu;
 

@@ -51,6 +51,9 @@ export interface FetchedPage {
     contentType: string | null;
 }
 
+/** Starts supplied HTML that is already in the article format, which is then only sanitized. */
+export const ARTICLE_FORMAT_MARKER = '<!--inkfold-article-->';
+
 export interface HtmlFragment {
     html: string;
     baseUrl: string | null;

@@ -1,3 +1,4 @@
+import { stripVTControlCharacters } from 'node:util';
 import type { ArticleTree, Block } from '../../articles/articleTree.js';
 import { isBlank } from '../../articles/inlineRuns.js';
 import { sanitizeText } from '../../articles/safeValues.js';
@@ -16,7 +17,7 @@ const QUOTE_PREFIX_PATTERN = /^[> ]*>[ ]?/gm;
 
 /** Converts text to paragraphs, lists, quotes and headings, and joins hard-wrapped lines. */
 export function parsePlainText(text: string): ArticleTree {
-    return { blocks: parseBlocks(sanitizeText(text)), footnotes: [] };
+    return { blocks: parseBlocks(sanitizeText(stripVTControlCharacters(text))), footnotes: [] };
 }
 
 function parseBlocks(text: string): Block[] {

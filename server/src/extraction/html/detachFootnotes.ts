@@ -30,6 +30,8 @@ export function detachFootnotes(root: Element): string {
         removeMarkers(note);
         return `<li id="${id}">${note.innerHTML}</li>`;
     });
+    // The parser reads one endnotes section, so whatever remains in the input's own is text.
+    for (const section of selectAll(root, '[role="doc-endnotes"]')) section.removeAttribute('role');
     return `<section role="doc-endnotes"><ol>${items.join('')}</ol></section>`;
 }
 

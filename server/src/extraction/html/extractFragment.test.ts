@@ -1,5 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { renderArticleHtml } from '../../articles/renderArticleHtml.js';
+import { ARTICLE_FORMAT_MARKER } from '../extractionTasks.js';
 import { extractFragment } from './extractFragment.js';
 
 const FRAGMENT = { baseUrl: 'https://example.org/post', title: 'Tide Tables' };
@@ -19,6 +20,16 @@ describe('text', () => {
             'resolves links against baseUrl',
             '<a href="/b?c=1&amp;copy=2">a</a>',
             '<p><a href="https://example.org/b?c=1&amp;copy=2">a</a></p>',
+        ],
+        [
+            'resolves links against a base element',
+            '<base href="/archive/"><a href="b">a</a>',
+            '<p><a href="https://example.org/archive/b">a</a></p>',
+        ],
+        [
+            'does not normalize HTML that is marked as the article format',
+            `${ARTICLE_FORMAT_MARKER}<h3>$x^2$</h3>`,
+            '<h3>$x^2$</h3>',
         ],
         [
             'reads emphasis from inline CSS',
@@ -87,15 +98,18 @@ describe('images', () => {
         expect(article.embeddedImages.get(src)).toEqual(new Uint8Array([1, 2, 3]));
     });
 
-    it('drops a reference to a stored image when there is no baseUrl', async () => {
-        const article = await extractFragment({
-            ...FRAGMENT,
-            baseUrl: null,
-            html: '<img src="/images/4f2a">',
-        });
+    it.each(['', ARTICLE_FORMAT_MARKER])(
+        'drops a stored image after the prefix %j',
+        async (prefix) => {
+            const article = await extractFragment({
+                ...FRAGMENT,
+                baseUrl: null,
+                html: `${prefix}<img src="/images/4f2a.jpg">`,
+            });
 
-        expect(article.tree.blocks).toEqual([]);
-    });
+            expect(article.tree.blocks).toEqual([]);
+        },
+    );
 });
 
 describe('code', () => {
@@ -165,6 +179,7 @@ describe('footnotes', () => {
         '<p>Ebb<a id="r" href="/post#footnote-1">1</a></p><div><a id="footnote-1" href="/post#r">1</a><div><p>Low water.</p></div></div>',
         '<p>Ebb<a name="_ftnref1" href="#_ftn1">[1]</a></p><p><a name="_ftn1" href="#_ftnref1">[1]</a> Low water.</p>',
         '<p>Ebb[<a href="#n">4</a>]</p><p id="n">4. Low water.</p>',
+        '<p>Ebb<a role="doc-noteref" href="#fn:1">1</a></p><div role="doc-endnotes"><ol><li id="fn:1">Low water.</li></ol></div>',
         '<p>Ebb<span class="sidenote">Low water.</span></p>',
     ])('reads one footnote from %s', async (html) => {
         expect(await convertHtml(html)).toBe(

@@ -1,3 +1,4 @@
+import { parseWebUrl } from '../../articles/safeValues.js';
 import { detachFootnotes } from './detachFootnotes.js';
 import { normalizeCaptions } from './normalizeCaptions.js';
 import { normalizeCode } from './normalizeCode.js';
@@ -12,8 +13,10 @@ import { normalizeEmphasis, removePermalinks } from './normalizeStyles.js';
  */
 export async function normalizeContent(
     root: Element,
-    baseUrl?: string,
+    pageUrl?: string,
 ): Promise<{ endnotesHtml: string }> {
+    const declaredBase = root.ownerDocument.querySelector('base[href]')?.getAttribute('href');
+    const baseUrl = parseWebUrl(declaredBase ?? '', pageUrl)?.href ?? pageUrl;
     resolveLinks(root, baseUrl);
     normalizeCode(root);
     await normalizeMath(root);

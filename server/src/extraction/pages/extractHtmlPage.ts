@@ -1,6 +1,5 @@
 import { parseArticleHtml } from '../../articles/parseArticleHtml.js';
 import { MIN_ARTICLE_WORD_COUNT } from '../../articles/readingTime.js';
-import { parseWebUrl } from '../../articles/safeValues.js';
 import { createArticle, type ArticleMetadata } from '../createArticle.js';
 import type { ExtractedArticle } from '../extractionTasks.js';
 import { normalizeContent } from '../html/normalizeContent.js';
@@ -62,9 +61,7 @@ async function preparePage(
     pageUrl: URL,
 ): Promise<{ document: Document; endnotesHtml: string }> {
     const document = parsePage(html, pageUrl);
-    const declaredBase = document.querySelector('base[href]')?.getAttribute('href') ?? '';
-    const baseUrl = parseWebUrl(declaredBase, pageUrl.href) ?? pageUrl;
-    const { endnotesHtml } = await normalizeContent(document.body, baseUrl.href);
+    const { endnotesHtml } = await normalizeContent(document.body, pageUrl.href);
     removeInvisibleContent(document.body);
     unwrapLayoutTables(document.body);
     return { document, endnotesHtml };
