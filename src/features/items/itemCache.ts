@@ -3,7 +3,7 @@ import type { QueryClient } from '@tanstack/react-query';
 import type { ItemCounts, ItemDetail, Queue, SearchResult } from '@/api/generated/schema';
 import type { ItemListParams } from '@/features/items/itemFilters';
 import { updatePages, type ItemListData } from '@/features/items/itemPages';
-import { adjustUnreadCount, updateItems, type ChangedItems } from '@/features/items/pendingChanges';
+import { adjustItemCounts, updateItems, type ChangedItems } from '@/features/items/pendingChanges';
 import { updateQueue } from '@/features/items/queueOrder';
 import type { Operation } from '@/features/offline/operations';
 
@@ -57,8 +57,7 @@ export function writeChangedItems(queryClient: QueryClient, changedItems: Change
 }
 
 export function writeUnreadCount(queryClient: QueryClient, operation: Operation): void {
-    patchQueries<ItemCounts>(queryClient, itemKeys.counts, (counts) => ({
-        ...counts,
-        unreadCount: adjustUnreadCount(counts.unreadCount, [operation]),
-    }));
+    patchQueries<ItemCounts>(queryClient, itemKeys.counts, (counts) =>
+        adjustItemCounts(counts, [operation]),
+    );
 }

@@ -2,7 +2,7 @@ import type { Item } from '@/api/generated/schema';
 
 export const PROCESSING_POLL_INTERVAL_MS = 1_500;
 const SENDING_POLL_INTERVAL_MS = 5_000;
-export const IDLE_POLL_INTERVAL_MS = 30_000;
+export const IDLE_POLL_INTERVAL_MS = 20_000;
 
 /** Returns how soon to ask the server about `items` again. */
 export function getPollIntervalMs(items: Item[] = []): number {

@@ -10,6 +10,11 @@ export function getSourceLabel({ sourceTitle, url, fileFormat }: Item): string {
     return sourceTitle ?? (url ? getSiteHost(url) : t('unknownSource'));
 }
 
+/** Shortens an address for display: "example.org/article". */
+export function formatLink(url: string): string {
+    return getSiteHost(url) + new URL(url).pathname.replace(/\/$/, '');
+}
+
 /** Returns a sentence that says why the item failed. */
 export function getFailureMessage({ failureCause }: Pick<Item, 'failureCause'>): string {
     return t(`failures.${failureCause ?? 'internal_error'}.message`);

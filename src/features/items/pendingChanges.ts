@@ -1,6 +1,9 @@
-import type { Item } from '@/api/generated/schema';
+import type { Item, ItemCounts } from '@/api/generated/schema';
 import { isUnread } from '@/features/items/itemFilters';
 import type { ItemOperation, Operation } from '@/features/offline/operations';
+
+/** The server stops counting here. */
+export const MAX_UNREAD_COUNT = 1_000;
 
 /** New versions of items by id. `null` removes the item. */
 export type ChangedItems = Map<string, Item | null>;
@@ -54,14 +57,15 @@ export function applyOperations<Value extends Item>(
     return updateItems(items, collectChangedItems(operations, items));
 }
 
-/** Returns `unreadCount` after `operations`. */
-export function adjustUnreadCount(unreadCount: number, operations: Operation[]): number {
-    let adjustedCount = unreadCount;
+export function adjustItemCounts(counts: ItemCounts, operations: Operation[]): ItemCounts {
+    if (counts.unreadCount >= MAX_UNREAD_COUNT) return counts;
+
+    let { unreadCount } = counts;
     for (const operation of operations) {
         if (!('item' in operation)) continue;
         const changedItem = applyOperation(operation.item, operation);
-        if (isUnread(operation.item)) adjustedCount -= 1;
-        if (changedItem && isUnread(changedItem)) adjustedCount += 1;
+        if (isUnread(operation.item)) unreadCount -= 1;
+        if (changedItem && isUnread(changedItem)) unreadCount += 1;
     }
-    return Math.max(adjustedCount, 0);
+    return { ...counts, unreadCount: Math.max(unreadCount, 0) };
 }

@@ -2,7 +2,12 @@ import { onlineManager } from '@tanstack/react-query';
 
 import { showToast, type ToastContent } from '@/components/toast/showToast';
 import { getSession } from '@/features/auth/stores/sessionStore';
-import { getTargetKey, type SaveLinkOperation } from '@/features/offline/operations';
+import { removeOperation } from '@/features/offline/operationQueue';
+import {
+    getTargetKey,
+    type PendingSave,
+    type SaveLinkOperation,
+} from '@/features/offline/operations';
 import {
     getPendingOperations,
     waitForPendingOperations,
@@ -15,14 +20,14 @@ const CONFIRMATION_TIMEOUT_MS = 1_500;
 
 const t = i18n.getFixedT(null, 'share');
 
-/** Returns true once the link is stored on the phone, and then confirms it with a toast. */
+/** Returns true once the link is stored on the phone, and confirms it to a signed-in user. */
 export async function saveLink(
     url: string,
     origin: SaveLinkOperation['origin'] = 'link',
 ): Promise<boolean> {
     const operation: SaveLinkOperation = { type: 'saveLink', url, origin, queue: false };
     const isStored = await submitOperation(operation);
-    if (isStored) void confirmSave(operation);
+    if (isStored && getSession()) void confirmSave(operation);
     return isStored;
 }
 
@@ -32,9 +37,25 @@ export async function queueSavedLink({ url, origin }: SaveLinkOperation): Promis
     if (isStored) showToast({ message: t('queued'), tone: 'success' });
 }
 
+export async function discardPendingSave({
+    id,
+    type,
+    url,
+    origin,
+    queue,
+}: PendingSave): Promise<void> {
+    await removeOperation(id);
+    showToast({
+        message: t('discarded'),
+        action: {
+            label: i18n.t('actions.undo'),
+            onPress: () => void submitOperation({ type, url, origin, queue }),
+        },
+    });
+}
+
 async function confirmSave(operation: SaveLinkOperation): Promise<void> {
     await waitForPendingOperations(CONFIRMATION_TIMEOUT_MS);
-    if (!getSession()) return showToast({ message: t('willSaveAfterSignIn') });
 
     showToast({
         ...describeSaveStatus(operation.url),

@@ -74,8 +74,9 @@ export async function removeOperation(operationId: string, ownerId = getOwnerId(
     await deleteStoredOperation(ownerId, operationId);
 }
 
-/** Loads the operations that `userId` has in storage, and the links shared while signed out. */
-export async function loadOperations(userId: string): Promise<void> {
+/** Loads the account's stored operations, and the links shared while signed out. */
+export async function loadOperations(): Promise<void> {
+    const userId = getOwnerId();
     useOperationStore.setState({ storageStatus: 'loading' });
     const storedQueue = await transferSignedOutOperations(userId)
         .then(() => readStoredOperations(userId))
@@ -95,8 +96,9 @@ export function retryFailedOperations(): void {
     );
 }
 
-export async function discardUnreadableOperations(userId: string): Promise<void> {
+export async function discardUnreadableOperations(): Promise<void> {
+    const userId = getOwnerId();
     const { unreadableIds } = await readStoredOperations(userId);
     await Promise.all(unreadableIds.map((id) => deleteStoredOperation(userId, id)));
-    await loadOperations(userId);
+    await loadOperations();
 }

@@ -28,6 +28,8 @@ export type PendingOperation = StoredOperation & {
     attemptCount: number;
 };
 
+export type PendingSave = PendingOperation & SaveLinkOperation;
+
 /** Identifies what `operation` changes. Operations with one target never overtake each other. */
 export function getTargetKey(operation: Operation): string {
     if ('item' in operation) return operation.item.id;

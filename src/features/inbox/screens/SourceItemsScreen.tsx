@@ -1,10 +1,56 @@
-import type { ReactElement } from 'react';
+import Archive from 'lucide-react-native/icons/archive';
+import Inbox from 'lucide-react-native/icons/inbox';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Box } from '@/components/Box';
+import { FilterPills } from '@/components/FilterPills';
 import { StackScreen } from '@/components/screen/StackScreen';
+import { EmptyState } from '@/components/states/EmptyState';
+import { PagedItemList } from '@/features/inbox/components/PagedItemList';
+import { useItemListQuery } from '@/features/items/hooks/itemListQueries';
+import type { RootScreenProps } from '@/navigation/routes';
 
-export function SourceItemsScreen(): ReactElement {
+const FILTERS = ['all', 'unread', 'archived'] as const;
+
+export function SourceItemsScreen({ route }: RootScreenProps<'SourceItems'>): ReactElement {
     const { t } = useTranslation('inbox');
+    const { sourceId, title } = route.params;
+    const [filter, setFilter] = useState<(typeof FILTERS)[number]>('all');
+    const listQuery = useItemListQuery({ filter, sourceId });
 
-    return <StackScreen title={t('inbox.title')} />;
+    const emptyState =
+        filter === 'archived' ? (
+            <EmptyState
+                icon={Archive}
+                title={t('empty.archived.title')}
+                message={t('empty.archived.message')}
+            />
+        ) : (
+            <EmptyState
+                icon={Inbox}
+                title={t('sourceItems.emptyTitle')}
+                message={t('sourceItems.emptyMessage')}
+                action={{
+                    label: t('sourceItems.showArchived'),
+                    onPress: () => setFilter('archived'),
+                }}
+            />
+        );
+
+    return (
+        <StackScreen title={title}>
+            <FilterPills
+                accessibilityLabel={t('filters.label')}
+                options={FILTERS.map((value) => ({ value, label: t(`filters.${value}`) }))}
+                value={filter}
+                onChange={setFilter}
+            />
+            <PagedItemList
+                key={filter}
+                query={listQuery}
+                emptyState={<Box paddingTop="xxl">{emptyState}</Box>}
+            />
+        </StackScreen>
+    );
 }

@@ -80,6 +80,8 @@ async function pollList(
             return { pages, pageParams: data.pageParams.slice(0, pages.length) };
         });
     }
+
+    void queryClient.invalidateQueries({ queryKey: itemKeys.counts });
     return null;
 }
 
@@ -116,11 +118,23 @@ export function useItemListQuery({ filter, sourceId }: ItemListParams): ItemList
     const optimisticQuery = useOptimisticQuery(query, applyToList);
     useListPolling({ filter, sourceId }, optimisticQuery.data);
 
+    function loadNextPage(): void {
+        if (query.hasNextPage && !query.isFetchingNextPage) void query.fetchNextPage();
+    }
+
+    function refetchFirstPage(): Promise<void> {
+        queryClient.setQueryData<ItemListData>(
+            queryKey,
+            (data) => data && { pages: data.pages.slice(0, 1), pageParams: [null] },
+        );
+        return invalidateItems(queryClient);
+    }
+
     return {
         ...optimisticQuery,
         hasNextPage: query.hasNextPage,
         isFetchNextPageError: query.isFetchNextPageError,
-        loadNextPage: () => void query.fetchNextPage({ cancelRefetch: false }),
-        refetch: () => invalidateItems(queryClient),
+        loadNextPage,
+        refetch: refetchFirstPage,
     };
 }

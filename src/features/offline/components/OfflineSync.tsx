@@ -16,7 +16,7 @@ export function OfflineSync(): null {
     const { fileCache } = useServices();
 
     useEffect(() => {
-        if (userId) void loadOperations(userId);
+        if (userId) void loadOperations();
     }, [userId]);
 
     useEffect(() => {

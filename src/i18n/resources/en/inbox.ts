@@ -125,6 +125,7 @@ export const inbox = {
             message:
                 'Swipe an article to the left when you’re done with it. You can still search for it.',
         },
+        address: 'Your newsletter address',
         actions: { link: 'Save a link', feed: 'Follow a feed', file: 'Add a file' },
     },
     add: {
@@ -138,10 +139,10 @@ export const inbox = {
             emptyClipboard: 'There’s nothing to paste. Copy a link first.',
         },
         file: {
-            hint: 'PDF, Word (.docx) or text, up to 20 MB',
+            types: 'PDF, Word or plain text',
+            limit: 'Up to 20 MB',
             choose: 'Choose a file',
             uploading: 'Uploading',
-            progress: 'Uploading · {{percent}}%',
             cancel: 'Cancel upload',
             added: 'File added',
         },
@@ -153,11 +154,10 @@ export const inbox = {
         introTitle: 'Find anything you’ve saved',
         introMessage: 'Search titles, authors, sources and the full text, your archive included.',
         emptyTitle: 'No matches',
-        emptyMessage: 'Nothing contains “{{query}}”. Check the spelling or try fewer words.',
+        emptyMessage: 'Check the spelling or try fewer words.',
         offlineMessage: 'Search needs a connection. Your inbox is still here to read.',
     },
     sourceItems: {
-        inbox: 'In inbox',
         emptyTitle: 'Nothing new',
         emptyMessage:
             'New articles from this source will show up here. Earlier ones are in the archive.',

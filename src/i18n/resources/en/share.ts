@@ -1,7 +1,7 @@
 export const share = {
     saved: 'Saved',
     willSaveWhenOnline: 'Will save when online',
-    willSaveAfterSignIn: 'Will save when you sign in',
+    discarded: 'Link not saved',
     willRetry: 'Not saved yet. Inkfold will keep trying.',
     queue: 'Queue',
     queued: 'Queued for your next issue',

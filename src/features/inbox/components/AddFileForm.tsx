@@ -1,0 +1,59 @@
+import FileText from 'lucide-react-native/icons/file-text';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useIsOnline } from '@/api/connectivity';
+import { Box } from '@/components/Box';
+import { Button } from '@/components/Button';
+import { FieldError } from '@/components/FieldError';
+import { ProgressBar } from '@/components/ProgressBar';
+import { Text } from '@/components/Text';
+import { Tile } from '@/components/Tile';
+import type { FileUpload } from '@/features/inbox/hooks/useFileUpload';
+
+interface AddFileFormProps {
+    upload: FileUpload;
+}
+
+export function AddFileForm({ upload }: AddFileFormProps): ReactElement {
+    const { t } = useTranslation(['inbox', 'common']);
+    const isOnline = useIsOnline();
+    const { fileName, progress, errorMessage } = upload;
+
+    return (
+        <>
+            <Box flexDirection="row" alignItems="center" gap="m">
+                <Tile content={FileText} tone="accent" size={50} />
+                <Box flex={1} gap="xs">
+                    <Text variant="rowLabel" numberOfLines={1} ellipsizeMode="middle">
+                        {fileName ?? t('add.file.types')}
+                    </Text>
+                    {fileName ? (
+                        <ProgressBar
+                            accessibilityLabel={t('add.file.uploading')}
+                            progress={progress}
+                        />
+                    ) : (
+                        <Text variant="metadata">
+                            {t(isOnline ? 'add.file.limit' : 'common:offline.needsConnection')}
+                        </Text>
+                    )}
+                </Box>
+            </Box>
+            {errorMessage ? <FieldError message={errorMessage} /> : null}
+            {fileName ? (
+                <Button
+                    label={t('add.file.cancel')}
+                    variant="secondary"
+                    onPress={upload.cancelUpload}
+                />
+            ) : (
+                <Button
+                    label={t('add.file.choose')}
+                    isDisabled={!isOnline}
+                    onPress={upload.pickFile}
+                />
+            )}
+        </>
+    );
+}

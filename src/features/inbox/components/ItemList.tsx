@@ -1,0 +1,74 @@
+import { useNavigation, useScrollToTop } from '@react-navigation/native';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useCallback, useRef, type ReactElement } from 'react';
+
+import type { Item } from '@/api/generated/schema';
+import { useContentBottomInset } from '@/components/screen/ScreenBody';
+import { useRefreshControl } from '@/components/screen/useRefreshControl';
+import { useSheet } from '@/components/sheets/useSheet';
+import { ItemRow, type ListedItem } from '@/features/inbox/components/ItemRow';
+import { ItemMenuSheet } from '@/features/items/components/ItemMenuSheet';
+import { formatRelativeTime } from '@/i18n/formatters';
+
+/** Arrivals come into view at the top of the list, and leave a scrolled list where it is. */
+const SCROLL_ANCHORING = { autoscrollToTopThreshold: 48 };
+
+export interface ItemListProps {
+    items: ListedItem[];
+    header?: ReactElement;
+    footer?: ReactElement | null;
+    emptyState?: ReactElement | null;
+    onRefresh?: () => Promise<unknown>;
+    onEndReached?: () => void;
+}
+
+export function ItemList({
+    items,
+    header,
+    footer,
+    emptyState,
+    onRefresh,
+    onEndReached,
+}: ItemListProps): ReactElement {
+    const navigation = useNavigation();
+    const menu = useSheet<Item>();
+    const paddingBottom = useContentBottomInset();
+    const refreshControl = useRefreshControl(onRefresh);
+    const listRef = useRef<FlashListRef<ListedItem>>(null);
+    useScrollToTop(listRef);
+
+    const openItem = useCallback(
+        ({ id }: Item) => navigation.navigate('Reader', { itemId: id }),
+        [navigation],
+    );
+
+    return (
+        <>
+            <FlashList
+                ref={listRef}
+                testID="itemList"
+                data={items}
+                keyExtractor={({ id }) => id}
+                renderItem={({ item }) => (
+                    <ItemRow
+                        item={item}
+                        savedTime={formatRelativeTime(item.savedAt)}
+                        onOpen={openItem}
+                        onOpenMenu={menu.open}
+                    />
+                )}
+                ListHeaderComponent={header}
+                ListFooterComponent={footer}
+                ListEmptyComponent={emptyState}
+                contentContainerStyle={{ paddingBottom }}
+                maintainVisibleContentPosition={SCROLL_ANCHORING}
+                refreshControl={refreshControl}
+                onEndReached={onEndReached}
+                onEndReachedThreshold={1}
+                keyboardDismissMode="on-drag"
+                keyboardShouldPersistTaps="handled"
+            />
+            {menu.value && <ItemMenuSheet {...menu.props} item={menu.value} />}
+        </>
+    );
+}

@@ -1,0 +1,51 @@
+import { skipToken, useQuery } from '@tanstack/react-query';
+import { Image } from 'expo-image';
+import type { ReactElement } from 'react';
+
+import type { Item } from '@/api/generated/schema';
+import { Box } from '@/components/Box';
+import { CoverArt } from '@/components/CoverArt';
+import { getSourceLabel } from '@/features/items/itemText';
+import { loadImageUri } from '@/features/offline/cachedImages';
+import { useServices } from '@/services/ServicesProvider';
+
+export const THUMBNAIL_SIZE = 64;
+const GC_TIME_MS = 60_000;
+
+interface ItemThumbnailProps {
+    item: Item;
+}
+
+/** The item's lead image from the file cache, else a pattern chosen by its source. */
+export function ItemThumbnail({ item }: ItemThumbnailProps): ReactElement {
+    const { fileCache } = useServices();
+    const imageId = item.thumbnailImageId;
+    const { data: uri, isError } = useQuery({
+        queryKey: ['images', imageId],
+        queryFn: imageId ? () => loadImageUri(fileCache, imageId) : skipToken,
+        networkMode: 'always',
+        refetchOnReconnect: true,
+        retry: false,
+        staleTime: Infinity,
+        gcTime: GC_TIME_MS,
+        meta: { isPersisted: false },
+    });
+
+    if (!imageId || isError) {
+        return <CoverArt seed={getSourceLabel(item)} size={THUMBNAIL_SIZE} borderRadius="tile" />;
+    }
+
+    return (
+        <Box
+            aria-hidden
+            width={THUMBNAIL_SIZE}
+            height={THUMBNAIL_SIZE}
+            borderRadius="tile"
+            backgroundColor="surfaceVariant"
+            overflow="hidden"
+        >
+            {/* The file cache already holds the image, and sign-out empties only that cache. */}
+            <Image source={uri} recyclingKey={imageId} cachePolicy="memory" style={{ flex: 1 }} />
+        </Box>
+    );
+}

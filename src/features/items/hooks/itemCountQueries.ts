@@ -1,0 +1,19 @@
+import { useQuery } from '@tanstack/react-query';
+
+import { getApi, unwrapResponse } from '@/api/client';
+import type { ItemCounts } from '@/api/generated/schema';
+import {
+    useOptimisticQuery,
+    type OptimisticQuery,
+} from '@/features/items/hooks/useOptimisticQuery';
+import { itemKeys } from '@/features/items/itemCache';
+import { adjustItemCounts } from '@/features/items/pendingChanges';
+
+export function useItemCountsQuery(): OptimisticQuery<ItemCounts> {
+    const query = useQuery({
+        queryKey: itemKeys.counts,
+        queryFn: ({ signal }) => unwrapResponse(getApi().GET('/items/counts', { signal })),
+    });
+
+    return useOptimisticQuery(query, adjustItemCounts);
+}
