@@ -57,6 +57,7 @@ export async function openServerContext(
 }
 
 export async function closeServerContext(context: ServerContext): Promise<void> {
-    await Promise.all([context.extractionPool.close(), context.typesettingPool.close()]);
+    context.extractionPool.close();
+    context.typesettingPool.close();
     await context.database.$client.end();
 }

@@ -11,7 +11,7 @@ export interface ProcessPool<Tasks extends TaskMap<Tasks>> {
         name: Name,
         ...parameters: Parameters<Tasks[Name]>
     ) => Promise<Awaited<ReturnType<Tasks[Name]>>>;
-    close: () => Promise<void>;
+    close: () => void;
 }
 
 interface ProcessPoolOptions {
@@ -36,6 +36,8 @@ export function createProcessPool<Tasks extends TaskMap<Tasks>>(
         maxWorkers: Math.min(options.maxProcessCount, availableParallelism()),
         forkOpts: {
             serialization: 'advanced',
+            // In its own process group, a worker can finish its task after Ctrl-C.
+            detached: true,
             // glibc otherwise keeps an arena per thread of sharp and Typst, about 40 MB a process.
             env: { ...process.env, MALLOC_ARENA_MAX: '2' },
             execArgv: [...process.execArgv, `--max-old-space-size=${options.maxHeapMegabytes}`],
@@ -44,9 +46,8 @@ export function createProcessPool<Tasks extends TaskMap<Tasks>>(
     return {
         runTask: (name, ...parameters) =>
             Promise.resolve(pool.exec(name, parameters).timeout(options.taskTimeoutMs)),
-        close: async () => {
-            await pool.terminate(true);
-        },
+        // Not awaited: workerpool never settles this promise if an idle worker has already died.
+        close: () => void pool.terminate(true),
     };
 }
 
