@@ -47,7 +47,7 @@
 }))
 
 #let render-original-pages(original, running-title) = {
-  let header = pad(x: side-margin, render-running-head(running-title))
+  let header = context pad(x: side-margin, render-running-head(running-title))
   set page(margin: (top: 24pt, rest: 0pt), header: header, header-ascent: 5pt)
   for page-number in range(1, original.pageCount + 1) {
     page(image(original.path, page: page-number, width: 100%, height: 100%, fit: "contain"))
@@ -70,8 +70,17 @@
     dir: if article.direction == "rtl" { rtl } else { ltr },
   )
   set par(justify: true, leading: 0.8em, spacing: 0.8em, first-line-indent: 1.4em)
-  set par(justification-limits: (tracking: (min: -0.008em, max: 0.012em)))
-  set footnote.entry(separator: line(length: 48pt, stroke: hairline), clearance: 16pt, gap: 7pt, indent: 0pt)
+  // Literata's word space is narrow, so it shrinks little and the letter spacing adapts instead.
+  set par(justification-limits: (
+    spacing: (min: 90%, max: 170%),
+    tracking: (min: -0.008em, max: 0.012em),
+  ))
+  set footnote.entry(
+    separator: line(length: 48pt, stroke: hairline),
+    clearance: 16pt,
+    gap: 7pt,
+    indent: 0pt,
+  )
   show footnote.entry: set text(size: 8pt, weight: 400, style: "normal")
   show footnote.entry: set par(justify: false, leading: 0.65em)
   show math.equation: set text(font: math-fonts, size: 1.1em)
@@ -82,5 +91,7 @@
   render-blocks(append-end-mark(article.blocks))
   if article.endnotes.len() > 0 { render-endnotes(article.endnotes) }
   [#metadata(none)#end-label]
-  if article.originalPdf != none { render-original-pages(article.originalPdf, article.runningTitle) }
+  if article.originalPdf != none {
+    render-original-pages(article.originalPdf, article.runningTitle)
+  }
 }

@@ -30,7 +30,11 @@
   })),
 )
 
-#let render-table(node, render-blocks) = block(spacing: block-spacing, breakable: node.isBreakable, {
+#let get-cell-alignment(cell) = {
+  if cell.isHeader and cell.columnSpan > 1 { center } else if cell.isNumeric { end } else { start }
+}
+
+#let render-table(node, render-blocks) = {
   if node.caption.len() > 0 { block(below: 8pt, sticky: true, render-caption(node.caption)) }
   set text(font: sans-fonts, size: node.fontScale * body-size, hyphenate: false)
   set par(justify: false, first-line-indent: 0pt, leading: 0.65em, spacing: 1em)
@@ -39,7 +43,7 @@
     y: cell.rowIndex,
     colspan: cell.columnSpan,
     rowspan: cell.rowSpan,
-    align: if cell.isHeader and cell.columnSpan > 1 { center } else if cell.isNumeric { end } else { start },
+    align: get-cell-alignment(cell),
     text(weight: if cell.isHeader { 600 } else { 400 })[#render-blocks(cell.blocks)],
   )
   let header-cells = node.cells.filter(cell => cell.rowIndex < node.headerRowCount)
@@ -52,7 +56,7 @@
     ..body-cells.map(render-cell),
     table.hline(y: calc.max(..node.cells.map(cell => cell.rowIndex + cell.rowSpan)), stroke: rule),
   )
-})
+}
 
 #let get-start-side() = if text.dir == rtl { "right" } else { "left" }
 
@@ -81,7 +85,8 @@
 #let render-quote(body) = context {
   let side = get-start-side()
   set text(style: "italic")
-  block(spacing: block-spacing, stroke: ((side): 1.2pt + accent), inset: ((side): 1.4em, y: 0.3em), body)
+  let bar = ((side): 1.2pt + accent)
+  block(spacing: block-spacing, stroke: bar, inset: ((side): 1.4em, y: 0.3em), body)
 }
 
 #let render-blocks(blocks) = for node in blocks {
@@ -100,7 +105,7 @@
   } else if node.type == "figure" {
     render-figure(node)
   } else if node.type == "table" {
-    render-table(node, render-blocks)
+    block(spacing: block-spacing, breakable: node.isBreakable, render-table(node, render-blocks))
   } else if node.type == "mathBlock" {
     render-display-math(node.nodes)
   } else if node.type == "thematicBreak" {

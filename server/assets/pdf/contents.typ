@@ -2,12 +2,12 @@
 #import "runningHead.typ": render-running-head
 #import "theme.typ": *
 
-#let max-divider-entry-count = 5
+#let max-divider-entry-count = 4
 
 #let render-entry(article) = {
   let target = label(article.id)
   let title = text(size: 11pt, weight: 600, lang: article.language, article.title)
-  let page-number = text(font: sans-fonts, size: 9pt, weight: 600, context str(locate(target).page()))
+  let page-number = context text(font: sans-fonts, size: 9pt, weight: 600)[#locate(target).page()]
   set par(leading: 0.65em)
   let entry = grid(
     columns: (1fr, 36pt),
@@ -41,7 +41,7 @@
   }
 })
 
-#let render-divider(section) = page(header: render-running-head(none), {
+#let render-divider(section) = page(header: context render-running-head(none), {
   v(1fr)
   block(below: 30pt, render-art(section.artSvg, 128pt))
   show heading: set par(leading: 15pt * section.titleScale)

@@ -21,7 +21,8 @@
 
 #let render-figure(node) = {
   let (path, width, height) = node.image
-  let max-image-height = if height / width < min-tall-aspect-ratio { max-photo-height } else { max-tall-image-height }
+  let is-tall = height / width >= min-tall-aspect-ratio
+  let max-image-height = if is-tall { max-tall-image-height } else { max-photo-height }
   let printed-width = calc.min(
     width * points-per-pixel,
     node.maxWidthEm * body-size,
@@ -29,7 +30,8 @@
   )
   let body = block(width: 100%, spacing: block-spacing, {
     let has-caption = node.caption.len() > 0
-    let picture = image(wrap-in-svg(path), format: "svg", width: printed-width, height: printed-width * height / width, fit: "stretch")
+    let size = (width: printed-width, height: printed-width * height / width)
+    let picture = image(wrap-in-svg(path), format: "svg", fit: "stretch", ..size)
     block(width: 100%, below: 8pt, sticky: has-caption, align(center, picture))
     if has-caption { align(start, render-caption(node.caption)) }
   })

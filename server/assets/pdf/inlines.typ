@@ -19,16 +19,18 @@
   s: strike,
 )
 
+// Besides the types of PdfInline, the templates add "listMarker" and "endMark".
 #let render-inlines(inlines) = for inline in inlines {
   if type(inline) == str {
     [#inline]
   } else if inline.type == "styled" {
     style-functions.at(inline.style)([#render-inlines(inline.children)])
   } else if inline.type == "link" {
-    link(inline.href, underline(stroke: hairline, offset: 2pt, evade: false)[#render-inlines(inline.children)])
+    let body = [#render-inlines(inline.children)]
+    link(inline.href, underline(stroke: hairline, offset: 2pt, evade: false, body))
   } else if inline.type == "footnote" {
-    let note = footnote(numbering: _ => str(inline.number), h(0.25em) + render-inlines(inline.children))
-    [#note#label(inline.id)]
+    let body = h(0.25em) + render-inlines(inline.children)
+    [#footnote(numbering: _ => str(inline.number), body)#label(inline.id)]
   } else if inline.type == "noteReference" {
     link(label(inline.id), super(str(inline.number)))
   } else if inline.type == "inlineMath" {
@@ -36,7 +38,8 @@
   } else if inline.type == "lineBreak" {
     linebreak()
   } else if inline.type == "listMarker" {
-    h(-inline.width) + box(width: inline.width, text(font: sans-fonts, size: 0.9em, style: "normal", fill: accent, inline.value))
+    let marker = text(font: sans-fonts, size: 0.9em, style: "normal", fill: accent, inline.value)
+    h(-inline.width) + box(width: inline.width, marker)
   } else if inline.type == "endMark" {
     sym.space.nobreak + box(inset: (x: 0.15em), square(size: 0.5em, fill: accent))
   }

@@ -33,6 +33,9 @@ interface CompileRequest {
     files?: TypstFile[];
 }
 
+// The compiler has no option to ignore system fonts, and scanning them delays the first build.
+process.env.FONTCONFIG_FILE = join(ASSETS_DIRECTORY, 'fonts.conf');
+
 const compiler = NodeCompiler.create({
     workspace: TEMPLATE_DIRECTORY,
     // Unlike `fontBlobs`, these are read only when a document needs them.

@@ -4,6 +4,7 @@ import { convertInlines, convertMath, type InlineContext } from './convertInline
 import { addLineBreaks, LINE_WIDTH_EM } from './lineBreaks.js';
 import { canFloat, isShortTable } from './pageBreaks.js';
 import type { CodeLine, PdfBlock, PdfImage } from './pdfTree.js';
+import { splitLongParagraph } from './splitLongParagraph.js';
 import { getCellWidthEm, layOutTable } from './tableLayout.js';
 
 const CONTAINER_INDENT_EM = 2.5;
@@ -36,7 +37,9 @@ function convertBlock(block: Block, context: BlockContext): PdfBlock | PdfBlock[
     const nestedContext = { ...context, lineWidthEm: context.lineWidthEm - CONTAINER_INDENT_EM };
     switch (block.type) {
         case 'paragraph':
-            return convertParagraph(block.children, context);
+            return splitLongParagraph(block.children).map((part) =>
+                convertParagraph(part, context),
+            );
         case 'heading': {
             const lineWidthEm = context.lineWidthEm / HEADING_SCALE;
             return {
