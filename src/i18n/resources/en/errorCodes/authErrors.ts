@@ -5,7 +5,6 @@ export const authErrors = {
     invalid_code: 'That code isn’t right. Check the e-mail and try again.',
     expired_code: 'That code has expired. Ask for a new one.',
     invalid_identity_token: 'We couldn’t confirm that sign-in. Please try again.',
-    email_verification_required: 'Confirm your e-mail address with a code first.',
     too_many_codes: 'You’ve asked for too many codes. Try again in an hour.',
     too_many_code_attempts: 'Too many tries. Ask for a new code.',
     provider_unavailable: 'That sign-in isn’t answering. Try again, or continue with e-mail.',
