@@ -14,7 +14,7 @@ import { getDevApiUrl } from './devApiUrl';
 import { createFakeFileCache } from './fileCache.fake';
 import { createFakeFileTransfer } from './fileTransfer.fake';
 import { FakeHtmlView } from './HtmlView.fake';
-import { createFakeNetwork } from './network.fake';
+import { addOfflineSwitch, createFakeNetwork } from './network.fake';
 import { createFakeProviderSignIn } from './providerSignIn.fake';
 import { createFakePush } from './push.fake';
 import { createFakeSecureStorage } from './secureStorage.fake';
@@ -31,7 +31,7 @@ type DeviceServices = Omit<
 const phoneServices: DeviceServices = {
     fileCache: nativeFileCache,
     fileTransfer: nativeFileTransfer,
-    network: nativeNetwork,
+    network: addOfflineSwitch(nativeNetwork),
     secureStorage: nativeSecureStorage,
     speech: nativeSpeech,
     HtmlView: NativeHtmlView,
@@ -42,7 +42,7 @@ function createBrowserServices(): DeviceServices {
     return {
         fileCache: createFakeFileCache(),
         fileTransfer: createFakeFileTransfer(),
-        network: createFakeNetwork(),
+        network: addOfflineSwitch(createFakeNetwork()),
         secureStorage: createFakeSecureStorage(),
         speech: createFakeSpeech(),
         HtmlView: FakeHtmlView,

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 
 import { AppProviders } from '@/AppProviders';
 import { useSession } from '@/features/auth/stores/sessionStore';
+import { ShareReceiver } from '@/features/share/components/ShareReceiver';
 import { SignedInStack } from '@/navigation/SignedInStack';
 import { SignedOutStack } from '@/navigation/SignedOutStack';
 import type { Services } from '@/services/services';
@@ -18,6 +19,7 @@ export function App({ services, children }: AppProps): ReactElement {
     return (
         <AppProviders services={services}>
             {session ? <SignedInStack /> : <SignedOutStack />}
+            <ShareReceiver />
             {children}
         </AppProviders>
     );

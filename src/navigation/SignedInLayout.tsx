@@ -3,7 +3,6 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import { EntitlementSync } from '@/features/billing/components/EntitlementSync';
 import { OfflineSync } from '@/features/offline/components/OfflineSync';
 import { PushListener } from '@/features/push/components/PushListener';
-import { ShareReceiver } from '@/features/share/components/ShareReceiver';
 
 /** Mounts the behaviour that runs on every screen while an account is signed in. */
 export function SignedInLayout({ children }: PropsWithChildren): ReactElement {
@@ -11,7 +10,6 @@ export function SignedInLayout({ children }: PropsWithChildren): ReactElement {
         <>
             {children}
             <OfflineSync />
-            <ShareReceiver />
             <EntitlementSync />
             <PushListener />
         </>

@@ -1,6 +1,10 @@
 import type { Item } from '@/api/generated/schema';
 import { isInQueue } from '@/features/items/itemFilters';
-import { collectChangedItems, type ChangedItems } from '@/features/items/pendingChanges';
+import {
+    collectChangedItems,
+    updateItems,
+    type ChangedItems,
+} from '@/features/items/pendingChanges';
 import type { Operation } from '@/features/offline/operations';
 
 function getPosition(item: Item): number {
@@ -35,11 +39,11 @@ function reorderItems(queue: Item[], itemIds: string[]): Item[] {
 }
 
 export function applyQueueOperations(queue: Item[], operations: Operation[]): Item[] {
-    return operations.reduce(
-        (items, operation) =>
-            operation.type === 'reorderQueue'
-                ? reorderItems(items, operation.itemIds)
-                : updateQueue(items, collectChangedItems([operation], items)),
-        queue,
-    );
+    return operations.reduce((items, operation) => {
+        if (operation.type === 'reorderQueue') return reorderItems(items, operation.itemIds);
+
+        const changedItems = collectChangedItems([operation], items);
+        const isStateChange = 'changes' in operation && operation.changes.state !== undefined;
+        return isStateChange ? updateQueue(items, changedItems) : updateItems(items, changedItems);
+    }, queue);
 }

@@ -37,6 +37,8 @@ export async function commitOperation(
     await updateItemFiles(fileCache, changedItems);
 
     await waitForFetches(queryClient, itemKeys.all);
+    // A next-page request that started meanwhile ends by restoring the pages it started with.
+    await waitForFetches(queryClient, itemKeys.lists);
     writeChangedItems(queryClient, changedItems);
     writeUnreadCount(queryClient, operation);
     for (const queryKey of listOutdatedQueryKeys(operation)) {
@@ -61,14 +63,18 @@ async function refetchHighlights(queryClient: QueryClient, itemId: string): Prom
     });
 }
 
-/** A request in flight may predate the operation, and its response would overwrite the result. */
+/** Waits for the requests now in flight, whose responses may predate the operation. */
 function waitForFetches(queryClient: QueryClient, queryKey: QueryKey): Promise<void> {
-    return new Promise((resolve) => {
-        const unsubscribe = queryClient.getQueryCache().subscribe(resolveIfIdle);
-        resolveIfIdle();
+    const queryCache = queryClient.getQueryCache();
+    let queries = queryCache.findAll({ queryKey });
 
-        function resolveIfIdle(): void {
-            if (queryClient.isFetching({ queryKey }) > 0) return;
+    return new Promise((resolve) => {
+        const unsubscribe = queryCache.subscribe(resolveIfSettled);
+        resolveIfSettled();
+
+        function resolveIfSettled(): void {
+            queries = queries.filter(({ state }) => state.fetchStatus === 'fetching');
+            if (queries.length > 0) return;
             unsubscribe();
             resolve();
         }

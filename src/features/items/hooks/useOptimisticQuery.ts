@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 
 import type { Operation } from '@/features/offline/operations';
-import { usePendingOperations } from '@/features/offline/stores/operationStore';
+import { useOperationStore, usePendingOperations } from '@/features/offline/stores/operationStore';
 
 export interface OptimisticQuery<Data> {
     data: Data | undefined;
@@ -19,10 +19,13 @@ export function useOptimisticQuery<Data, Result>(
     applyOperations: (data: Data, operations: Operation[]) => Result,
 ): OptimisticQuery<Result> {
     const operations = usePendingOperations();
+    const isLoadingOperations = useOperationStore((state) => state.storageStatus === 'loading');
     const data = useMemo(
         () => (serverData === undefined ? undefined : applyOperations(serverData, operations)),
         [serverData, operations, applyOperations],
     );
 
+    // At start-up, restored data would show for a moment without its stored changes.
+    if (isLoadingOperations) return { data: undefined, error: null, isFetching: true, refetch };
     return { data, error, isFetching, refetch };
 }

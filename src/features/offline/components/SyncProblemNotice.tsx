@@ -2,6 +2,7 @@ import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useIsOnline } from '@/api/connectivity';
 import { Box } from '@/components/Box';
 import { Button } from '@/components/Button';
 import { Notice } from '@/components/Notice';
@@ -21,6 +22,7 @@ import { useOperationStore } from '@/features/offline/stores/operationStore';
 export function SyncProblemNotice(): ReactElement {
     const { t } = useTranslation(['offline', 'common']);
     const sheet = useSheet();
+    const isOnline = useIsOnline();
     const { operations, storageStatus } = useOperationStore();
     const isUnreadable = storageStatus === 'unreadable';
     const failedOperations = operations
@@ -42,7 +44,7 @@ export function SyncProblemNotice(): ReactElement {
 
     return (
         <>
-            {(count > 0 || isUnreadable) && (
+            {((isOnline && count > 0) || isUnreadable) && (
                 <Box paddingHorizontal="l" paddingBottom="s">
                     <Notice
                         tone="error"
