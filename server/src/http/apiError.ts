@@ -2,7 +2,6 @@
 export const HTTP_STATUS_BY_ERROR_CODE = {
     invalid_request: 400,
     invalid_url: 400,
-    invalid_email: 400,
     invalid_code: 400,
     expired_code: 400,
     invalid_identity_token: 400,
