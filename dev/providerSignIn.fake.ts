@@ -1,5 +1,18 @@
+import { Platform } from 'react-native';
+
 import type { ProviderSignIn } from '@/services/providerSignIn/providerSignIn';
 
+/** The dev server's fake providers map this token to the demo account. */
+const DEMO_IDENTITY_TOKEN = 'fake-identity';
+
+/** Signs in to the demo account without a dialog. */
 export function createFakeProviderSignIn(): ProviderSignIn {
-    return {};
+    return {
+        providers: Platform.OS === 'android' ? ['google'] : ['apple', 'google'],
+        signInWithApple: async () => ({
+            identityToken: DEMO_IDENTITY_TOKEN,
+            authorizationCode: 'fake-authorization-code',
+        }),
+        signInWithGoogle: async () => ({ identityToken: DEMO_IDENTITY_TOKEN }),
+    };
 }

@@ -19,6 +19,12 @@ export function getSession(): Session | null {
     return useSessionStore.getState().session;
 }
 
+export function requireSession(): Session {
+    const session = getSession();
+    if (!session) throw new Error('requireSession was called while signed out');
+    return session;
+}
+
 export function startSession(session: Session): void {
     useSessionStore.setState({ session });
 }

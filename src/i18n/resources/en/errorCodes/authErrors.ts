@@ -1,7 +1,6 @@
 import type { ErrorMessages } from '@/i18n/errorMessages';
 
 export const authErrors = {
-    invalid_email: 'That doesn’t look like an e-mail address.',
     invalid_code: 'That code isn’t right. Check the e-mail and try again.',
     expired_code: 'That code has expired. Ask for a new one.',
     invalid_identity_token: 'We couldn’t confirm that sign-in. Please try again.',
