@@ -1,6 +1,6 @@
 const MAX_URL_LENGTH = 4096;
 const WEB_PROTOCOLS = ['http:', 'https:'];
-const HOSTNAME_PATTERN = /^(?:(?:[\w-]{1,63}\.)*[\w-]{1,63}\.?|\[[\da-f:]+\])$/;
+const HOSTNAME_PATTERN = /^(?:(?:(?!-)[\w-]{1,63}(?<!-)(?:\.|$))+|\[[\da-f:]+\])$/;
 /** Characters that the WHATWG serializer leaves unescaped and RFC 3986 forbids. */
 const UNESCAPED_URL_PATTERN = /[^\w\-.~:/?@!$&'()*+,;=%]|%(?![\da-f]{2})/gi;
 const LOCAL_IMAGE_PATTERN = /^(?:cid:.|data:image\/|\/images\/[\w-]+(?:\.(?:jpg|png))?$)/;

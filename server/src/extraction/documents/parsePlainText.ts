@@ -77,7 +77,8 @@ function selectSeparator(line: string, nextLine: string | undefined, wrapColumns
     const [nextWord = ''] = nextLine.trim().split(' ', 1);
     const isWrapped =
         line.length > wrapColumns / 2 &&
-        line.length + nextWord.length >= wrapColumns * FULL_LINE_RATIO;
+        (line.length + nextWord.length >= wrapColumns * FULL_LINE_RATIO ||
+            /^\p{Ll}+$/u.test(nextWord));
     return isWrapped && !startsIndentedParagraph ? getLineSeparator(line) : '\n';
 }
 

@@ -6,16 +6,20 @@ const COMMENT_PATTERN = /<!(?=--).*?(?:-->|$)/;
 /** A script or style element, unless it holds metadata or TeX. */
 const CODE_PATTERN =
     /<(?<name>script|style)(?![^<>]*(?:ld\+json|math\/tex))(?:\s[^<>]*)?(?<!\/)>.*?(?:<\/\k<name>\s*>|$)/;
+/** Tags without content whose attributes are long. */
+const RESOURCE_TAG_PATTERN = /<(?:link|path)\s[^<>]*>/;
 /** Matched so that markup inside an attribute value is skipped. */
 const START_TAG_PATTERN = /(?<startTag><[a-z][^>=]*(?:=(?:"[^"]*")?[^>=]*)*)/;
 const TOKEN_PATTERN = new RegExp(
-    `${COMMENT_PATTERN.source}|${CODE_PATTERN.source}|${START_TAG_PATTERN.source}`,
+    [COMMENT_PATTERN, CODE_PATTERN, RESOURCE_TAG_PATTERN, START_TAG_PATTERN]
+        .map(({ source }) => source)
+        .join('|'),
     'gis',
 );
 
 /**
  * Parses a web page without its scripts, styles and menus. They are most of its bytes and nodes,
- * so omitting them early halves the time of extraction. Sanitizing does not depend on this.
+ * so omitting them early saves a third of the time of extraction. Sanitizing does not depend on this.
  */
 export function parsePage(html: string, pageUrl: URL): Document {
     const nodes = parseHtmlNodes(html.replace(TOKEN_PATTERN, '$<startTag>'));

@@ -1,8 +1,10 @@
 import { Readability } from '@mozilla/readability';
-import { listTextNodes } from '../html/dom.js';
+import { countCharacters, createDocument, listTextNodes } from '../html/dom.js';
 
 /** Shorter text also occurs in menus, so it does not identify a position in the page. */
 const MIN_MATCH_LENGTH = 25;
+const SCORED_ATTRIBUTES = ['class', 'id', 'itemprop', 'rel', 'role', 'type'];
+const REQUIRED_TAGS = ['head', 'meta', 'body'];
 
 export type ReadabilityResult = ReturnType<Readability<Node>['parse']>;
 
@@ -17,7 +19,8 @@ export function runReadability(document: Document): {
     result: ReadabilityResult;
     getTextShare: GetTextShare;
 } {
-    const copy = document.cloneNode(true) as Document;
+    const copy = createDocument([]);
+    copy.appendChild(copyForScoring(document.documentElement, copy));
     const result = new Readability(copy, { serializer: (node) => node }).parse();
     const keptNodes = result?.content ? listTextNodes(result.content) : [];
     const keptTexts = new Set(keptNodes.map(({ data }) => data));
@@ -35,4 +38,26 @@ export function runReadability(document: Document): {
         result,
         getTextShare: (element) => (lengthsByElement.get(element) ?? 0) / totalLength,
     };
+}
+
+/** Copies only what Readability scores or reads metadata from, which is much faster to process. */
+function copyForScoring(element: Element, document: Document): Element {
+    const copy = document.createElement(element.localName);
+    for (const name of element.getAttributeNames()) {
+        if (element.localName === 'meta' || SCORED_ATTRIBUTES.includes(name)) {
+            copy.setAttribute(name, element.getAttribute(name) ?? '');
+        }
+    }
+    for (const node of element.childNodes) {
+        if (!isElementNode(node)) {
+            copy.append(node.nodeValue ?? '');
+        } else if (REQUIRED_TAGS.includes(node.localName) || countCharacters(node, 0) > 0) {
+            copy.append(copyForScoring(node, document));
+        }
+    }
+    return copy;
+}
+
+function isElementNode(node: Node): node is Element {
+    return node.nodeType === node.ELEMENT_NODE;
 }
