@@ -7,6 +7,7 @@ import {
     exportedSourceSchema,
     type ExportedItem,
 } from '../../exports/exportFormat.js';
+import { ARTICLE_FORMAT_MARKER } from '../../extraction/extractionTasks.js';
 import { parseWebUrl } from '../../items/parseLink.js';
 import { BYTES_PER_MEGABYTE } from '../../storage/dataFiles.js';
 import { createFailedEntry, type ImportEntry } from '../importEntries.js';
@@ -22,7 +23,7 @@ async function readDataUrl(image: ImportFile, imageId: string): Promise<string> 
     return `data:${mediaType};base64,${(await readFileBytes(image)).toString('base64')}`;
 }
 
-/** Returns the article with `data:` images, which is then sanitized like any supplied HTML. */
+/** Returns the article with `data:` images, to be sanitized but not normalized again. */
 async function readArticleHtml(files: ImportFiles, articlePath: string): Promise<string | null> {
     const page = files.get(articlePath);
     if (!page) return null;
@@ -36,7 +37,7 @@ async function readArticleHtml(files: ImportFiles, articlePath: string): Promise
         if (totalByteCount > MAX_IMAGE_TOTAL_BYTES) break;
         dataUrls.push(image ? await readDataUrl(image, imageId) : '');
     }
-    return replacePageImages(html, dataUrls);
+    return ARTICLE_FORMAT_MARKER + replacePageImages(html, dataUrls);
 }
 
 async function convertItem(item: ExportedItem, files: ImportFiles): Promise<ImportEntry> {
