@@ -6,9 +6,8 @@ export interface PdfPage {
     /** In points. */
     width: number;
     height: number;
-    /** The right edge of the rightmost text and the lowest baseline, in points. */
+    /** The right edge of the rightmost text, in points. */
     maxTextX: number;
-    minTextY: number;
     fontNames: string[];
     missingGlyphCount: number;
     imageCount: number;
@@ -60,15 +59,12 @@ export async function readPdf(bytes: Buffer): Promise<PdfFile> {
     return { pages, text: pages.map(({ text }) => text).join(' '), bookmarks };
 }
 
-async function readText(
-    page: PDFPageProxy,
-): Promise<Pick<PdfPage, 'text' | 'maxTextX' | 'minTextY'>> {
+async function readText(page: PDFPageProxy): Promise<Pick<PdfPage, 'text' | 'maxTextX'>> {
     const items = (await page.getTextContent()).items.filter((item) => 'str' in item);
     const text = items.map(({ str, hasEOL }) => (hasEOL ? `${str} ` : str)).join('');
     return {
         text: text.replace(/[\u00AD\u200B]/g, '').replace(/\s+/g, ' '),
         maxTextX: Math.max(...items.map(({ transform, width }) => Number(transform[4]) + width)),
-        minTextY: Math.min(...items.map(({ transform }) => transform[5])),
     };
 }
 

@@ -8,7 +8,7 @@ const COVER_SIZE_PIXELS = { width: 1200, height: 1600 };
 const COVER_JPEG_QUALITY = 85;
 
 /** The data of assets/pdf/cover.typ. */
-export interface Cover {
+interface Cover {
     artSvg: string;
     numberLabel: string;
     summary: string;

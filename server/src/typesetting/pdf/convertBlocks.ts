@@ -14,7 +14,7 @@ const MAX_CODE_INDENT = 32;
 const CODE_CHARACTER_WIDTH_EM = 0.45;
 const TAB_SPACES = '    ';
 
-export interface BlockContext extends InlineContext {
+interface BlockContext extends InlineContext {
     imagesBySrc: Map<string, PdfImage>;
 }
 
