@@ -1,6 +1,6 @@
 export const PUSH_PLATFORMS = ['ios', 'android'] as const;
 
-export type PushPlatform = (typeof PUSH_PLATFORMS)[number];
+type PushPlatform = (typeof PUSH_PLATFORMS)[number];
 
 export interface PushMessage {
     title: string;
