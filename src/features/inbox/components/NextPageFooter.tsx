@@ -9,7 +9,7 @@ import { ItemListSkeleton } from '@/features/inbox/components/ItemListSkeleton';
 import type { ItemListQuery } from '@/features/items/hooks/itemListQueries';
 
 interface NextPageFooterProps {
-    query: ItemListQuery;
+    query: Pick<ItemListQuery, 'isFetchNextPageError' | 'loadNextPage'>;
 }
 
 export function NextPageFooter({ query }: NextPageFooterProps): ReactElement {
