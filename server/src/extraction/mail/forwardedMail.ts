@@ -10,12 +10,12 @@ const HEADER_FIELD_PATTERN = /^[\p{L} -]{1,20}[:：]/u;
 /** The value of an address field or a date field. */
 const HEADER_VALUE_PATTERN = /\S@\S|\d[:.]\d\d/;
 
-export interface Mailbox {
+interface Mailbox {
     address: string;
     name: string;
 }
 
-export interface Forward {
+interface Forward {
     subject: string;
     /** Null if the quoted header is missing or has no address. */
     sender: Mailbox | null;

@@ -182,6 +182,12 @@ describe('metadata', () => {
     it.each([
         ['<title>Tide Tables - Coast News</title>', 'Tide Tables'],
         ['<title>Blog: Tide Tables</title><h1>Tide Tables</h1>', 'Tide Tables'],
+        ['<title>Coast News | Tide Tables</title>', 'Tide Tables'],
+        ['<title>Tide Tables</title><h1>Tide<br>Tables</h1>', 'Tide Tables'],
+        [
+            '<title>Ebb | The Harbour Manual</title><h1>The Harbour Manual</h1>',
+            'Ebb | The Harbour Manual',
+        ],
         ['<title>Coast News</title><h1>Tide Tables</h1>', 'Tide Tables'],
         ['<meta property="og:title" content="D&amp;D &lt;5e&gt;">', 'D&D <5e>'],
     ])('reads the title of %s', async (head, expectedTitle) => {

@@ -26,7 +26,7 @@ export function readPageMetadata(
         getValue(document, '[itemprop="datePublished"], article time[datetime]');
     const bylines = [result?.byline, getText(document.querySelector(AUTHOR_SELECTOR))];
     return {
-        title: selectTitle(document, normalizeLabel(result?.title) ?? '', siteKeys),
+        title: selectTitle(document, getDeclaredTitle(document, result), siteKeys),
         author: bylines.map(parseByline).find((name) => NAME_PATTERN.test(name)),
         siteName,
         language:
@@ -37,28 +37,50 @@ export function readPageMetadata(
     };
 }
 
-/** Prefers the visible headline, which lacks the site's name, if `declaredTitle` contains it. */
-function selectTitle(document: Document, declaredTitle: string, siteKeys: string[]): string {
-    const title = removeSiteSuffix(declaredTitle, siteKeys);
-    const titleKey = getComparisonKey(title);
-    const headlines = selectAll(document, 'h1')
-        .map(getText)
-        .filter((text) => !isSiteName(text, siteKeys));
-    if (isSiteName(title, siteKeys)) return headlines[0] ?? title;
-    const headline = headlines.find((text) => {
-        const key = getComparisonKey(text);
-        return titleKey.includes(key) && key.length >= titleKey.length * MIN_HEADLINE_SHARE;
-    });
-    return headline ?? title;
+/** Readability cuts a `<title>` at its punctuation, sometimes leaving only the site's name. */
+function getDeclaredTitle(document: Document, result: ReadabilityResult): string {
+    const title = normalizeLabel(result?.title) ?? '';
+    const documentTitle = getText(document.querySelector('title'));
+    const isCut = documentTitle.endsWith(title) && !getValue(document, 'meta[property="og:title"]');
+    return isCut ? documentTitle : title;
 }
 
-function removeSiteSuffix(title: string, siteKeys: string[]): string {
+/** Prefers the visible headline, which lacks the site's name, if `declaredTitle` contains it. */
+function selectTitle(document: Document, declaredTitle: string, siteKeys: string[]): string {
+    const title = removeSiteName(declaredTitle, siteKeys);
+    const headings = selectAll(document, 'h1').filter(
+        (heading) => !isSiteName(getText(heading), siteKeys),
+    );
+    const headline = headings.find(
+        (heading) => isSiteName(title, siteKeys) || isHeadline(heading, title),
+    );
+    return headline ? getHeadingText(headline) : title;
+}
+
+function getHeadingText(heading: Element): string {
+    const copy = heading.cloneNode(true) as Element;
+    for (const lineBreak of selectAll(copy, 'br')) lineBreak.replaceWith(' ');
+    return getText(copy);
+}
+
+function isHeadline(heading: Element, title: string): boolean {
+    const key = getComparisonKey(getText(heading));
+    const segmentKeys = title.split(SEGMENT_SEPARATOR_PATTERN).map(getComparisonKey);
+    if (key === segmentKeys[0]) return true;
+    // Outside the content, a heading that equals a later segment is the site's banner.
+    if (segmentKeys.includes(key)) return heading.closest('article, main') !== null;
+    const titleKey = segmentKeys.join('');
+    return titleKey.includes(key) && key.length >= titleKey.length * MIN_HEADLINE_SHARE;
+}
+
+function removeSiteName(title: string, siteKeys: string[]): string {
     const [, prefix, suffix] = TITLE_SUFFIX_PATTERN.exec(title) ?? [];
     if (!prefix || !suffix) return title;
+    if (isSiteName(prefix, siteKeys)) return suffix;
     const isSuffix =
         isSiteName(suffix, siteKeys) ||
         (title.endsWith(`| ${suffix}`) && suffix.length < prefix.length);
-    return isSuffix ? removeSiteSuffix(prefix, siteKeys) : title;
+    return isSuffix ? removeSiteName(prefix, siteKeys) : title;
 }
 
 function isSiteName(text: string, siteKeys: string[]): boolean {

@@ -28,7 +28,7 @@ const RULES: Rule[] = [
     removeTrailingHeadings,
 ];
 
-/** Removes the clutter that only its text gives away from an article that `hostname` published. */
+/** Removes the clutter that is identified by its text from an article that `hostname` published. */
 export function removeBoilerplate(blocks: Block[], hostname: string): Block[] {
     return RULES.reduce((input, applyRule) => {
         const output = applyRule(input, hostname);
