@@ -25,7 +25,7 @@ import { FakeTimePicker } from './TimePicker.fake';
 /** The services whose native modules Expo Go includes and a browser lacks. */
 type DeviceServices = Omit<
     Services,
-    'apiUrl' | 'billing' | 'providerSignIn' | 'push' | 'shareIntent'
+    'apiUrl' | 'legalUrls' | 'billing' | 'providerSignIn' | 'push' | 'shareIntent'
 >;
 
 const phoneServices: DeviceServices = {
@@ -51,8 +51,11 @@ function createBrowserServices(): DeviceServices {
 }
 
 export function createDevServices(): Services {
+    const apiUrl = getDevApiUrl();
+
     return {
-        apiUrl: getDevApiUrl(),
+        apiUrl,
+        legalUrls: { terms: `${apiUrl}/dev/legal`, privacy: `${apiUrl}/dev/legal` },
         billing: createFakeBilling(),
         providerSignIn: createFakeProviderSignIn(),
         push: createFakePush(),

@@ -16,6 +16,7 @@ interface TestNetwork extends Network {
 export function createTestServices(overrides: Partial<Services> = {}): Services {
     return {
         apiUrl: 'http://localhost',
+        legalUrls: { terms: 'http://localhost/terms', privacy: 'http://localhost/privacy' },
         billing: createFakeBilling(),
         fileCache: createMemoryFileCache(),
         fileTransfer: {

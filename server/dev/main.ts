@@ -14,6 +14,9 @@ import { startSampleSite } from './sampleSite/startSampleSite.js';
 import { seedDemoAccount } from './seedDemoAccount.js';
 import { startSmtpSink } from './smtpSink.js';
 
+const LEGAL_PAGE_TEXT =
+    'A store build opens EXPO_PUBLIC_TERMS_URL or EXPO_PUBLIC_PRIVACY_URL here.';
+
 await runEntryPoint(async () => {
     const sink = await startSmtpSink();
     const config = await prepareDevConfig(sink.url);
@@ -40,6 +43,7 @@ await runEntryPoint(async () => {
         createTabletControlRouter(dependencies.tabletClient, server.context),
         createPushControlRouter(dependencies.pushSender, server.context),
     );
+    controlRouter.get('/dev/legal', (_request, response) => response.send(LEGAL_PAGE_TEXT));
     console.log(`API: ${config.publicUrl}`);
     console.log(`Inbound mail: smtp://localhost:${server.smtpPort}`);
     console.log(`Sample site: ${sampleSite.url}`);

@@ -10,8 +10,9 @@ export type TabParamList = {
 
 export type RootStackParamList = {
     Welcome: undefined;
-    EmailSignIn: undefined;
-    CodeEntry: { email: string };
+    /** Has params when a provider sign-in needs its address confirmed by a code. */
+    EmailSignIn: { email: string | null; linkToken: string } | undefined;
+    CodeEntry: { email: string; linkToken?: string };
     Tabs: NavigatorScreenParams<TabParamList> | undefined;
     Search: undefined;
     SourceItems: { sourceId: string; title: string };

@@ -11,9 +11,12 @@ import { nativeShareIntent } from '@/services/shareIntent/nativeShareIntent';
 import { nativeSpeech } from '@/services/speech/nativeSpeech';
 import { NativeTimePicker } from '@/services/timePicker/NativeTimePicker';
 
-export function createNativeServices(apiUrl: string): Services {
+type BuildSettings = Pick<Services, 'apiUrl' | 'legalUrls'>;
+
+export function createNativeServices({ apiUrl, legalUrls }: BuildSettings): Services {
     return {
         apiUrl: apiUrl.replace(/\/$/, ''),
+        legalUrls,
         billing: nativeBilling,
         fileCache: nativeFileCache,
         fileTransfer: nativeFileTransfer,

@@ -15,6 +15,7 @@ import type { TimePickerProps } from '@/services/timePicker/timePicker';
 /** Everything that the app needs from its environment. The entry point supplies it. */
 export interface Services {
     apiUrl: string;
+    legalUrls: { terms: string; privacy: string };
     billing: Billing;
     fileCache: FileCache;
     fileTransfer: FileTransfer;

@@ -5,12 +5,14 @@ import { useTranslation } from 'react-i18next';
 import { useIsOnline } from '@/api/connectivity';
 import { Box } from '@/components/Box';
 import { Notice } from '@/components/Notice';
+import { useSession } from '@/features/auth/stores/sessionStore';
 
 export function OfflineBanner(): ReactElement | null {
     const { t } = useTranslation();
     const isOnline = useIsOnline();
+    const session = useSession();
 
-    if (isOnline) return null;
+    if (isOnline || !session) return null;
 
     return (
         <Box aria-live="polite" paddingHorizontal="l" paddingBottom="s">

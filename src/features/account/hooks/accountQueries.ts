@@ -1,4 +1,9 @@
-import { queryOptions, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import {
+    queryOptions,
+    useQuery,
+    type QueryClient,
+    type UseQueryResult,
+} from '@tanstack/react-query';
 
 import { getApi, unwrapResponse } from '@/api/client';
 import type { Account } from '@/api/generated/schema';
@@ -10,4 +15,12 @@ export const accountQueryOptions = queryOptions({
 
 export function useAccountQuery(): UseQueryResult<Account> {
     return useQuery(accountQueryOptions);
+}
+
+/** Applies `changes` that the server has confirmed. */
+export function updateCachedAccount(queryClient: QueryClient, changes: Partial<Account>): void {
+    const { queryKey } = accountQueryOptions;
+    queryClient.setQueryData(queryKey, (account) => account && { ...account, ...changes });
+    // A request in flight may predate the changes, so it is restarted.
+    void queryClient.refetchQueries({ queryKey, fetchStatus: 'fetching' });
 }

@@ -1,10 +1,95 @@
+import { useNavigation } from '@react-navigation/native';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import Mail from 'lucide-react-native/icons/mail';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { TabScreen } from '@/components/screen/TabScreen';
+import { getErrorMessage } from '@/api/getErrorMessage';
+import { Box } from '@/components/Box';
+import { Button } from '@/components/Button';
+import { Notice } from '@/components/Notice';
+import { Screen } from '@/components/screen/Screen';
+import { ScreenBody } from '@/components/screen/ScreenBody';
+import { useScreenInsets } from '@/components/screen/screenInsets';
+import { ScrollBody } from '@/components/screen/ScrollBody';
+import { Text } from '@/components/Text';
+import { ProviderButton } from '@/features/auth/components/ProviderButton';
+import { WelcomeCovers } from '@/features/auth/components/WelcomeCovers';
+import { useSignInWithProviderMutation } from '@/features/auth/hooks/authMutations';
+import type { SignInProvider } from '@/services/providerSignIn/providerSignIn';
+import { useServices } from '@/services/ServicesProvider';
+import { LIMITED_FONT_SCALE } from '@/theme/theme';
 
 export function WelcomeScreen(): ReactElement {
     const { t } = useTranslation('auth');
+    const navigation = useNavigation();
+    const { bottom } = useScreenInsets();
+    const { providers } = useServices().providerSignIn;
+    const signIn = useSignInWithProviderMutation();
 
-    return <TabScreen title={t('welcome.title')} />;
+    function startSignIn(provider: SignInProvider): void {
+        signIn.mutate(provider, {
+            onSuccess: (result) => {
+                if (result?.status !== 'email_code_required') return;
+                const { email, linkToken } = result;
+                navigation.navigate('EmailSignIn', { email, linkToken });
+            },
+        });
+    }
+
+    function openEmailSignIn(): void {
+        signIn.reset();
+        navigation.navigate('EmailSignIn');
+    }
+
+    return (
+        <Screen>
+            <ScreenBody bottomInset={bottom}>
+                <ScrollBody>
+                    <Box flexGrow={1} justifyContent="center" gap="s">
+                        <WelcomeCovers />
+                        <Text
+                            role="heading"
+                            variant="screenTitle"
+                            textAlign="center"
+                            marginTop="xl"
+                            maxFontSizeMultiplier={LIMITED_FONT_SCALE}
+                        >
+                            {t('welcome.title')}
+                        </Text>
+                        <Text color="onSurfaceVariant" textAlign="center">
+                            {t('welcome.message')}
+                        </Text>
+                    </Box>
+                    <Box gap="m">
+                        {signIn.error && (
+                            <Notice
+                                tone="error"
+                                icon={CircleAlert}
+                                message={getErrorMessage(signIn.error)}
+                            />
+                        )}
+                        {providers.map((provider) => (
+                            <ProviderButton
+                                key={provider}
+                                provider={provider}
+                                isLoading={signIn.isPending && signIn.variables === provider}
+                                isDisabled={signIn.isPending}
+                                onPress={() => startSignIn(provider)}
+                            />
+                        ))}
+                        <Button
+                            label={t('welcome.continueWith.email')}
+                            icon={Mail}
+                            variant="secondary"
+                            onPress={openEmailSignIn}
+                        />
+                        <Text variant="metadata" textAlign="center">
+                            {t('welcome.footnote')}
+                        </Text>
+                    </Box>
+                </ScrollBody>
+            </ScreenBody>
+        </Screen>
+    );
 }

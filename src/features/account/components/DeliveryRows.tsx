@@ -1,0 +1,38 @@
+import { useNavigation } from '@react-navigation/native';
+import Plug from 'lucide-react-native/icons/plug';
+import Tablet from 'lucide-react-native/icons/tablet';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Row } from '@/components/Row';
+import { RowGroup } from '@/components/RowGroup';
+import { AddressRow } from '@/features/account/components/AddressRow';
+import { useAssistantTokensQuery } from '@/features/connections/hooks/assistantTokenQueries';
+
+interface DeliveryRowsProps {
+    forwardingAddress: string;
+}
+
+export function DeliveryRows({ forwardingAddress }: DeliveryRowsProps): ReactElement {
+    const { t } = useTranslation('account');
+    const navigation = useNavigation();
+    const tokens = useAssistantTokensQuery().data?.tokens ?? [];
+
+    return (
+        <RowGroup label={t('account.sections.delivery')}>
+            <Row
+                title={t('account.devices')}
+                subtitle={t('account.noDevices')}
+                tile={Tablet}
+                onPress={() => navigation.navigate('Devices')}
+            />
+            <AddressRow address={forwardingAddress} />
+            <Row
+                title={t('account.connections')}
+                subtitle={t('account.assistantCount', { count: tokens.length })}
+                tile={Plug}
+                onPress={() => navigation.navigate('Connections')}
+            />
+        </RowGroup>
+    );
+}

@@ -1,0 +1,55 @@
+import Copy from 'lucide-react-native/icons/copy';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
+
+import { Box } from '@/components/Box';
+import { Button } from '@/components/Button';
+import { copyText } from '@/components/copyText';
+import { Text } from '@/components/Text';
+import {
+    createClientConfiguration,
+    TOKEN_PLACEHOLDER,
+    type AssistantClient,
+} from '@/features/connections/clientConfigurations';
+
+const MONOSPACE_FONT_FAMILY = Platform.select({ ios: 'Menlo', default: 'monospace' });
+
+interface ClientConfigurationProps {
+    client: AssistantClient;
+    mcpUrl: string;
+    token: string | undefined;
+}
+
+export function ClientConfiguration({
+    client,
+    mcpUrl,
+    token,
+}: ClientConfigurationProps): ReactElement {
+    const { t } = useTranslation('connections');
+    const configuration = createClientConfiguration(client, mcpUrl, token ?? TOKEN_PLACEHOLDER);
+
+    return (
+        <>
+            <Text color="onSurfaceVariant">{t(`setup.clients.${client}.instruction`)}</Text>
+            <Box gap="s">
+                <Box padding="m" borderRadius="input" backgroundColor="surfaceVariant">
+                    <Text
+                        selectable
+                        variant="metadata"
+                        color="onSurface"
+                        fontFamily={MONOSPACE_FONT_FAMILY}
+                    >
+                        {configuration}
+                    </Text>
+                </Box>
+                <Text variant="metadata">
+                    {token
+                        ? t('setup.tokenIncluded')
+                        : t('setup.placeholderHint', { placeholder: TOKEN_PLACEHOLDER })}
+                </Text>
+            </Box>
+            <Button label={t('setup.copy')} icon={Copy} onPress={() => copyText(configuration)} />
+        </>
+    );
+}

@@ -1,0 +1,29 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactElement, ReactNode } from 'react';
+
+import { Box } from '@/components/Box';
+import { Card } from '@/components/Card';
+import { Text } from '@/components/Text';
+import { Tile } from '@/components/Tile';
+
+interface MessageCardProps {
+    icon: LucideIcon;
+    title: string;
+    message: string;
+    children?: ReactNode;
+}
+
+export function MessageCard({ icon, title, message, children }: MessageCardProps): ReactElement {
+    return (
+        <Card gap="m">
+            <Tile content={icon} tone="accent" />
+            <Box gap="s">
+                <Text role="heading" variant="sheetTitle">
+                    {title}
+                </Text>
+                <Text color="onSurfaceVariant">{message}</Text>
+            </Box>
+            {children}
+        </Card>
+    );
+}
