@@ -1,0 +1,4 @@
+export const issueKeys = {
+    preview: ['issues', 'preview'],
+    history: ['issues', 'history'],
+} as const;

@@ -1,0 +1,3 @@
+export function sumMinutes(entries: { minutes: number }[]): number {
+    return entries.reduce((totalMinutes, { minutes }) => totalMinutes + minutes, 0);
+}

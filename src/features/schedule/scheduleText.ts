@@ -1,0 +1,42 @@
+import type { Schedule } from '@/api/generated/schema';
+import { listWeekdays } from '@/features/schedule/weekdays';
+import { formatDate, formatList, formatTime } from '@/i18n/formatters';
+import { i18n } from '@/i18n/i18n';
+import { formatClockTime } from '@/services/timePicker/clockTime';
+
+const t = i18n.getFixedT(null, 'schedule');
+
+function formatWeekdays(weekdayIndexes: number[]): string {
+    const allWeekdays = listWeekdays();
+    const weekdays = allWeekdays.filter(({ index }) => weekdayIndexes.includes(index));
+    if (weekdays.length === allWeekdays.length) return t('summary.everyDay');
+
+    const nameForm = weekdays.length === 1 ? 'recurring' : 'short';
+    return formatList(weekdays.map(({ name }) => t(`weekdays.${name}.${nameForm}`)));
+}
+
+/** Returns "Saturdays at 7:00 · up to 60 min". */
+export function formatScheduleSummary({ enabled, weekdays, time, maxMinutes }: Schedule): string {
+    if (!enabled) return t('summary.off');
+    return t('summary.on', {
+        days: formatWeekdays(weekdays),
+        time: formatClockTime(time),
+        maxMinutes,
+    });
+}
+
+/** Returns "Saturday, January 9 at 7:00". */
+export function formatRunTime(runAt: string, timeZone: string): string {
+    return t('runTime.full', {
+        date: formatDate(runAt, 'full', timeZone),
+        time: formatTime(runAt, timeZone),
+    });
+}
+
+/** Returns "Saturday, 7:00". */
+export function formatShortRunTime(runAt: string, timeZone: string): string {
+    return t('runTime.short', {
+        weekday: new Date(runAt).toLocaleDateString(i18n.language, { weekday: 'long', timeZone }),
+        time: formatTime(runAt, timeZone),
+    });
+}
