@@ -5,4 +5,5 @@ export const sourcesErrors = {
     folder_name_taken: 'You already have a folder with that name.',
     feed_not_found: 'We couldn’t find a feed at that address.',
     feed_unreachable: 'That site isn’t answering. Check the address or try again later.',
+    unsubscribe_failed: 'The publisher didn’t accept the request. Try again later, or mute it.',
 } satisfies ErrorMessages;

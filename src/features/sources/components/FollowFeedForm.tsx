@@ -1,0 +1,82 @@
+import { getStringAsync } from 'expo-clipboard';
+import Rss from 'lucide-react-native/icons/rss';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useIsOnline } from '@/api/connectivity';
+import { ApiError } from '@/api/errors';
+import { getErrorMessage } from '@/api/getErrorMessage';
+import { Button } from '@/components/Button';
+import { TextField } from '@/components/TextField';
+import { useFollowFeedMutation } from '@/features/sources/hooks/sourceMutations';
+import { setFeedDraft, useFeedDraft } from '@/features/sources/stores/feedDraftStore';
+
+interface FollowFeedFormProps {
+    onFollowed: () => void;
+}
+
+/** The content of a sheet. The server resolves a site's address to its feed. */
+export function FollowFeedForm({ onFollowed }: FollowFeedFormProps): ReactElement {
+    const { t } = useTranslation(['sources', 'common']);
+    const isOnline = useIsOnline();
+    const address = useFeedDraft();
+    const followMutation = useFollowFeedMutation();
+    const [errorMessage, setErrorMessage] = useState<string | null>(null);
+
+    function changeAddress(nextAddress: string): void {
+        setErrorMessage(null);
+        setFeedDraft(nextAddress);
+    }
+
+    async function pasteAddress(): Promise<void> {
+        // The user can refuse access to the clipboard.
+        const clipboardText = await getStringAsync().catch(() => '');
+        if (clipboardText) changeAddress(clipboardText.trim());
+        else setErrorMessage(t('follow.emptyClipboard'));
+    }
+
+    function showError(error: Error): void {
+        const isTooLarge = error instanceof ApiError && error.code === 'file_too_large';
+        setErrorMessage(isTooLarge ? t('failureDetails.too_large') : getErrorMessage(error));
+    }
+
+    function finishForm(): void {
+        setFeedDraft('');
+        onFollowed();
+    }
+
+    function submitAddress(): void {
+        if (followMutation.isPending) return;
+
+        const isEmpty = address.trim() === '';
+        setErrorMessage(isEmpty ? t('follow.required') : null);
+        if (!isEmpty) followMutation.mutate(address, { onSuccess: finishForm, onError: showError });
+    }
+
+    return (
+        <>
+            <TextField
+                label={t('follow.label')}
+                isLabelHidden
+                icon={Rss}
+                placeholder={t('follow.label')}
+                hint={t(isOnline ? 'follow.hint' : 'common:offline.needsConnection')}
+                value={address}
+                onChangeText={changeAddress}
+                action={{ label: t('common:actions.paste'), onPress: pasteAddress }}
+                errorMessage={errorMessage}
+                inputMode="url"
+                autoCapitalize="none"
+                autoCorrect={false}
+                enterKeyHint="go"
+                onSubmitEditing={submitAddress}
+            />
+            <Button
+                label={t('follow.submit')}
+                isLoading={followMutation.isPending}
+                isDisabled={!isOnline}
+                onPress={submitAddress}
+            />
+        </>
+    );
+}

@@ -1,0 +1,51 @@
+import {
+    queryOptions,
+    useQuery,
+    type QueryClient,
+    type UseQueryResult,
+} from '@tanstack/react-query';
+
+import { getApi, unwrapResponse } from '@/api/client';
+import type { Source, SourceList } from '@/api/generated/schema';
+
+export const sourcesQueryOptions = queryOptions({
+    queryKey: ['sources'],
+    queryFn: ({ signal }) => unwrapResponse(getApi().GET('/sources', { signal })),
+});
+
+export function useSourcesQuery(): UseQueryResult<SourceList> {
+    return useQuery(sourcesQueryOptions);
+}
+
+/** Returns undefined while the list loads and after the source is deleted. */
+export function useSource(sourceId: string): Source | undefined {
+    return useSourcesQuery().data?.sources.find(({ id }) => id === sourceId);
+}
+
+export function invalidateSources(queryClient: QueryClient): Promise<void> {
+    return queryClient.invalidateQueries({ queryKey: sourcesQueryOptions.queryKey });
+}
+
+function updateCachedSources(
+    queryClient: QueryClient,
+    updateSources: (sources: Source[]) => Source[],
+): void {
+    queryClient.setQueryData(
+        sourcesQueryOptions.queryKey,
+        (data) => data && { sources: updateSources(data.sources) },
+    );
+}
+
+export function patchCachedSource(
+    queryClient: QueryClient,
+    sourceId: string,
+    changes: Partial<Source>,
+): void {
+    updateCachedSources(queryClient, (sources) =>
+        sources.map((source) => (source.id === sourceId ? { ...source, ...changes } : source)),
+    );
+}
+
+export function removeCachedSource(queryClient: QueryClient, sourceId: string): void {
+    updateCachedSources(queryClient, (sources) => sources.filter(({ id }) => id !== sourceId));
+}

@@ -1,0 +1,16 @@
+import { create } from 'zustand';
+
+import { onSessionEnd } from '@/features/auth/stores/sessionStore';
+
+const useFeedDraftStore = create(() => ({ address: '' }));
+
+/** Returns the typed feed address. It outlasts the sheet, so an accidental dismissal loses nothing. */
+export function useFeedDraft(): string {
+    return useFeedDraftStore((state) => state.address);
+}
+
+export function setFeedDraft(address: string): void {
+    useFeedDraftStore.setState({ address });
+}
+
+onSessionEnd(() => setFeedDraft(''));
