@@ -12,7 +12,7 @@ import { updateItem } from '../src/items/updateItem.js';
 import { createSmtpTransport } from '../src/mail/mailTransport.js';
 import { findSchedule, saveSchedule } from '../src/schedules/scheduleQueries.js';
 import type { ServerContext } from '../src/serverContext.js';
-import { findOrCreateFolder } from '../src/sources/folders.js';
+import { findOrCreateFolder } from '../src/sources/folderQueries.js';
 import { followFeed } from '../src/sources/followFeed.js';
 import type { RunningServer } from '../src/startServer.js';
 import { submitPurchase } from '../src/subscriptions/purchaseUpdates.js';

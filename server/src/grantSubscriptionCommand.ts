@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { users } from './accounts/accountTables.js';
 import { ConfigurationError, parseEnvironment } from './config/environment.js';
 import { runEntryPoint } from './config/runEntryPoint.js';
-import { databaseEnvironmentSchema } from './config/serverConfig.js';
+import { databaseVariablesSchema } from './config/serverConfig.js';
 import { connectToDatabase } from './database/database.js';
 import { createLogger } from './logger.js';
 import { grantSubscription } from './subscriptions/grantSubscription.js';
@@ -19,7 +19,7 @@ await runEntryPoint(async () => {
         throw new ConfigurationError('Usage: npm run grant-subscription -- <email> <day_count>');
     const [email, dayCount] = parsedArguments.data;
 
-    const { DATABASE_URL } = parseEnvironment(databaseEnvironmentSchema, process.env);
+    const { DATABASE_URL } = parseEnvironment(databaseVariablesSchema, process.env);
     const database = await connectToDatabase(DATABASE_URL, createLogger('error'));
     const [user] = await database.select().from(users).where(eq(users.email, email));
     if (!user)

@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { createBearerAgent } from '../../test/signInFixtures.js';
+import { createBearerAgent } from '../../test/fixtures/signInFixtures.js';
 import { startTestServer } from '../../test/testServer.js';
 import { DEMO_EMAIL } from '../demoAccount.js';
 

@@ -1,9 +1,9 @@
 import express from 'express';
 import supertest, { type Response } from 'supertest';
 import { describe, expect, it } from 'vitest';
+import { fetchSubscription } from '../../test/fixtures/subscriptionFixtures.js';
 import { replaceDependency } from '../../test/replaceDependency.js';
-import { fetchSubscription, runJobsAfterDays } from '../../test/subscriptionFixtures.js';
-import { advanceClock } from '../../test/testClock.js';
+import { advanceClock, runJobsAfterDays } from '../../test/testClock.js';
 import { startTestServer, type TestUser } from '../../test/testServer.js';
 import {
     createFakePurchaseToken,

@@ -13,8 +13,8 @@ import {
     purchases,
     type Purchase,
 } from '../../src/subscriptions/subscriptionTables.js';
+import { MS_PER_DAY } from '../../src/units.js';
 
-const MS_PER_DAY = 86_400_000;
 const PERIOD_DAYS = { trial: 14, grace: 16, expired: 0, monthly: 30, annual: 365 };
 const TOKEN_FORMAT = 'fake-purchase:<status>:<billingPeriod>:<userId>:<startedAtMs>';
 

@@ -4,13 +4,13 @@ import { sql } from 'drizzle-orm';
 import { describe, expect, it, vi } from 'vitest';
 import {
     createFollower,
-    fetchItemTitles,
     createPost,
     runPolls,
     serveFeed,
-} from '../../test/feedFixtures.js';
-import { createPopulatedUser } from '../../test/populatedUser.js';
-import { createAssistant } from '../../test/signInFixtures.js';
+} from '../../test/fixtures/feedFixtures.js';
+import { fetchItemTitles } from '../../test/fixtures/itemFixtures.js';
+import { createPopulatedUser } from '../../test/fixtures/populatedUser.js';
+import { createAssistant } from '../../test/fixtures/signInFixtures.js';
 import { advanceClock } from '../../test/testClock.js';
 import { startTestServer } from '../../test/testServer.js';
 import { startTestSite } from '../../test/testSite.js';

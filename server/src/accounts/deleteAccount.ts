@@ -7,14 +7,15 @@ import { deleteUnfollowedFeeds } from '../feeds/feedQueries.js';
 import type { ServerContext } from '../serverContext.js';
 import { getUserDirectory } from '../storage/dataFiles.js';
 import { enqueueDirectoryDeletion } from '../storage/directoryDeletion.js';
+import { MS_PER_MINUTE } from '../units.js';
 import { getUser, runWithUserLock } from './accountQueries.js';
 import { users } from './accountTables.js';
 import { removeUserJobs } from './removeUserJobs.js';
 
 /** A job that is already running can still write files, so the directory is deleted twice. */
-const SECOND_DELETION_DELAY_MS = 30 * 60_000;
+const SECOND_DELETION_DELAY_MS = 30 * MS_PER_MINUTE;
 
-/** The user's other rows, sessions and tokens included, go by foreign key cascade. */
+/** The user's other rows, sessions and tokens included, are deleted by foreign key cascade. */
 export async function deleteAccount(context: ServerContext, userId: string): Promise<void> {
     const { config, database, logger } = context;
     const userDirectory = getUserDirectory(config, userId);

@@ -1,7 +1,7 @@
 import type { Agent } from 'supertest';
 import { describe, expect, it, onTestFinished } from 'vitest';
-import { createArticlePage } from '../../test/itemFixtures.js';
-import { createAssistant, createBearerAgent } from '../../test/signInFixtures.js';
+import { createArticlePage } from '../../test/fixtures/itemFixtures.js';
+import { createAssistant, createBearerAgent } from '../../test/fixtures/signInFixtures.js';
 import { advanceClock, setClock } from '../../test/testClock.js';
 import { startTestServer } from '../../test/testServer.js';
 import { startTestSite } from '../../test/testSite.js';

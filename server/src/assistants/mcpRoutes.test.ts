@@ -4,8 +4,8 @@ import {
     type ClientOptions,
 } from '@modelcontextprotocol/client';
 import { describe, expect, it, onTestFinished } from 'vitest';
-import { createArticlePage, insertReadyItem } from '../../test/itemFixtures.js';
-import { createAssistant } from '../../test/signInFixtures.js';
+import { createArticlePage, insertReadyItem } from '../../test/fixtures/itemFixtures.js';
+import { createAssistant } from '../../test/fixtures/signInFixtures.js';
 import { startTestServer, type TestUser } from '../../test/testServer.js';
 import { startTestSite } from '../../test/testSite.js';
 import { MAX_TEXT_LENGTH } from './readItemText.js';

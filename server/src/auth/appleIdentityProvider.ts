@@ -1,13 +1,13 @@
 import { SignJWT } from 'jose';
 import { z } from 'zod';
 import { privateKeyFileSchema } from '../config/fileVariables.js';
+import { EXTERNAL_SERVICE_TIMEOUT_MS } from '../externalServices.js';
 import { ApiError } from '../http/apiError.js';
 import { emailSchema } from './authSchemas.js';
 import type { AppleIdentityProvider } from './identityProvider.js';
 import { createClaimsVerifier, getEmailDomain } from './identityTokens.js';
 
 const APPLE_ISSUER = 'https://appleid.apple.com';
-const REQUEST_TIMEOUT_MS = 10_000;
 const APPLE_MAIL_DOMAINS = [
     'icloud.com',
     'me.com',
@@ -52,7 +52,7 @@ async function postAuthenticatedForm(
     return fetch(`${variables.APPLE_SIGN_IN_URL}${path}`, {
         method: 'POST',
         body: new URLSearchParams({ ...fields, client_id: clientId, client_secret: clientSecret }),
-        signal: AbortSignal.timeout(REQUEST_TIMEOUT_MS),
+        signal: AbortSignal.timeout(EXTERNAL_SERVICE_TIMEOUT_MS),
     });
 }
 

@@ -1,9 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { eq } from 'drizzle-orm';
 import { describe, expect, it } from 'vitest';
-import { startIdentityProviderMocks } from '../../test/identityProviderMocks.js';
+import {
+    createBearerAgent,
+    createEmailAddress,
+    signInByEmail,
+} from '../../test/fixtures/signInFixtures.js';
+import { startIdentityProviderMocks } from '../../test/mocks/identityProviderMocks.js';
 import { replaceDependency } from '../../test/replaceDependency.js';
-import { createBearerAgent, createEmailAddress, signInByEmail } from '../../test/signInFixtures.js';
 import { advanceClock } from '../../test/testClock.js';
 import { startTestServer } from '../../test/testServer.js';
 import { decryptText } from '../security/encryption.js';

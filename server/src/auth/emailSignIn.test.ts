@@ -6,7 +6,7 @@ import {
     createEmailAddress,
     requestSignInCode,
     signInByEmail,
-} from '../../test/signInFixtures.js';
+} from '../../test/fixtures/signInFixtures.js';
 import { advanceClock } from '../../test/testClock.js';
 import { startTestServer } from '../../test/testServer.js';
 import { signInCodes, sessions } from './authTables.js';

@@ -1,13 +1,13 @@
 import { generateKeyPairSync, randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
-import { startIdentityProviderMocks } from '../../test/identityProviderMocks.js';
-import { replaceDependency } from '../../test/replaceDependency.js';
 import {
     createBearerAgent,
     createEmailAddress,
     requestSignInCode,
     signInByEmail,
-} from '../../test/signInFixtures.js';
+} from '../../test/fixtures/signInFixtures.js';
+import { startIdentityProviderMocks } from '../../test/mocks/identityProviderMocks.js';
+import { replaceDependency } from '../../test/replaceDependency.js';
 import { advanceClock } from '../../test/testClock.js';
 import { startTestServer } from '../../test/testServer.js';
 import type { Environment } from '../config/environment.js';

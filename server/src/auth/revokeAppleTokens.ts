@@ -1,5 +1,5 @@
 import { eq } from 'drizzle-orm';
-import { requireConfigured } from '../accounts/externalServices.js';
+import { requireConfigured } from '../externalServices.js';
 import { decryptText } from '../security/encryption.js';
 import type { ServerContext } from '../serverContext.js';
 import { identities } from './authTables.js';

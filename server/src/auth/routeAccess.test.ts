@@ -2,9 +2,13 @@ import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import type { Agent, Response } from 'supertest';
 import { describe, expect, it } from 'vitest';
-import { serveFeed } from '../../test/feedFixtures.js';
-import { createPopulatedUser, HIGHLIGHT_BODY, SCHEDULE_BODY } from '../../test/populatedUser.js';
-import { createAssistant } from '../../test/signInFixtures.js';
+import { serveFeed } from '../../test/fixtures/feedFixtures.js';
+import {
+    createPopulatedUser,
+    HIGHLIGHT_BODY,
+    SCHEDULE_BODY,
+} from '../../test/fixtures/populatedUser.js';
+import { createAssistant } from '../../test/fixtures/signInFixtures.js';
 import { startTestServer } from '../../test/testServer.js';
 import { startTestSite } from '../../test/testSite.js';
 import type { Route } from '../http/defineRoute.js';

@@ -1,5 +1,5 @@
 import { findOrCreateUser } from '../accounts/accountQueries.js';
-import { callExternalService, requireConfigured } from '../accounts/externalServices.js';
+import { callExternalService, requireConfigured } from '../externalServices.js';
 import { encryptText } from '../security/encryption.js';
 import type { ServerContext } from '../serverContext.js';
 import type {

@@ -1,8 +1,10 @@
-import { createHmac, randomInt } from 'node:crypto';
+import { randomInt } from 'node:crypto';
 import { and, eq, gt, lte, sql } from 'drizzle-orm';
 import { ApiError } from '../http/apiError.js';
 import { consumeRateLimit, type RateLimit } from '../http/rateLimits.js';
+import { computeHmac } from '../security/secrets.js';
 import type { ServerContext } from '../serverContext.js';
+import { MS_PER_MINUTE } from '../units.js';
 import { signInCodes } from './authTables.js';
 
 const CODE_LIFETIME_MINUTES = 10;
@@ -21,11 +23,8 @@ const CODES_PER_CLIENT: RateLimit = {
     errorCode: 'too_many_codes',
 };
 
-/** The hash is keyed, because anyone could invert a plain hash of six digits. */
 function hashCode(context: ServerContext, email: string, code: string): string {
-    return createHmac('sha256', context.config.encryptionKey)
-        .update(`${email}:${code}`)
-        .digest('hex');
+    return computeHmac(`${email}:${code}`, context.config.encryptionKey);
 }
 
 async function mailCode(
@@ -58,7 +57,7 @@ export async function sendSignInCode(
     const values = {
         codeHash: hashCode(context, email, code),
         attemptCount: 0,
-        expiresAt: new Date(Date.now() + CODE_LIFETIME_MINUTES * 60_000),
+        expiresAt: new Date(Date.now() + CODE_LIFETIME_MINUTES * MS_PER_MINUTE),
     };
     await context.database.delete(signInCodes).where(lte(signInCodes.expiresAt, new Date()));
     await context.database

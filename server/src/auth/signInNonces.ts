@@ -4,9 +4,10 @@ import type { Database } from '../database/database.js';
 import { ApiError } from '../http/apiError.js';
 import { consumeRateLimit, type RateLimit } from '../http/rateLimits.js';
 import type { ServerContext } from '../serverContext.js';
+import { MS_PER_MINUTE } from '../units.js';
 import { signInNonces } from './authTables.js';
 
-const NONCE_LIFETIME_MS = 15 * 60_000;
+const NONCE_LIFETIME_MS = 15 * MS_PER_MINUTE;
 
 const NONCES_PER_CLIENT: RateLimit = {
     name: 'nonces per client address',

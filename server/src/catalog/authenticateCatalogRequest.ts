@@ -3,11 +3,12 @@ import type { Request } from 'express';
 import { toStorableText } from '../database/storableText.js';
 import { ApiError } from '../http/apiError.js';
 import type { ServerContext } from '../serverContext.js';
+import { MS_PER_MINUTE, MS_PER_SECOND } from '../units.js';
 import { hashPassword, type CatalogLogin } from './catalogCredentials.js';
 import { catalogCredentials, type CatalogCredential } from './catalogTables.js';
 
 const MAX_FAILED_LOGIN_COUNT = 10;
-const LOCKOUT_MS = 15 * 60_000;
+const LOCKOUT_MS = 15 * MS_PER_MINUTE;
 
 /** E-reader keyboards capitalize and append spaces, and the app shows the password in groups. */
 function readBasicLogin(request: Request): CatalogLogin {
@@ -28,7 +29,7 @@ function enforceLockout({ lockedUntil }: CatalogCredential): void {
         'rate_limited',
         `The login is locked after ${MAX_FAILED_LOGIN_COUNT} failed attempts`,
         {
-            'Retry-After': String(Math.ceil(remainingMs / 1000)),
+            'Retry-After': String(Math.ceil(remainingMs / MS_PER_SECOND)),
         },
     );
 }

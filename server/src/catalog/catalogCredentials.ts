@@ -1,8 +1,7 @@
-import { createHmac } from 'node:crypto';
 import { eq } from 'drizzle-orm';
 import type { ServerConfig } from '../config/serverConfig.js';
 import { getOnlyRow, type Database } from '../database/database.js';
-import { generateReadableSecret } from '../security/secrets.js';
+import { computeHmac, generateReadableSecret } from '../security/secrets.js';
 import type { ServerContext } from '../serverContext.js';
 import { catalogCredentials, type CatalogCredential } from './catalogTables.js';
 
@@ -14,9 +13,8 @@ export interface CatalogLogin {
     password: string;
 }
 
-/** The hash is keyed, because a password this short could be recovered from a plain one. */
 export function hashPassword(config: ServerConfig, password: string): string {
-    return createHmac('sha256', config.encryptionKey).update(`catalog:${password}`).digest('hex');
+    return computeHmac(`catalog:${password}`, config.encryptionKey);
 }
 
 export async function findCredential(

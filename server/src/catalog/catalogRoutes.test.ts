@@ -5,7 +5,7 @@ import {
     buildAndSend,
     createSubscriberWithQueue,
     insertIssueRows,
-} from '../../test/issueFixtures.js';
+} from '../../test/fixtures/issueFixtures.js';
 import { advanceClock } from '../../test/testClock.js';
 import { startTestServer, type TestUser } from '../../test/testServer.js';
 import { createCredential, findCredential, type CatalogLogin } from './catalogCredentials.js';
@@ -37,7 +37,7 @@ async function failLogins(login: CatalogLogin, failureCount: number): Promise<vo
     );
 }
 
-describe('the catalogue credential', () => {
+describe('the catalog credential', () => {
     it('consists of short lowercase letters and digits', async () => {
         const user = await server.createUser({ isSubscribed: true });
 
@@ -95,7 +95,7 @@ describe('the catalogue credential', () => {
         expect((await requestCatalog(login)).status).toBe(401);
     });
 
-    it('gives no access outside the catalogue', async () => {
+    it('gives no access outside the catalog', async () => {
         const { login } = await createCatalogUser();
 
         expect((await requestCatalog(login, '/issues')).status).toBe(401);

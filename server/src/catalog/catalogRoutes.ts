@@ -8,7 +8,7 @@ export const catalogRoutes: Route[] = [
     defineRoute(
         {
             operationId: 'getCatalog',
-            summary: "Get the OPDS catalogue's address and its credential, without the password",
+            summary: "Get the OPDS catalog's address and its credential, without the password",
             method: 'get',
             path: '/catalog',
             access: 'user',
@@ -22,7 +22,7 @@ export const catalogRoutes: Route[] = [
     defineRoute(
         {
             operationId: 'createCatalogCredential',
-            summary: "Create the catalogue's read-only password, which replaces the previous one",
+            summary: "Create the catalog's read-only password, which replaces the previous one",
             method: 'post',
             path: '/catalog/credential',
             access: 'user',
@@ -38,7 +38,7 @@ export const catalogRoutes: Route[] = [
     defineRoute(
         {
             operationId: 'revokeCatalogCredential',
-            summary: "Revoke the catalogue's password",
+            summary: "Revoke the catalog's password",
             method: 'delete',
             path: '/catalog/credential',
             access: 'user',

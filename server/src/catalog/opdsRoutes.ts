@@ -14,7 +14,7 @@ function defineFileRoute(operationId: string, kind: IssueFileKind): Route {
     return defineRoute(
         {
             operationId,
-            summary: `Download an issue's ${kind} file; needs the catalogue's HTTP Basic login`,
+            summary: `Download an issue's ${kind} file; needs the catalog's HTTP Basic login`,
             method: 'get',
             path: `/opds/issues/{id}/${kind}`,
             access: 'public',
@@ -34,7 +34,7 @@ export const opdsRoutes: Route[] = [
     defineRoute(
         {
             operationId: 'getOpdsFeed',
-            summary: "List built issues as an OPDS feed; needs the catalogue's HTTP Basic login",
+            summary: "List built issues as an OPDS feed; needs the catalog's HTTP Basic login",
             method: 'get',
             path: '/opds',
             access: 'public',

@@ -12,11 +12,11 @@ const cidrSchema = z
     .trim()
     .refine((cidr) => ipaddr.isValidCIDR(cidr), 'must be a comma-separated list of CIDR ranges');
 
-export const databaseEnvironmentSchema = z.object({
+export const databaseVariablesSchema = z.object({
     DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'must be a postgres:// URL'),
 });
 
-const serverConfigSchema = databaseEnvironmentSchema
+const serverConfigSchema = databaseVariablesSchema
     .extend({
         HOST: z.string().default('127.0.0.1'),
         PORT: portSchema.default(4000),

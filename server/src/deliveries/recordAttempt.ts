@@ -4,12 +4,12 @@ import type { Issue } from '../issues/issueTables.js';
 import { enqueueJob } from '../jobs/enqueueJob.js';
 import { enqueuePush } from '../push/enqueuePush.js';
 import { createDeliveryFailedMessage, createIssueReadyMessage } from '../push/pushMessages.js';
+import { MS_PER_MINUTE } from '../units.js';
 import { listDeliveries, updateDelivery } from './deliveryQueries.js';
 import type { Delivery, DeliveryFailureCause } from './deliveryTables.js';
 
 /** Each delay is measured from the previous failure. */
 const RETRY_DELAYS_MINUTES = [5, 30, 120];
-const MS_PER_MINUTE = 60_000;
 
 export async function recordSuccessfulAttempt(
     transaction: Database,

@@ -1,12 +1,12 @@
 import { describe, expect, it } from 'vitest';
-import { linkKindle, linkTablet, refuseMail } from '../../test/deviceFixtures.js';
+import { linkKindle, linkTablet, refuseMail } from '../../test/fixtures/deviceFixtures.js';
 import {
     buildAndSend,
     createSubscriberWithQueue,
     fetchIssue,
     listQueuedIds,
-    runJobsAfter,
-} from '../../test/issueFixtures.js';
+} from '../../test/fixtures/issueFixtures.js';
+import { runJobsAfter } from '../../test/testClock.js';
 import { startTestServer } from '../../test/testServer.js';
 
 const server = await startTestServer();

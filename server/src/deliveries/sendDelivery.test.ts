@@ -6,19 +6,19 @@ import {
     linkTablet,
     refuseMail,
     registerPhone,
-} from '../../test/deviceFixtures.js';
+} from '../../test/fixtures/deviceFixtures.js';
 import {
     buildAndSend,
     createSubscriberWithQueue,
     fetchIssue,
     listQueuedIds,
     queueItems,
-    runJobsAfter,
-} from '../../test/issueFixtures.js';
-import { setClock } from '../../test/testClock.js';
+} from '../../test/fixtures/issueFixtures.js';
+import { runJobsAfter, setClock } from '../../test/testClock.js';
 import { startTestServer, type TestUser } from '../../test/testServer.js';
 import { getOnlyRow } from '../database/database.js';
 import type { Device } from '../devices/deviceTables.js';
+import { MS_PER_MINUTE } from '../units.js';
 import { sendDelivery } from './sendDelivery.js';
 
 const server = await startTestServer();
@@ -140,7 +140,7 @@ describe('a failing delivery', () => {
             await runJobsAfter(server, elapsedMinutes);
 
             const nextAttemptAt = new Date(
-                Date.now() + expectedDelayMinutes * 60_000,
+                Date.now() + expectedDelayMinutes * MS_PER_MINUTE,
             ).toISOString();
             expect((await fetchIssue(user, id)).deliveries).toMatchObject([
                 { status: 'pending', nextAttemptAt },

@@ -1,7 +1,8 @@
 import sharp from 'sharp';
 import { describe, expect, it } from 'vitest';
-import { linkKindle, refuseMail } from '../../test/deviceFixtures.js';
-import { buildAndSend, queueItems, runJobsAfter } from '../../test/issueFixtures.js';
+import { linkKindle, refuseMail } from '../../test/fixtures/deviceFixtures.js';
+import { buildAndSend, queueItems } from '../../test/fixtures/issueFixtures.js';
+import { runJobsAfter } from '../../test/testClock.js';
 import { startTestServer, type TestUser } from '../../test/testServer.js';
 import { startTestSite } from '../../test/testSite.js';
 

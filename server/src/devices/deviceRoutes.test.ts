@@ -1,6 +1,6 @@
 import { describe, expect, it, vi } from 'vitest';
 import { REFUSED_PAIRING_CODE } from '../../dev/fakes/tabletClient.fake.js';
-import { linkKindle, linkTablet, refuseMail } from '../../test/deviceFixtures.js';
+import { linkKindle, linkTablet, refuseMail } from '../../test/fixtures/deviceFixtures.js';
 import { startTestServer } from '../../test/testServer.js';
 import { DeviceError } from './deviceError.js';
 import { listDevices } from './deviceQueries.js';

@@ -1,6 +1,6 @@
 import type { RequestHandler } from 'express';
 import { assert, describe, expect, it } from 'vitest';
-import { startRemarkableMock, VALID_PAIRING_CODE } from '../../test/remarkableMock.js';
+import { startRemarkableMock, VALID_PAIRING_CODE } from '../../test/mocks/remarkableMock.js';
 import { startTestSite } from '../../test/testSite.js';
 import { createRemarkableClient } from './remarkableClient.js';
 

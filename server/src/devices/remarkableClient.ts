@@ -1,17 +1,17 @@
 import { randomUUID } from 'node:crypto';
 import { z } from 'zod';
 import { parseEnvironment, type Environment } from '../config/environment.js';
+import { EXTERNAL_SERVICE_TIMEOUT_MS } from '../externalServices.js';
 import { DeviceError, type DeviceFailureCause } from './deviceError.js';
 import type { TabletClient, TabletDocument } from './tabletClient.js';
 
-const AUTH_TIMEOUT_MS = 10_000;
 const UPLOAD_TIMEOUT_MS = 180_000;
 /** The API is unofficial, and the status of a refused pairing code is not documented. */
 const REFUSED_CODE_STATUSES = [400, 401, 403];
 
 const baseUrlSchema = z.url({ protocol: /^https?$/ }).transform((url) => url.replace(/\/$/, ''));
 
-const remarkableEnvironmentSchema = z.object({
+const remarkableVariablesSchema = z.object({
     REMARKABLE_AUTH_URL: baseUrlSchema.default('https://webapp-prod.cloud.remarkable.engineering'),
     REMARKABLE_UPLOAD_URL: baseUrlSchema.default('https://internal.cloud.remarkable.com'),
 });
@@ -29,7 +29,7 @@ interface CloudResponse extends Pick<Response, 'ok' | 'status' | 'url'> {
 
 async function postToCloud(
     url: string,
-    { token, headers, body, timeoutMs = AUTH_TIMEOUT_MS }: CloudRequest,
+    { token, headers, body, timeoutMs = EXTERNAL_SERVICE_TIMEOUT_MS }: CloudRequest,
 ): Promise<CloudResponse> {
     try {
         const response = await fetch(url, {
@@ -95,7 +95,7 @@ async function uploadDocument(
 
 export function createRemarkableClient(environment: Environment): TabletClient {
     const { REMARKABLE_AUTH_URL: authUrl, REMARKABLE_UPLOAD_URL: uploadUrl } = parseEnvironment(
-        remarkableEnvironmentSchema,
+        remarkableVariablesSchema,
         environment,
     );
     return {

@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { unzipSync } from 'fflate';
 import { describe, expect, it } from 'vitest';
-import { createFollower, createPost, serveFeed } from '../../test/feedFixtures.js';
-import { createZip, importFile, listLibraryItems } from '../../test/importFixtures.js';
-import { createImage, insertReadyItem } from '../../test/itemFixtures.js';
+import { createFollower, createPost, serveFeed } from '../../test/fixtures/feedFixtures.js';
+import { createZip, importFile, listLibraryItems } from '../../test/fixtures/importFixtures.js';
+import { createImage, insertReadyItem } from '../../test/fixtures/itemFixtures.js';
 import { startTestServer, type TestUser } from '../../test/testServer.js';
 import { startTestSite } from '../../test/testSite.js';
 import type { Item } from '../items/itemTables.js';

@@ -1,5 +1,5 @@
 import type { ServerContext } from '../serverContext.js';
-import { listFolders } from '../sources/folders.js';
+import { listFolders } from '../sources/folderQueries.js';
 import { readArticleFiles } from './articleFiles.js';
 import { listItemIds, readLibraryItems, type LibraryItem } from './exportedItems.js';
 import { EXPORT_DATA_PATHS } from './exportFormat.js';

@@ -1,6 +1,6 @@
 import { parseOpml } from 'feedsmith';
 import { describe, expect, it } from 'vitest';
-import { serveFeed } from '../../test/feedFixtures.js';
+import { serveFeed } from '../../test/fixtures/feedFixtures.js';
 import { startTestServer } from '../../test/testServer.js';
 import { startTestSite } from '../../test/testSite.js';
 import { findOrCreateNewsletterSource } from '../newsletters/newsletterSources.js';

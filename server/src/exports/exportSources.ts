@@ -1,7 +1,7 @@
 import { escapeUTF8 } from 'entities';
 import { sanitizeText } from '../articles/safeValues.js';
 import type { Database } from '../database/database.js';
-import { listFolders } from '../sources/folders.js';
+import { listFolders } from '../sources/folderQueries.js';
 import { listSources } from '../sources/sourceQueries.js';
 import type { ExportedSource } from './exportFormat.js';
 

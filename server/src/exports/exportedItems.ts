@@ -3,8 +3,8 @@ import { desc, eq, inArray, sql } from 'drizzle-orm';
 import type { Database } from '../database/database.js';
 import { listHighlights } from '../highlights/highlightQueries.js';
 import type { Highlight } from '../highlights/highlightTables.js';
+import { getOriginalFilePath } from '../items/itemFiles.js';
 import { itemContents, items, type Item } from '../items/itemTables.js';
-import { getOriginalFilePath } from '../items/saveFile.js';
 import type { ServerContext } from '../serverContext.js';
 import type { ExportedItem } from './exportFormat.js';
 

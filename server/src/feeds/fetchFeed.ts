@@ -55,7 +55,7 @@ export async function fetchFeed(
     }
 }
 
-/** Also recognises the repeated response of a server that ignores conditional requests. */
+/** Also recognizes the repeated response of a server that ignores conditional requests. */
 function isUnchanged(feed: Feed, { status, headers, bytes }: FetchedResource): boolean {
     if (status === 304) return true;
     return (

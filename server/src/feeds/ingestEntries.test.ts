@@ -2,14 +2,16 @@ import { describe, expect, it } from 'vitest';
 import {
     createFollower,
     createPost,
-    fetchItems,
-    fetchItemTitles,
-    openNewestItem,
     runPolls,
     serveFeed,
     type RssItem,
-} from '../../test/feedFixtures.js';
-import { createArticlePage } from '../../test/itemFixtures.js';
+} from '../../test/fixtures/feedFixtures.js';
+import {
+    createArticlePage,
+    fetchItems,
+    fetchItemTitles,
+    openNewestItem,
+} from '../../test/fixtures/itemFixtures.js';
 import { setClock } from '../../test/testClock.js';
 import { startTestServer } from '../../test/testServer.js';
 import { startTestSite } from '../../test/testSite.js';

@@ -3,11 +3,11 @@ import { afterEach, describe, expect, it } from 'vitest';
 import {
     createFollower,
     createPost,
-    fetchItemTitles,
     fetchSources,
     runPolls,
     serveFeed,
-} from '../../test/feedFixtures.js';
+} from '../../test/fixtures/feedFixtures.js';
+import { fetchItemTitles } from '../../test/fixtures/itemFixtures.js';
 import { startTestServer } from '../../test/testServer.js';
 import { startTestSite } from '../../test/testSite.js';
 import { sources } from '../sources/sourceTables.js';

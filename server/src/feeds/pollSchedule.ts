@@ -1,11 +1,13 @@
-const POLL_INTERVAL_MS = 30 * 60_000;
+import { MS_PER_DAY, MS_PER_MINUTE, MS_PER_SECOND } from '../units.js';
+
+const POLL_INTERVAL_MS = 30 * MS_PER_MINUTE;
 /** Keeps a mistaken header from ending a feed's polls. */
-const MAX_RETRY_DELAY_MS = 7 * 24 * 60 * 60_000;
+const MAX_RETRY_DELAY_MS = 7 * MS_PER_DAY;
 
 /** `Retry-After` holds a number of seconds or an HTTP date. */
 function parseRetryDelayMs(retryAfter: string): number {
     const delayMs = /^\d+$/.test(retryAfter)
-        ? Number(retryAfter) * 1000
+        ? Number(retryAfter) * MS_PER_SECOND
         : Date.parse(retryAfter) - Date.now();
     return delayMs > 0 ? Math.min(delayMs, MAX_RETRY_DELAY_MS) : 0;
 }

@@ -1,7 +1,7 @@
 import { gzipSync } from 'node:zlib';
 import { describe, expect, it } from 'vitest';
 import { startTestSite } from '../../test/testSite.js';
-import { BYTES_PER_MEGABYTE } from '../storage/dataFiles.js';
+import { BYTES_PER_MEGABYTE } from '../units.js';
 import { createUrlFetcher } from './urlFetcher.js';
 
 const site = await startTestSite();

@@ -1,7 +1,7 @@
 import { fetch, type Headers, type RequestInit, type Response } from 'undici';
 import type { ServerConfig } from '../config/serverConfig.js';
 import { parseWebUrl } from '../items/parseLink.js';
-import { BYTES_PER_MEGABYTE } from '../storage/dataFiles.js';
+import { BYTES_PER_MEGABYTE } from '../units.js';
 import { classifyErrorStatus, convertToFetchError, FetchError } from './fetchError.js';
 import { createGuardedAgent } from './guardedAgent.js';
 

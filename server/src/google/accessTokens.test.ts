@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { startGoogleTokenMock } from '../../test/googleTokenMock.js';
+import { startGoogleTokenMock } from '../../test/mocks/googleTokenMock.js';
 import { advanceClock } from '../../test/testClock.js';
 import { startTestSite } from '../../test/testSite.js';
 import { createAccessTokenProvider } from './accessTokens.js';

@@ -1,8 +1,9 @@
 import { SignJWT } from 'jose';
 import { z } from 'zod';
+import { EXTERNAL_SERVICE_TIMEOUT_MS } from '../externalServices.js';
+import { MS_PER_SECOND } from '../units.js';
 import type { ServiceAccount } from './serviceAccount.js';
 
-const REQUEST_TIMEOUT_MS = 10_000;
 /** A token is replaced this long before it expires, so that it outlasts the call that uses it. */
 const EXPIRY_MARGIN_MS = 60_000;
 
@@ -27,7 +28,7 @@ async function requestAccessToken(account: ServiceAccount, scope: string): Promi
             grant_type: 'urn:ietf:params:oauth:grant-type:jwt-bearer',
             assertion,
         }),
-        signal: AbortSignal.timeout(REQUEST_TIMEOUT_MS),
+        signal: AbortSignal.timeout(EXTERNAL_SERVICE_TIMEOUT_MS),
     });
     if (!response.ok)
         throw new Error(
@@ -35,7 +36,7 @@ async function requestAccessToken(account: ServiceAccount, scope: string): Promi
         );
 
     const body = tokenResponseSchema.parse(await response.json());
-    return { value: body.access_token, expiresAtMs: Date.now() + body.expires_in * 1000 };
+    return { value: body.access_token, expiresAtMs: Date.now() + body.expires_in * MS_PER_SECOND };
 }
 
 /** Returns a function that yields an access token for `scope`, cached until it nears expiry. */

@@ -1,7 +1,9 @@
 import { and, desc, eq, inArray, sql } from 'drizzle-orm';
 import { runWithUserLock } from '../accounts/accountQueries.js';
 import { getOnlyRow, type Database } from '../database/database.js';
+import { splitPage } from '../database/splitPage.js';
 import { requireRow } from '../http/apiError.js';
+import { formatTimeCursor } from '../http/commonSchemas.js';
 import { getItem } from '../items/itemQueries.js';
 import { items } from '../items/itemTables.js';
 import type {
@@ -74,18 +76,19 @@ export async function listHighlightedArticles(
         .orderBy(desc(lastHighlightedAt), desc(itemId))
         .limit(PAGE_SIZE + 1);
 
-    const page = rows.slice(0, PAGE_SIZE);
+    const { page, nextCursor } = splitPage(rows, PAGE_SIZE, (row) =>
+        formatTimeCursor(row.lastHighlightedAt, row.itemId),
+    );
     const pageHighlights = await listHighlights(
         database,
         userId,
         page.map((row) => row.itemId),
     );
-    const lastRow = rows.length > PAGE_SIZE ? page.at(-1) : undefined;
     return {
         articles: page.map((row) => ({
             ...row,
             highlights: pageHighlights.filter((highlight) => highlight.itemId === row.itemId),
         })),
-        nextCursor: lastRow ? `${lastRow.lastHighlightedAt.toISOString()}_${lastRow.itemId}` : null,
+        nextCursor,
     };
 }

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type supertest from 'supertest';
 import { describe, expect, it } from 'vitest';
-import { insertReadyItem } from '../../test/itemFixtures.js';
+import { insertReadyItem } from '../../test/fixtures/itemFixtures.js';
 import { advanceClock } from '../../test/testClock.js';
 import { startTestServer, type TestUser } from '../../test/testServer.js';
 import type { HighlightInput } from './highlightSchemas.js';

@@ -14,3 +14,13 @@ export function createNameSchema(maxLength: number): z.ZodString {
         .max(maxLength)
         .refine((name) => !/\p{Control}/u.test(name), 'must not contain control characters');
 }
+
+export function formatTimeCursor(time: Date, id: string): string {
+    return `${time.toISOString()}_${id}`;
+}
+
+/** Reads the output of `formatTimeCursor`, and no time that PostgreSQL would refuse. */
+export const timeCursorSchema = z
+    .string()
+    .transform((cursor) => cursor.split('_'))
+    .pipe(z.tuple([z.iso.datetime({ precision: 3 }).regex(/^[12]/), z.uuid()]));

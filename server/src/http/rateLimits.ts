@@ -1,8 +1,9 @@
 import { getTableName, lt } from 'drizzle-orm';
 import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
-import { computeSha256 } from '../security/secrets.js';
 import type { CronTask } from '../jobs/jobDefinition.js';
+import { computeSha256 } from '../security/secrets.js';
 import type { ServerContext } from '../serverContext.js';
+import { MS_PER_SECOND } from '../units.js';
 import { ApiError, type ErrorCode } from './apiError.js';
 import { rateLimits } from './rateLimitTables.js';
 
@@ -38,7 +39,7 @@ export async function consumeRateLimit(
             limit.errorCode,
             `The limit is ${limit.maxCount} ${limit.name} in ${limit.windowSeconds} seconds`,
             {
-                'Retry-After': String(Math.ceil(rejection.msBeforeNext / 1000)),
+                'Retry-After': String(Math.ceil(rejection.msBeforeNext / MS_PER_SECOND)),
             },
         );
     }

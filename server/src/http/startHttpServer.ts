@@ -4,13 +4,14 @@ import express, { type Express, type Request, type RequestHandler, type Response
 import helmet from 'helmet';
 import { pinoHttp } from 'pino-http';
 import type { ServerContext } from '../serverContext.js';
+import { MS_PER_HOUR } from '../units.js';
 import { ApiError } from './apiError.js';
 import type { Route } from './defineRoute.js';
 import { createErrorHandler } from './errorHandler.js';
 import { createOpenApiDocument } from './openApiDocument.js';
 
 /** Long enough to upload a 2 GB library over a slow connection. */
-const REQUEST_TIMEOUT_MS = 60 * 60_000;
+const REQUEST_TIMEOUT_MS = MS_PER_HOUR;
 const SHUTDOWN_TIMEOUT_MS = 10_000;
 
 export interface Listener {

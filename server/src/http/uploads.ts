@@ -4,7 +4,7 @@ import { promisify } from 'node:util';
 import type { Request, Response } from 'express';
 import multer from 'multer';
 import type { ServerConfig } from '../config/serverConfig.js';
-import { BYTES_PER_MEGABYTE } from '../storage/dataFiles.js';
+import { BYTES_PER_MEGABYTE } from '../units.js';
 import { ApiError } from './apiError.js';
 
 export interface UploadedFile {

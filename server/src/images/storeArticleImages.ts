@@ -1,7 +1,7 @@
 import pMap from 'p-map';
 import { listArticleImages, replaceArticleImages } from '../articles/articleImages.js';
 import type { ArticleTree } from '../articles/articleTree.js';
-import type { ConvertedImage, ExtractedArticle } from '../extraction/extractionTasks.js';
+import type { ConvertedImage, ExtractedArticle, ImageSize } from '../extraction/extractionTasks.js';
 import type { Item } from '../items/itemTables.js';
 import { parseWebUrl } from '../items/parseLink.js';
 import type { ServerContext } from '../serverContext.js';
@@ -11,7 +11,7 @@ import { createImageId, getImagePath } from './imagePaths.js';
 
 const MAX_IMAGE_COUNT = 200;
 const DOWNLOAD_CONCURRENCY = 6;
-/** No download starts later, so a hanging image host cannot hold back the text for long. */
+/** No download starts later, so a hanging image host cannot delay the text for long. */
 const DOWNLOAD_DEADLINE_MS = 55_000;
 const MIN_LEAD_IMAGE_PIXELS = 150;
 const MAX_LEAD_IMAGE_ASPECT_RATIO = 3;
@@ -38,7 +38,7 @@ async function storeImage(
     context: ServerContext,
     item: Item,
     bytes: Uint8Array,
-    size: 'article' | 'thumbnail',
+    size: ImageSize,
 ): Promise<StoredImage | null> {
     const image = await context.extractionPool
         .runTask('convertImage', { bytes, size })
@@ -85,7 +85,7 @@ function isLeadImageCandidate({ width, height }: ConvertedImage): boolean {
     );
 }
 
-/** Stores the article's images and a thumbnail. An image that cannot be had becomes its alt text. */
+/** Stores the images and a thumbnail. An unreachable or undecodable image becomes its alt text. */
 export async function storeArticleImages(
     context: ServerContext,
     item: Item,

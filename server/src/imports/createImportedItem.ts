@@ -27,7 +27,7 @@ function restoreColumns(item: ExportedItem): Partial<Omit<ImportedItem, 'id'>> {
     };
 }
 
-/** The item is deferred, so opening it does not wait for its turn among the imported items. */
+/** The item is deferred, so opening it processes it ahead of the other imported items. */
 export function createImportedItem(userId: string, entry: ArticleEntry): ImportedItem {
     const { url, exportedItem } = entry;
     const readProgress = Math.min(Math.max(entry.readProgress ?? 0, 0), 1);

@@ -4,8 +4,8 @@ import {
     importFile,
     listLibraryItems,
     readSampleExport,
-} from '../../test/importFixtures.js';
-import { createArticlePage, insertReadyItem } from '../../test/itemFixtures.js';
+} from '../../test/fixtures/importFixtures.js';
+import { createArticlePage, insertReadyItem } from '../../test/fixtures/itemFixtures.js';
 import { startTestServer } from '../../test/testServer.js';
 import { startTestSite } from '../../test/testSite.js';
 
@@ -49,7 +49,7 @@ describe.each([
     { name: 'Omnivore ZIP', format: 'omnivore', content: omnivoreZip },
     { name: 'wallabag JSON', format: 'wallabag', content: wallabagJson },
 ])('$name', ({ format, content }) => {
-    it('is recognised and counted', async () => {
+    it('is recognized and counted', async () => {
         const user = await server.createUser();
 
         const result = await importFile(server, user, content);

@@ -65,7 +65,7 @@ export interface FailedEntry extends ImportFailure {
 /** What every format is read into. Entries are staged as JSON, so they hold no `Date`. */
 export type ImportEntry = SourceEntry | FolderEntry | ArticleEntry | FailedEntry;
 
-/** A file whose format is recognised. */
+/** A file whose format is recognized. */
 export interface ImportReader {
     format: ImportFormat;
     readEntries: () => AsyncIterable<ImportEntry>;

@@ -5,7 +5,7 @@ import type { Readable } from 'node:stream';
 import { buffer } from 'node:stream/consumers';
 import yauzl from 'yauzl';
 import { ApiError } from '../http/apiError.js';
-import { BYTES_PER_MEGABYTE } from '../storage/dataFiles.js';
+import { BYTES_PER_MEGABYTE } from '../units.js';
 
 const MAX_DECOMPRESSED_BYTES = 4096 * BYTES_PER_MEGABYTE;
 const MAX_ZIP_ENTRY_COUNT = 250_000;

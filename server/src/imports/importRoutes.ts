@@ -8,7 +8,7 @@ export const importRoutes: Route[] = [
     defineRoute(
         {
             operationId: 'startImport',
-            summary: "Import an OPML file or a reading app's export, recognised by its content",
+            summary: "Import an OPML file or a reading app's export, recognized by its content",
             method: 'post',
             path: '/imports',
             access: 'user',

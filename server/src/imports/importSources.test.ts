@@ -1,11 +1,11 @@
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
-import { serveFeed } from '../../test/feedFixtures.js';
-import { importFile } from '../../test/importFixtures.js';
+import { serveFeed } from '../../test/fixtures/feedFixtures.js';
+import { importFile } from '../../test/fixtures/importFixtures.js';
 import { advanceClock } from '../../test/testClock.js';
 import { startTestServer, type TestUser } from '../../test/testServer.js';
 import { startTestSite } from '../../test/testSite.js';
 import { FetchError } from '../fetching/fetchError.js';
-import { listFolders } from '../sources/folders.js';
+import { listFolders } from '../sources/folderQueries.js';
 
 const server = await startTestServer();
 const site = await startTestSite();

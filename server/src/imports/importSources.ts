@@ -6,7 +6,7 @@ import type { FeedFailure } from '../feeds/feedFailure.js';
 import { items } from '../items/itemTables.js';
 import { findOrCreateNewsletterSource } from '../newsletters/newsletterSources.js';
 import type { ServerContext } from '../serverContext.js';
-import { findOrCreateFolder } from '../sources/folders.js';
+import { findOrCreateFolder } from '../sources/folderQueries.js';
 import { followFeed, type FollowResult } from '../sources/followFeed.js';
 import { sources } from '../sources/sourceTables.js';
 import { commitBatch, markBatchStarted } from './importBatches.js';

@@ -1,6 +1,6 @@
 import { sql } from 'drizzle-orm';
 import { describe, expect, it } from 'vitest';
-import { importFile, listLibraryItems } from '../../test/importFixtures.js';
+import { importFile, listLibraryItems } from '../../test/fixtures/importFixtures.js';
 import { advanceClock } from '../../test/testClock.js';
 import { startTestServer } from '../../test/testServer.js';
 import { startTestSite } from '../../test/testSite.js';

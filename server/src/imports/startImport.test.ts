@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
-import { createZip, uploadImport } from '../../test/importFixtures.js';
-import { createImage } from '../../test/itemFixtures.js';
+import { createZip, uploadImport } from '../../test/fixtures/importFixtures.js';
+import { createImage } from '../../test/fixtures/itemFixtures.js';
 import { advanceClock } from '../../test/testClock.js';
 import { startTestServer } from '../../test/testServer.js';
 
@@ -11,7 +11,7 @@ const CENTRAL_HEADER_SIGNATURE = 'PK\x01\x02';
 const UNCOMPRESSED_SIZE_OFFSET = 24;
 
 describe('POST /imports', () => {
-    it('answers with a running import of the recognised format', async () => {
+    it('answers with a running import of the recognized format', async () => {
         const user = await server.createUser();
 
         const response = await uploadImport(user, EMPTY_OPML);

@@ -3,7 +3,7 @@ import { eq } from 'drizzle-orm';
 import { strFromU8, unzipSync } from 'fflate';
 import { describe, expect, it, vi } from 'vitest';
 import { createSampleFiles } from '../../dev/sampleSite/sampleFiles.js';
-import { linkKindle, registerPhone } from '../../test/deviceFixtures.js';
+import { linkKindle, registerPhone } from '../../test/fixtures/deviceFixtures.js';
 import {
     buildAndSend,
     createSubscriberWithQueue,
@@ -11,9 +11,9 @@ import {
     fetchIssue,
     listQueuedIds,
     queueItems,
-    runJobsAfter,
-} from '../../test/issueFixtures.js';
-import { createImage } from '../../test/itemFixtures.js';
+} from '../../test/fixtures/issueFixtures.js';
+import { createImage } from '../../test/fixtures/itemFixtures.js';
+import { runJobsAfter } from '../../test/testClock.js';
 import { startTestServer, type TestUser } from '../../test/testServer.js';
 import { startTestSite } from '../../test/testSite.js';
 import { readPdf } from '../../test/typesetPdfReader.js';

@@ -1,11 +1,11 @@
 import { describe, expect, it } from 'vitest';
-import { linkKindle, linkTablet } from '../../test/deviceFixtures.js';
+import { linkKindle, linkTablet } from '../../test/fixtures/deviceFixtures.js';
 import {
     createSubscriberWithQueue,
     insertIssueRows,
     listQueuedIds,
     queueItems,
-} from '../../test/issueFixtures.js';
+} from '../../test/fixtures/issueFixtures.js';
 import { advanceClock, setClock } from '../../test/testClock.js';
 import { startTestServer, type TestUser } from '../../test/testServer.js';
 import { getOnlyRow } from '../database/database.js';

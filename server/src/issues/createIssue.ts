@@ -7,6 +7,7 @@ import { ApiError } from '../http/apiError.js';
 import type { Item } from '../items/itemTables.js';
 import { listQueuedItems } from '../items/queue.js';
 import { enqueueJob } from '../jobs/enqueueJob.js';
+import { MS_PER_DAY } from '../units.js';
 import { reserveItems } from './issueItems.js';
 import { loadIssueDetail } from './issueQueries.js';
 import type { IssueDetail } from './issueSchemas.js';
@@ -15,7 +16,6 @@ import { issues, type Issue } from './issueTables.js';
 import { planIssue, selectBuildableItems } from './planIssue.js';
 
 const MAX_DAILY_ISSUE_COUNT = 50;
-const MS_PER_DAY = 86_400_000;
 
 interface IssueRequest {
     trigger: Issue['trigger'];

@@ -1,5 +1,6 @@
 import { and, desc, eq, lt } from 'drizzle-orm';
 import { getOnlyRow, type Database } from '../database/database.js';
+import { splitPage } from '../database/splitPage.js';
 import { listDeliveries } from '../deliveries/deliveryQueries.js';
 import { requireRow } from '../http/apiError.js';
 import type { IssueDetail } from './issueSchemas.js';
@@ -43,11 +44,8 @@ export async function listIssues(
         .orderBy(desc(issues.number))
         .limit(PAGE_SIZE + 1);
 
-    const lastIssue = rows.length > PAGE_SIZE ? rows[PAGE_SIZE - 1] : undefined;
-    return {
-        issues: rows.slice(0, PAGE_SIZE),
-        nextCursor: lastIssue ? String(lastIssue.number) : null,
-    };
+    const { page, nextCursor } = splitPage(rows, PAGE_SIZE, (issue) => String(issue.number));
+    return { issues: page, nextCursor };
 }
 
 export async function loadIssueDetails(database: Database, rows: Issue[]): Promise<IssueDetail[]> {

@@ -5,7 +5,7 @@ import {
     insertIssueRows,
     listQueuedIds,
     queueItems,
-} from '../../test/issueFixtures.js';
+} from '../../test/fixtures/issueFixtures.js';
 import { startTestServer } from '../../test/testServer.js';
 
 const server = await startTestServer();

@@ -1,7 +1,7 @@
 import { mkdir } from 'node:fs/promises';
 import type { ServerConfig } from '../config/serverConfig.js';
 import { getImagePath } from '../images/imagePaths.js';
-import { getOriginalFilePath } from '../items/saveFile.js';
+import { getOriginalFilePath } from '../items/itemFiles.js';
 import type { ServerContext } from '../serverContext.js';
 import { writeDataFile } from '../storage/dataFiles.js';
 import type { IssueArticle, IssueContent } from '../typesetting/issueContent.js';

@@ -4,9 +4,10 @@ import { ApiError } from '../http/apiError.js';
 import { idParamsSchema } from '../http/commonSchemas.js';
 import { defineRoute, type Route } from '../http/defineRoute.js';
 import { sendDataFile } from '../http/sendDataFile.js';
+import { getOriginalFilePath, MAX_ITEM_FILE_MEGABYTES } from './itemFiles.js';
 import { getItem } from './itemQueries.js';
 import { itemSchema } from './itemSchemas.js';
-import { getOriginalFilePath, saveFile } from './saveFile.js';
+import { saveFile } from './saveFile.js';
 
 export const itemFileRoutes: Route[] = [
     defineRoute(
@@ -16,7 +17,7 @@ export const itemFileRoutes: Route[] = [
             method: 'post',
             path: '/items/files',
             access: 'user',
-            maxUploadMegabytes: 20,
+            maxUploadMegabytes: MAX_ITEM_FILE_MEGABYTES,
             response: itemSchema,
             successStatuses: [201],
         },

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { dateTimeSchema } from '../http/commonSchemas.js';
+import { dateTimeSchema, timeCursorSchema } from '../http/commonSchemas.js';
 import {
     fileFormatEnum,
     ITEM_FAILURE_CAUSES,
@@ -63,18 +63,13 @@ export const itemCountsSchema = z
     })
     .meta({ id: 'ItemCounts' });
 
-const cursorSchema = z
-    .string()
-    .transform((cursor) => cursor.split('_'))
-    .pipe(z.tuple([z.iso.datetime().regex(/^[12]/), z.uuid()]));
-
 export const listItemsQuerySchema = z.object({
     filter: z
         .enum(['all', 'unread', 'queued', 'feeds', 'newsletters', 'files', 'archived'])
         .meta({ id: 'ItemFilter' })
         .default('all'),
     sourceId: z.uuid().optional(),
-    cursor: cursorSchema.optional(),
+    cursor: timeCursorSchema.optional(),
 });
 
 export type ListItemsQuery = z.output<typeof listItemsQuerySchema>;

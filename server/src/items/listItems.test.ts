@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { insertReadyItem } from '../../test/itemFixtures.js';
+import { insertReadyItem } from '../../test/fixtures/itemFixtures.js';
 import { startTestServer } from '../../test/testServer.js';
 import { insertItems } from './insertItems.js';
 import type { Item } from './itemTables.js';

@@ -1,5 +1,7 @@
 import { and, desc, eq, sql, type SQL } from 'drizzle-orm';
 import type { Database } from '../database/database.js';
+import { splitPage } from '../database/splitPage.js';
+import { formatTimeCursor } from '../http/commonSchemas.js';
 import { isInQueue, isNotArchived, isUnread } from './itemConditions.js';
 import type { ListItemsQuery } from './itemSchemas.js';
 import { items, type Item } from './itemTables.js';
@@ -36,12 +38,10 @@ export async function listItems(
         .orderBy(desc(items.savedAt), desc(items.id))
         .limit(PAGE_SIZE + 1);
 
-    const page = rows.slice(0, PAGE_SIZE);
-    const lastItem = rows.length > PAGE_SIZE ? page.at(-1) : undefined;
-    return {
-        items: page,
-        nextCursor: lastItem ? `${lastItem.savedAt.toISOString()}_${lastItem.id}` : null,
-    };
+    const { page, nextCursor } = splitPage(rows, PAGE_SIZE, (item) =>
+        formatTimeCursor(item.savedAt, item.id),
+    );
+    return { items: page, nextCursor };
 }
 
 export async function getItemCounts(

@@ -4,8 +4,8 @@ import type { ExtractedArticle } from '../extraction/extractionTasks.js';
 import { FetchError } from '../fetching/fetchError.js';
 import { listSearchTerms } from '../search/searchTerms.js';
 import type { ServerContext } from '../serverContext.js';
+import { getOriginalFilePath } from './itemFiles.js';
 import type { Item, ItemFailureCause } from './itemTables.js';
-import { getOriginalFilePath } from './saveFile.js';
 
 const PAGE_ACCEPT_HEADER = 'text/html,application/xhtml+xml,application/pdf;q=0.9,*/*;q=0.8';
 /** Many feeds put the whole article in their summary field. */

@@ -1,6 +1,10 @@
-import { describe, expect, it, vi } from 'vitest';
 import type { RequestHandler } from 'express';
-import { createArticlePage, createImage, createParagraphs } from '../../test/itemFixtures.js';
+import { describe, expect, it, vi } from 'vitest';
+import {
+    createArticlePage,
+    createImage,
+    createParagraphs,
+} from '../../test/fixtures/itemFixtures.js';
 import { advanceClock } from '../../test/testClock.js';
 import { startTestServer, type TestUser } from '../../test/testServer.js';
 import { startTestSite } from '../../test/testSite.js';

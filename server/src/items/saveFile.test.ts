@@ -1,9 +1,10 @@
 import { existsSync } from 'node:fs';
 import type { Response } from 'supertest';
 import { describe, expect, it } from 'vitest';
-import { createImage } from '../../test/itemFixtures.js';
+import { createImage } from '../../test/fixtures/itemFixtures.js';
 import { startTestServer } from '../../test/testServer.js';
-import { BYTES_PER_MEGABYTE, getItemDirectory } from '../storage/dataFiles.js';
+import { getItemDirectory } from '../storage/dataFiles.js';
+import { BYTES_PER_MEGABYTE } from '../units.js';
 
 const server = await startTestServer();
 const user = await server.createUser();

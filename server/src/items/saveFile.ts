@@ -1,22 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import path from 'node:path';
-import type { ServerConfig } from '../config/serverConfig.js';
 import { getOnlyRow } from '../database/database.js';
 import type { ExtractionFailureCause } from '../extraction/extractionTasks.js';
 import { ApiError } from '../http/apiError.js';
 import { enqueueJob } from '../jobs/enqueueJob.js';
 import type { ServerContext } from '../serverContext.js';
-import { getItemDirectory, writeDataFile } from '../storage/dataFiles.js';
+import { writeDataFile } from '../storage/dataFiles.js';
 import { insertItems } from './insertItems.js';
+import { getOriginalFilePath } from './itemFiles.js';
 import type { Item } from './itemTables.js';
-
-export function getOriginalFilePath(
-    config: ServerConfig,
-    item: Pick<Item, 'id' | 'userId' | 'fileFormat'>,
-): string {
-    const extension = item.fileFormat === 'text' ? 'txt' : item.fileFormat;
-    return path.join(getItemDirectory(config, item), `original.${extension}`);
-}
 
 function createRefusal(cause: ExtractionFailureCause): ApiError {
     switch (cause) {

@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { createArticlePage } from '../../test/itemFixtures.js';
+import { createArticlePage } from '../../test/fixtures/itemFixtures.js';
 import { advanceClock } from '../../test/testClock.js';
 import { startTestServer, type TestUser } from '../../test/testServer.js';
 import { startTestSite } from '../../test/testSite.js';

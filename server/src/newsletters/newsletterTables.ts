@@ -2,7 +2,7 @@ import { boolean, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
 import { userIdColumn } from '../accounts/accountTables.js';
 import { createdAtColumn, idColumn } from '../database/columns.js';
 
-/** One row per accepted message and recipient. It outlives the items, to recognise duplicates. */
+/** One row per accepted message and recipient. It outlives the items, to recognize duplicates. */
 export const inboundMails = pgTable(
     'inbound_mails',
     {

@@ -2,15 +2,15 @@ import { readdir, rm } from 'node:fs/promises';
 import path from 'node:path';
 import type { SendMailOptions } from 'nodemailer';
 import { afterEach, describe, expect, it, vi } from 'vitest';
+import { fetchSources } from '../../test/fixtures/feedFixtures.js';
 import {
+    createImage,
     fetchItems,
     fetchItemTitles,
-    fetchSources,
     openNewestItem,
-} from '../../test/feedFixtures.js';
-import { sendNewsletter } from '../../test/inboundMail.js';
-import { createImage } from '../../test/itemFixtures.js';
-import { advanceClock } from '../../test/testClock.js';
+} from '../../test/fixtures/itemFixtures.js';
+import { sendNewsletter } from '../../test/fixtures/newsletterFixtures.js';
+import { runJobsAfter } from '../../test/testClock.js';
 import { startTestServer, type TestUser } from '../../test/testServer.js';
 import { getUserDirectory, writeDataFile } from '../storage/dataFiles.js';
 
@@ -20,11 +20,6 @@ afterEach(() => vi.restoreAllMocks());
 
 async function receiveNewsletter(user: TestUser, message: SendMailOptions = {}): Promise<void> {
     await sendNewsletter(server, { to: user.forwardingAddress, ...message });
-    await server.runDueJobs();
-}
-
-async function runRetries(): Promise<void> {
-    advanceClock({ minutes: 10 });
     await server.runDueJobs();
 }
 
@@ -187,8 +182,7 @@ describe('faults', () => {
         vi.spyOn(server.context.extractionPool, 'runTask').mockRejectedValue(new Error('Fault'));
 
         await receiveNewsletter(user);
-        await runRetries();
-        await runRetries();
+        await runJobsAfter(server, [10, 10]);
 
         expect(await fetchItems(user)).toMatchObject([{ failureCause: 'internal_error' }]);
     });
@@ -201,7 +195,7 @@ describe('faults', () => {
         const { id } = await openNewestItem(user);
         await rm(itemsDirectory);
 
-        await runRetries();
+        await runJobsAfter(server, [10]);
 
         expect(await fetchItems(user)).toMatchObject([{ id, status: 'ready' }]);
     });

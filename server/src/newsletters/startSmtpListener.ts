@@ -13,7 +13,7 @@ import { ConfigurationError } from '../config/environment.js';
 import type { ServerConfig } from '../config/serverConfig.js';
 import type { Listener } from '../http/startHttpServer.js';
 import type { ServerContext } from '../serverContext.js';
-import { BYTES_PER_MEGABYTE } from '../storage/dataFiles.js';
+import { BYTES_PER_MEGABYTE } from '../units.js';
 import { storeMail } from './storeMail.js';
 
 const MAX_MESSAGE_MEGABYTES = 30;

@@ -1,7 +1,7 @@
 import { text } from 'node:stream/consumers';
 import { expect, it } from 'vitest';
-import { fetchSources } from '../../test/feedFixtures.js';
-import { sendNewsletter } from '../../test/inboundMail.js';
+import { fetchSources } from '../../test/fixtures/feedFixtures.js';
+import { sendNewsletter } from '../../test/fixtures/newsletterFixtures.js';
 import { startTestServer, type TestUser } from '../../test/testServer.js';
 import { startTestSite } from '../../test/testSite.js';
 

@@ -1,14 +1,14 @@
 import apn from '@parse/node-apn';
 import { z } from 'zod';
 import { createFileSchema, privateKeyFileSchema } from '../config/fileVariables.js';
+import { EXTERNAL_SERVICE_TIMEOUT_MS } from '../externalServices.js';
 import { PushRefusalError, type SendPushMessage } from './pushSender.js';
 
-const REQUEST_TIMEOUT_MS = 10_000;
 const HTTPS_PORT = 443;
 /** A 400 `BadDeviceToken` also results from a wrong `APNS_URL`, so it does not invalidate a token. */
 const UNREGISTERED_STATUS = 410;
 
-export const apnsEnvironmentSchema = z.object({
+export const apnsVariablesSchema = z.object({
     APNS_BUNDLE_ID: z.string(),
     APNS_TEAM_ID: z.string(),
     APNS_KEY_ID: z.string(),
@@ -19,9 +19,7 @@ export const apnsEnvironmentSchema = z.object({
     APNS_CA_FILE: createFileSchema('a PEM certificate', (bytes) => [bytes]).optional(),
 });
 
-export function createApnsSender(
-    variables: z.output<typeof apnsEnvironmentSchema>,
-): SendPushMessage {
+export function createApnsSender(variables: z.output<typeof apnsVariablesSchema>): SendPushMessage {
     const { hostname, port } = new URL(variables.APNS_URL);
     const provider = new apn.Provider({
         token: {
@@ -32,7 +30,7 @@ export function createApnsSender(
         address: hostname,
         port: port ? Number(port) : HTTPS_PORT,
         ca: variables.APNS_CA_FILE,
-        requestTimeout: REQUEST_TIMEOUT_MS,
+        requestTimeout: EXTERNAL_SERVICE_TIMEOUT_MS,
         // The `sendPush` job retries with backoff.
         connectionRetryLimit: 0,
     });

@@ -1,7 +1,7 @@
 import { json, Router } from 'express';
 import { describe, expect, it } from 'vitest';
-import { startApnsMock } from '../../test/apnsMock.js';
-import { startGoogleTokenMock } from '../../test/googleTokenMock.js';
+import { startApnsMock } from '../../test/mocks/apnsMock.js';
+import { startGoogleTokenMock } from '../../test/mocks/googleTokenMock.js';
 import { startTestSite } from '../../test/testSite.js';
 import { createLogger } from '../logger.js';
 import { createPushSender } from './createPushSender.js';

@@ -1,19 +1,14 @@
 import type { Logger } from 'pino';
 import { parseOptionalGroup, type Environment } from '../config/environment.js';
-import { apnsEnvironmentSchema, createApnsSender } from './apnsSender.js';
-import { createFcmSender, fcmEnvironmentSchema } from './fcmSender.js';
+import { apnsVariablesSchema, createApnsSender } from './apnsSender.js';
+import { createFcmSender, fcmVariablesSchema } from './fcmSender.js';
 import type { PushSender } from './pushSender.js';
 
 export function createPushSender(environment: Environment, logger: Logger): PushSender {
-    const apnsVariables = parseOptionalGroup(
-        'iOS push',
-        apnsEnvironmentSchema,
-        environment,
-        logger,
-    );
+    const apnsVariables = parseOptionalGroup('iOS push', apnsVariablesSchema, environment, logger);
     const fcmVariables = parseOptionalGroup(
         'Android push',
-        fcmEnvironmentSchema,
+        fcmVariablesSchema,
         environment,
         logger,
     );

@@ -1,14 +1,14 @@
 import { z } from 'zod';
+import { EXTERNAL_SERVICE_TIMEOUT_MS } from '../externalServices.js';
 import { createAccessTokenProvider } from '../google/accessTokens.js';
 import { serviceAccountFileSchema } from '../google/serviceAccount.js';
 import { PushRefusalError, type SendPushMessage } from './pushSender.js';
 
-const REQUEST_TIMEOUT_MS = 10_000;
 const OAUTH_SCOPE = 'https://www.googleapis.com/auth/cloud-platform';
 /** The Android notification channel that the app creates. */
 const CHANNEL_ID = 'deliveries';
 
-export const fcmEnvironmentSchema = z.object({
+export const fcmVariablesSchema = z.object({
     FCM_SERVICE_ACCOUNT_FILE: serviceAccountFileSchema,
     FCM_URL: z.url({ protocol: /^https?$/ }).default('https://fcm.googleapis.com'),
 });
@@ -22,7 +22,7 @@ function readErrorCode(responseBody: unknown): string | undefined {
     return details?.find((detail) => detail.errorCode)?.errorCode;
 }
 
-export function createFcmSender(variables: z.output<typeof fcmEnvironmentSchema>): SendPushMessage {
+export function createFcmSender(variables: z.output<typeof fcmVariablesSchema>): SendPushMessage {
     const account = variables.FCM_SERVICE_ACCOUNT_FILE;
     const sendUrl = `${variables.FCM_URL}/v1/projects/${account.projectId}/messages:send`;
     const getAccessToken = createAccessTokenProvider(account, OAUTH_SCOPE);
@@ -43,7 +43,7 @@ export function createFcmSender(variables: z.output<typeof fcmEnvironmentSchema>
             },
             // At normal priority, Android defers a data message while the phone is idle.
             body: JSON.stringify({ message: { token, data, android: { priority: 'high' } } }),
-            signal: AbortSignal.timeout(REQUEST_TIMEOUT_MS),
+            signal: AbortSignal.timeout(EXTERNAL_SERVICE_TIMEOUT_MS),
         });
         const responseBody: unknown = await response.json().catch(() => null);
         if (response.ok) return 'sent';

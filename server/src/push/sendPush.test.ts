@@ -1,6 +1,6 @@
 import { afterEach, describe, expect, it, vi } from 'vitest';
-import { registerPhone } from '../../test/deviceFixtures.js';
-import { runJobsAfter } from '../../test/issueFixtures.js';
+import { registerPhone } from '../../test/fixtures/deviceFixtures.js';
+import { runJobsAfter } from '../../test/testClock.js';
 import { startTestServer, type TestUser } from '../../test/testServer.js';
 import { createSession, deleteSession } from '../auth/sessions.js';
 import { enqueuePush } from './enqueuePush.js';

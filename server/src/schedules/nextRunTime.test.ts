@@ -1,9 +1,9 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
+import { MS_PER_HOUR } from '../units.js';
 import { computeNextRunAt } from './nextRunTime.js';
 
 const PROPERTY_OPTIONS = { seed: 20270109, numRuns: 200 };
-const MS_PER_HOUR = 3_600_000;
 const WEEKDAY_NAMES = ['Sun', 'Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat'];
 const ALL_WEEKDAYS = [0, 1, 2, 3, 4, 5, 6];
 

@@ -1,12 +1,20 @@
 import { describe, expect, it } from 'vitest';
-import { linkKindle, linkRevokedTablet, registerPhone } from '../../test/deviceFixtures.js';
+import {
+    linkKindle,
+    linkRevokedTablet,
+    registerPhone,
+} from '../../test/fixtures/deviceFixtures.js';
 import {
     buildAndSend,
     insertIssueRows,
     listQueuedIds,
     queueItems,
-} from '../../test/issueFixtures.js';
-import { FRIDAY_NOON, SATURDAY_RUN, SATURDAY_SCHEDULE } from '../../test/scheduleFixtures.js';
+} from '../../test/fixtures/issueFixtures.js';
+import {
+    FRIDAY_NOON,
+    SATURDAY_RUN,
+    SATURDAY_SCHEDULE,
+} from '../../test/fixtures/scheduleFixtures.js';
 import { setClock } from '../../test/testClock.js';
 import { startTestServer, type TestUser } from '../../test/testServer.js';
 import type { IssueDetail } from '../issues/issueSchemas.js';

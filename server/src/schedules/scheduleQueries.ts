@@ -4,6 +4,7 @@ import type { Database } from '../database/database.js';
 import { ApiError } from '../http/apiError.js';
 import { getIssue } from '../issues/issueQueries.js';
 import { enqueueJob } from '../jobs/enqueueJob.js';
+import { listFolders } from '../sources/folderQueries.js';
 import { folders } from '../sources/sourceTables.js';
 import { computeNextRunAt } from './nextRunTime.js';
 import type { ScheduleDetail, ScheduleSettings } from './scheduleSchemas.js';
@@ -44,11 +45,7 @@ export async function getScheduleDetail(
     userId: string,
 ): Promise<ScheduleDetail> {
     const { timezone } = await getUser(database, userId);
-    const userFolders = await database
-        .select({ id: folders.id })
-        .from(folders)
-        .where(eq(folders.userId, userId));
-    const allFolderIds = userFolders.map(({ id }) => id);
+    const allFolderIds = (await listFolders(database, userId)).map(({ id }) => id);
     const schedule = await findSchedule(database, userId);
     if (!schedule) return { ...DEFAULT_SCHEDULE, timezone, folderIds: allFolderIds };
 

@@ -5,7 +5,7 @@ import {
     insertFolder,
     SATURDAY_RUN,
     SATURDAY_SCHEDULE,
-} from '../../test/scheduleFixtures.js';
+} from '../../test/fixtures/scheduleFixtures.js';
 import { setClock } from '../../test/testClock.js';
 import { startTestServer } from '../../test/testServer.js';
 import { users } from '../accounts/accountTables.js';

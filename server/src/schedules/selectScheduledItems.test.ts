@@ -1,8 +1,12 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { queueItems } from '../../test/issueFixtures.js';
-import { insertReadyItem } from '../../test/itemFixtures.js';
-import { insertFolder, insertSource, SATURDAY_SCHEDULE } from '../../test/scheduleFixtures.js';
+import { queueItems } from '../../test/fixtures/issueFixtures.js';
+import { insertReadyItem } from '../../test/fixtures/itemFixtures.js';
+import {
+    insertFolder,
+    insertSource,
+    SATURDAY_SCHEDULE,
+} from '../../test/fixtures/scheduleFixtures.js';
 import { startTestServer, type TestUser } from '../../test/testServer.js';
 import { createIssue } from '../issues/createIssue.js';
 import { sumMinutes } from '../issues/sections.js';

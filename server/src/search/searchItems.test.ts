@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { insertReadyItem } from '../../test/itemFixtures.js';
+import { insertReadyItem } from '../../test/fixtures/itemFixtures.js';
 import { startTestServer, type TestUser } from '../../test/testServer.js';
 
 const server = await startTestServer();

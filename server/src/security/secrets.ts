@@ -1,4 +1,4 @@
-import { createHash, randomBytes, randomInt } from 'node:crypto';
+import { createHash, createHmac, randomBytes, randomInt } from 'node:crypto';
 
 /** Lowercase letters and digits, without those that look alike. */
 const READABLE_ALPHABET = 'abcdefghjkmnpqrstuvwxyz23456789';
@@ -17,4 +17,9 @@ export function generateReadableSecret(length: number): string {
 
 export function computeSha256(data: string | Uint8Array): string {
     return createHash('sha256').update(data).digest('hex');
+}
+
+/** Hashes a secret that is short enough to be recovered from an unkeyed hash. */
+export function computeHmac(secret: string, key: Uint8Array): string {
+    return createHmac('sha256', key).update(secret).digest('hex');
 }

@@ -1,6 +1,6 @@
 import { idParamsSchema } from '../http/commonSchemas.js';
 import { defineRoute, type Route } from '../http/defineRoute.js';
-import { createFolder, deleteFolder, listFolders, renameFolder } from './folders.js';
+import { createFolder, deleteFolder, listFolders, renameFolder } from './folderQueries.js';
 import { folderBodySchema, folderListSchema, folderSchema } from './sourceSchemas.js';
 
 export const folderRoutes: Route[] = [

@@ -3,11 +3,11 @@ import {
     createFollower,
     createPost,
     createRss,
-    fetchItems,
     fetchSources,
     runPolls,
     serveFeed,
-} from '../../test/feedFixtures.js';
+} from '../../test/fixtures/feedFixtures.js';
+import { fetchItems } from '../../test/fixtures/itemFixtures.js';
 import { startTestServer } from '../../test/testServer.js';
 import { startTestSite } from '../../test/testSite.js';
 import { followFeed } from './followFeed.js';

@@ -10,7 +10,7 @@ import { fetchFeed, type FetchedFeed } from '../feeds/fetchFeed.js';
 import { ingestEntries } from '../feeds/ingestEntries.js';
 import { getSiteHost, parseLink } from '../items/parseLink.js';
 import type { ServerContext } from '../serverContext.js';
-import { getFolder } from './folders.js';
+import { getFolder } from './folderQueries.js';
 import { MAX_SOURCE_TITLE_LENGTH, sources } from './sourceTables.js';
 
 interface FollowRequest {

@@ -7,7 +7,7 @@ import { requireRow } from '../http/apiError.js';
 import { isUnread } from '../items/itemConditions.js';
 import { items } from '../items/itemTables.js';
 import { indexSourceTitle } from '../search/searchIndex.js';
-import { getFolder } from './folders.js';
+import { getFolder } from './folderQueries.js';
 import type { SourceChanges, SourceDetail } from './sourceSchemas.js';
 import { sources, type Source } from './sourceTables.js';
 

@@ -2,14 +2,13 @@ import { describe, expect, it } from 'vitest';
 import {
     createFollower,
     createPost,
-    fetchItems,
     fetchSources,
-    openNewestItem,
     serveFeed,
-} from '../../test/feedFixtures.js';
+} from '../../test/fixtures/feedFixtures.js';
+import { fetchItems, openNewestItem } from '../../test/fixtures/itemFixtures.js';
 import { startTestServer } from '../../test/testServer.js';
 import { startTestSite } from '../../test/testSite.js';
-import { createFolder, findOrCreateFolder } from './folders.js';
+import { createFolder, findOrCreateFolder } from './folderQueries.js';
 
 const server = await startTestServer();
 const site = await startTestSite();

@@ -2,8 +2,6 @@ import { mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import type { ServerConfig } from '../config/serverConfig.js';
 
-export const BYTES_PER_MEGABYTE = 1024 * 1024;
-
 /** Every file of a user is below this directory, so deleting it deletes them all. */
 export function getUserDirectory(config: ServerConfig, userId: string): string {
     return path.join(config.dataDirectory, 'users', userId);

@@ -3,8 +3,7 @@ import { AppStoreServerAPIClient, Environment } from '@apple/app-store-server-li
 import fetch, { type Response } from 'node-fetch';
 import { z } from 'zod';
 import { createFileSchema, privateKeyFileSchema } from '../config/fileVariables.js';
-
-const REQUEST_TIMEOUT_MS = 10_000;
+import { EXTERNAL_SERVICE_TIMEOUT_MS } from '../externalServices.js';
 
 export const appStoreVariablesSchema = z.object({
     APP_STORE_BUNDLE_ID: z.string(),
@@ -48,6 +47,6 @@ export class AppStoreClient extends AppStoreServerAPIClient {
         headers: Record<string, string>,
     ): Promise<Response> {
         const url = `${this.apiUrl}${path}?${query.toString()}`;
-        return fetch(url, { method, body, headers, timeout: REQUEST_TIMEOUT_MS });
+        return fetch(url, { method, body, headers, timeout: EXTERNAL_SERVICE_TIMEOUT_MS });
     }
 }

@@ -7,9 +7,10 @@ import {
 } from '@apple/app-store-server-library';
 import type { Response } from 'supertest';
 import { describe, expect, it } from 'vitest';
-import { startAppStoreMock, type AppStoreSubscription } from '../../test/appStoreMock.js';
-import { createAppStoreSigner } from '../../test/appStoreSigner.js';
-import { addDays, fetchSubscription, runJobsAfterDays } from '../../test/subscriptionFixtures.js';
+import { fetchSubscription } from '../../test/fixtures/subscriptionFixtures.js';
+import { startAppStoreMock, type AppStoreSubscription } from '../../test/mocks/appStoreMock.js';
+import { createAppStoreSigner } from '../../test/mocks/appStoreSigner.js';
+import { addDays, runJobsAfterDays } from '../../test/testClock.js';
 import { startTestServer, type TestUser } from '../../test/testServer.js';
 import { appStoreVariablesSchema } from './appStoreClient.js';
 import { createAppStoreVerifier } from './appStoreVerifier.js';
@@ -18,7 +19,7 @@ const server = await startTestServer();
 const appStore = await startAppStoreMock();
 const untrustedSigner = await createAppStoreSigner();
 server.context.purchaseVerifiers.apple = createAppStoreVerifier(
-    appStoreVariablesSchema.parse(appStore.variables),
+    appStoreVariablesSchema.parse(appStore.environment),
     // The generated certificates have no OCSP responder.
     { enableOnlineChecks: false },
 );

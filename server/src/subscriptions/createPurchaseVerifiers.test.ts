@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 import { createFakePurchaseToken } from '../../dev/fakes/purchaseVerifiers.fake.js';
-import { startAppStoreMock } from '../../test/appStoreMock.js';
-import { startGooglePlayMock } from '../../test/googlePlayMock.js';
+import { startAppStoreMock } from '../../test/mocks/appStoreMock.js';
+import { startGooglePlayMock } from '../../test/mocks/googlePlayMock.js';
 import { createLogger } from '../logger.js';
 import { createPurchaseVerifiers } from './createPurchaseVerifiers.js';
 
@@ -15,7 +15,7 @@ describe('createPurchaseVerifiers', () => {
         "refuses the fake store's token for %s",
         async (store) => {
             const verifiers = createPurchaseVerifiers(
-                { ...appStore.variables, ...play.variables },
+                { ...appStore.environment, ...play.environment },
                 logger,
             );
             const fakeToken = createFakePurchaseToken(randomUUID(), 'active', 'annual');
@@ -31,7 +31,7 @@ describe('createPurchaseVerifiers', () => {
     });
 
     it('names the missing variable of an incomplete group', () => {
-        const variables = { ...appStore.variables, APP_STORE_KEY_ID: undefined };
+        const variables = { ...appStore.environment, APP_STORE_KEY_ID: undefined };
 
         expect(() => createPurchaseVerifiers(variables, logger)).toThrow(
             'APP_STORE_KEY_ID: must be set',
@@ -40,8 +40,8 @@ describe('createPurchaseVerifiers', () => {
 
     it('names the variable whose file has the wrong content', () => {
         const variables = {
-            ...play.variables,
-            GOOGLE_PLAY_SERVICE_ACCOUNT_FILE: appStore.variables.APP_STORE_KEY_FILE,
+            ...play.environment,
+            GOOGLE_PLAY_SERVICE_ACCOUNT_FILE: appStore.environment.APP_STORE_KEY_FILE,
         };
 
         expect(() => createPurchaseVerifiers(variables, logger)).toThrow(

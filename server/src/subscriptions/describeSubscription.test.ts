@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { addDays } from '../../test/subscriptionFixtures.js';
+import { addDays } from '../../test/testClock.js';
 import { describeSubscription } from './describeSubscription.js';
 import type { Subscription } from './subscriptionSchemas.js';
 import type { Purchase } from './subscriptionTables.js';

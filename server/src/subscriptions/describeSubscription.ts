@@ -1,8 +1,9 @@
+import { MS_PER_DAY } from '../units.js';
 import type { Subscription } from './subscriptionSchemas.js';
 import type { Purchase } from './subscriptionTables.js';
 
 /** A renewing purchase stays valid this long while its store has yet to confirm the renewal. */
-const RENEWAL_TOLERANCE_MS = 24 * 60 * 60_000;
+const RENEWAL_TOLERANCE_MS = MS_PER_DAY;
 
 interface SubscriptionRecord {
     /** Sorted by `periodEndsAt`, latest first. */

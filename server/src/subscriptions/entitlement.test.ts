@@ -1,9 +1,9 @@
 import { describe, expect, it } from 'vitest';
-import { createArticlePage, insertReadyItem } from '../../test/itemFixtures.js';
-import { createAssistant } from '../../test/signInFixtures.js';
+import { createArticlePage, insertReadyItem } from '../../test/fixtures/itemFixtures.js';
+import { createAssistant } from '../../test/fixtures/signInFixtures.js';
+import { submitFakePurchase } from '../../test/fixtures/subscriptionFixtures.js';
 import { startTestServer, type TestUser } from '../../test/testServer.js';
 import { startTestSite } from '../../test/testSite.js';
-import { submitFakePurchase } from '../../test/subscriptionFixtures.js';
 
 const server = await startTestServer();
 const articleUrl = (await startTestSite()).serveContent(createArticlePage());

@@ -1,10 +1,10 @@
 import { describe, expect, it } from 'vitest';
-import { startGooglePlayMock } from '../../test/googlePlayMock.js';
-import { addDays } from '../../test/subscriptionFixtures.js';
+import { startGooglePlayMock } from '../../test/mocks/googlePlayMock.js';
+import { addDays } from '../../test/testClock.js';
 import { createGooglePlayVerifier, googlePlayVariablesSchema } from './googlePlayVerifier.js';
 
 const play = await startGooglePlayMock();
-const verifier = createGooglePlayVerifier(googlePlayVariablesSchema.parse(play.variables));
+const verifier = createGooglePlayVerifier(googlePlayVariablesSchema.parse(play.environment));
 
 describe('createGooglePlayVerifier', () => {
     it.each([

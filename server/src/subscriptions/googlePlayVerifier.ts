@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { EXTERNAL_SERVICE_TIMEOUT_MS } from '../externalServices.js';
 import { createAccessTokenProvider } from '../google/accessTokens.js';
 import { serviceAccountFileSchema } from '../google/serviceAccount.js';
 import { ApiError } from '../http/apiError.js';
@@ -8,7 +9,6 @@ import { billingPeriodEnum } from './subscriptionTables.js';
 /** Its base plans have the ids "monthly" and "annual". */
 const PRODUCT_ID = 'app.inkfold.subscription';
 const SCOPE = 'https://www.googleapis.com/auth/androidpublisher';
-const REQUEST_TIMEOUT_MS = 10_000;
 const INVALID_TOKEN_STATUSES = [400, 404, 410];
 
 export const googlePlayVariablesSchema = z.object({
@@ -100,7 +100,7 @@ export function createGooglePlayVerifier(
         const response = await fetch(`${purchasesUrl}${path}`, {
             method,
             headers: { Authorization: `Bearer ${await getAccessToken()}` },
-            signal: AbortSignal.timeout(REQUEST_TIMEOUT_MS),
+            signal: AbortSignal.timeout(EXTERNAL_SERVICE_TIMEOUT_MS),
         });
         if (response.ok) return response;
         if (INVALID_TOKEN_STATUSES.includes(response.status))

@@ -1,7 +1,6 @@
 import type { Database } from '../database/database.js';
+import { MS_PER_DAY } from '../units.js';
 import { subscriptions } from './subscriptionTables.js';
-
-const MS_PER_DAY = 86_400_000;
 
 /** Gives complimentary access for `dayCount` days from now and returns its end. */
 export async function grantSubscription(

@@ -1,13 +1,14 @@
 import type { Response } from 'supertest';
 import { describe, expect, it } from 'vitest';
-import { startGooglePlayMock, type PlaySubscription } from '../../test/googlePlayMock.js';
-import { addDays, fetchSubscription, runJobsAfterDays } from '../../test/subscriptionFixtures.js';
+import { fetchSubscription } from '../../test/fixtures/subscriptionFixtures.js';
+import { startGooglePlayMock, type PlaySubscription } from '../../test/mocks/googlePlayMock.js';
+import { addDays, runJobsAfterDays } from '../../test/testClock.js';
 import { startTestServer, type TestUser } from '../../test/testServer.js';
 import { createPurchaseVerifiers } from './createPurchaseVerifiers.js';
 
 const server = await startTestServer();
 const play = await startGooglePlayMock();
-server.context.purchaseVerifiers = createPurchaseVerifiers(play.variables, server.context.logger);
+server.context.purchaseVerifiers = createPurchaseVerifiers(play.environment, server.context.logger);
 
 function submitPurchase(user: TestUser, { purchaseToken }: PlaySubscription): Promise<Response> {
     return user.api.post('/purchases').send({ store: 'google', purchaseToken });

@@ -1,5 +1,5 @@
 import { eq } from 'drizzle-orm';
-import { callExternalService, requireConfigured } from '../accounts/externalServices.js';
+import { callExternalService, requireConfigured } from '../externalServices.js';
 import { ApiError } from '../http/apiError.js';
 import { enqueueJob } from '../jobs/enqueueJob.js';
 import type { ServerContext } from '../serverContext.js';

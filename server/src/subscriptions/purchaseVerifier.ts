@@ -9,7 +9,7 @@ export interface StorePurchase extends Omit<Purchase, 'id' | 'userId' | 'store'>
 }
 
 /**
- * Its methods reject with `invalid_purchase` for input that the store does not vouch for; any
+ * Its methods reject with `invalid_purchase` for input that the store does not confirm; any
  * other error means that the store is unavailable.
  */
 export interface PurchaseVerifier {

@@ -4,12 +4,13 @@ import { runWithUserLock } from '../accounts/accountQueries.js';
 import { users } from '../accounts/accountTables.js';
 import { getOnlyRow, type Database } from '../database/database.js';
 import { enqueueJob } from '../jobs/enqueueJob.js';
+import { MS_PER_DAY, MS_PER_HOUR } from '../units.js';
 import type { StorePurchase } from './purchaseVerifier.js';
 import { purchases, subscriptions, type Purchase, type Store } from './subscriptionTables.js';
 
 /** Bounds how late a refund or a cancellation is noticed without a notification. */
-const REFRESH_INTERVAL_MS = 24 * 60 * 60_000;
-const OVERDUE_REFRESH_INTERVAL_MS = 60 * 60_000;
+const REFRESH_INTERVAL_MS = MS_PER_DAY;
+const OVERDUE_REFRESH_INTERVAL_MS = MS_PER_HOUR;
 
 export function matchStorePurchase(store: Store, storePurchaseId: string): SQL | undefined {
     return and(eq(purchases.store, store), eq(purchases.storePurchaseId, storePurchaseId));

@@ -1,6 +1,6 @@
 import iconv from 'iconv-lite';
 import { describe, expect, it } from 'vitest';
-import { createRss } from '../../../test/feedFixtures.js';
+import { createRss } from '../../../test/fixtures/feedFixtures.js';
 import type { FeedDocument, FeedEntry } from './parsedFeed.js';
 import { parseFeed } from './parseFeed.js';
 

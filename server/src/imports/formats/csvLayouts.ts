@@ -26,7 +26,7 @@ const CSV_LAYOUTS: CsvLayout[] = [
         stateColumn: 'folder',
         archivedStates: ['archive'],
     },
-    // Readwise exports every feed entry that it ever showed, which would bury the inbox.
+    // Readwise exports every feed entry that it ever showed, so those are imported as archived.
     {
         format: 'readwise',
         dateColumn: 'saveddate',

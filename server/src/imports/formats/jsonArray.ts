@@ -1,7 +1,7 @@
 import { pipeline } from 'node:stream';
 import iconv from 'iconv-lite';
 import StreamArray from 'stream-json/streamers/StreamArray.js';
-import { BYTES_PER_MEGABYTE } from '../../storage/dataFiles.js';
+import { BYTES_PER_MEGABYTE } from '../../units.js';
 import type { ImportFile } from '../importFiles.js';
 
 const MAX_ELEMENT_LENGTH = 50 * BYTES_PER_MEGABYTE;

@@ -1,6 +1,6 @@
 import iconv from 'iconv-lite';
 import { describe, expect, it } from 'vitest';
-import { collectEntries } from '../../../test/importFixtures.js';
+import { collectEntries } from '../../../test/fixtures/importFixtures.js';
 import { readCsv } from './readCsv.js';
 
 const HEADER = 'title,url,time_added,tags,status\n';

@@ -8,13 +8,13 @@ import {
     type ExportedItem,
 } from '../../exports/exportFormat.js';
 import { ARTICLE_FORMAT_MARKER } from '../../extraction/extractionTasks.js';
+import { MAX_ITEM_FILE_BYTES } from '../../items/itemFiles.js';
 import { parseWebUrl } from '../../items/parseLink.js';
-import { BYTES_PER_MEGABYTE } from '../../storage/dataFiles.js';
+import { BYTES_PER_MEGABYTE } from '../../units.js';
 import { createFailedEntry, type ImportEntry } from '../importEntries.js';
 import { readFileBytes, type ImportFile, type ImportFiles } from '../importFiles.js';
 import { readJsonArray } from './jsonArray.js';
 
-const MAX_FILE_BYTES = 20 * BYTES_PER_MEGABYTE;
 /** The images of one article beyond this total are left out. */
 const MAX_IMAGE_TOTAL_BYTES = 50 * BYTES_PER_MEGABYTE;
 
@@ -45,7 +45,8 @@ async function convertItem(item: ExportedItem, files: ImportFiles): Promise<Impo
     const original = files.get(item.originalPath ?? '');
     const content = original ?? files.get(item.articlePath ?? '');
     if (!content && !url) return createFailedEntry('invalid_entry', item);
-    if (content && content.byteCount > MAX_FILE_BYTES) return createFailedEntry('too_large', item);
+    if (content && content.byteCount > MAX_ITEM_FILE_BYTES)
+        return createFailedEntry('too_large', item);
 
     return {
         kind: 'article',

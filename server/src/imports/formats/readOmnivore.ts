@@ -1,12 +1,10 @@
 import { z } from 'zod';
-import { BYTES_PER_MEGABYTE } from '../../storage/dataFiles.js';
+import { MAX_ITEM_FILE_BYTES } from '../../items/itemFiles.js';
 import { createFailedEntry, type ImportEntry } from '../importEntries.js';
 import { readFileBytes, type ImportFile, type ImportFiles } from '../importFiles.js';
 import { readJsonArray } from './jsonArray.js';
 import { createLinkEntry } from './linkEntry.js';
 import { parseSavedDate } from './savedDates.js';
-
-const MAX_CONTENT_BYTES = 20 * BYTES_PER_MEGABYTE;
 
 const omnivoreEntrySchema = z.object({
     slug: z.string().catch(''),
@@ -23,7 +21,7 @@ async function convertEntry(
     files: ImportFiles,
 ): Promise<ImportEntry> {
     const content = files.get(`content/${entry.slug}.html`);
-    const hasContent = content && content.byteCount <= MAX_CONTENT_BYTES;
+    const hasContent = content && content.byteCount <= MAX_ITEM_FILE_BYTES;
     return createLinkEntry({
         url: entry.url,
         title: entry.title,

@@ -1,6 +1,6 @@
 import iconv from 'iconv-lite';
 import { describe, expect, it } from 'vitest';
-import { collectEntries } from '../../../test/importFixtures.js';
+import { collectEntries } from '../../../test/fixtures/importFixtures.js';
 import { readOpml } from './readOpml.js';
 
 const FEED_URL = 'https://example.org/feed';

@@ -1,7 +1,7 @@
 import { EXPORT_DATA_PATHS } from '../../exports/exportFormat.js';
 import { decodeText } from '../../extraction/decodeText.js';
 import { ApiError } from '../../http/apiError.js';
-import { BYTES_PER_MEGABYTE } from '../../storage/dataFiles.js';
+import { BYTES_PER_MEGABYTE } from '../../units.js';
 import type { ImportEntry, ImportFormat, ImportReader } from '../importEntries.js';
 import { readFileHead, type ImportFile, type ImportFiles } from '../importFiles.js';
 import { findCsvHeader } from './csvLayouts.js';

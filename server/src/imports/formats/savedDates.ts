@@ -1,4 +1,5 @@
 import { strict as strictDateParser } from 'chrono-node';
+import { MS_PER_DAY, MS_PER_SECOND } from '../../units.js';
 
 export type DateOrder = 'dayFirst' | 'monthFirst';
 
@@ -7,7 +8,6 @@ const YEAR_LAST_PATTERN = /^(\d{1,2})([/.-]) ?(\d{1,2})\2 ?(\d{4}|\d{2})\b(.*)$/
 const GROUPED_NUMBER_PATTERN = /^\d{1,3}(?:[,.'’\s]\d{3}){2,}/;
 const MAX_DATE_LENGTH = 64;
 
-const MS_PER_DAY = 86_400_000;
 const SPREADSHEET_EPOCH_MS = Date.UTC(1899, 11, 30);
 const MIN_TIME_MS = Date.UTC(1990, 0);
 const MAX_TIME_MS = Date.UTC(2100, 0);
@@ -39,7 +39,7 @@ export function isAmbiguousDate(text: string): boolean {
 function listCandidateTimes(text: string, columnOrder?: DateOrder): number[] {
     const number = parseLocalizedNumber(text);
     if (!Number.isNaN(number))
-        return [number * 1000, number, SPREADSHEET_EPOCH_MS + number * MS_PER_DAY];
+        return [number * MS_PER_SECOND, number, SPREADSHEET_EPOCH_MS + number * MS_PER_DAY];
     if (ZONED_ISO_PATTERN.test(text)) return [Date.parse(text)];
 
     const isDayFirst = (getDateOrder(text) ?? columnOrder) === 'dayFirst';

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { Router } from 'express';
+import { addDays } from '../testClock.js';
+import { startTestSite } from '../testSite.js';
 import { startGoogleTokenMock } from './googleTokenMock.js';
-import { addDays } from './subscriptionFixtures.js';
-import { startTestSite } from './testSite.js';
 
 const PURCHASES_PATH = '/androidpublisher/v3/applications/app.inkfold/purchases';
 const SCOPE = 'https://www.googleapis.com/auth/androidpublisher';
@@ -24,7 +24,7 @@ export interface PlaySubscription {
 }
 
 interface GooglePlayMock {
-    variables: Record<string, string>;
+    environment: Record<string, string>;
     /** `fields` override those of an active monthly subscription with 30 days left. */
     createSubscription: (fields?: Partial<PlaySubscription>) => PlaySubscription;
 }
@@ -75,7 +75,7 @@ export async function startGooglePlayMock(): Promise<GooglePlayMock> {
     });
 
     return {
-        variables: {
+        environment: {
             GOOGLE_PLAY_PACKAGE_NAME: 'app.inkfold',
             GOOGLE_PLAY_SERVICE_ACCOUNT_FILE: keyFilePath,
             GOOGLE_PLAY_API_URL: site.serveHandler(Router().use(PURCHASES_PATH, router)),

@@ -2,11 +2,11 @@ import { generateKeyPairSync, randomUUID, type KeyObject } from 'node:crypto';
 import { Router, urlencoded } from 'express';
 import { jwtVerify, SignJWT, type JWTPayload } from 'jose';
 import type { Response } from 'supertest';
-import { createIdentityProviders } from '../src/auth/createIdentityProviders.js';
-import type { Environment } from '../src/config/environment.js';
-import { writeTemporaryFile } from './temporaryFiles.js';
-import type { TestServer } from './testServer.js';
-import { startTestSite } from './testSite.js';
+import { createIdentityProviders } from '../../src/auth/createIdentityProviders.js';
+import type { Environment } from '../../src/config/environment.js';
+import { writeTemporaryFile } from '../temporaryFiles.js';
+import type { TestServer } from '../testServer.js';
+import { startTestSite } from '../testSite.js';
 
 const APPLE_ISSUER = 'https://appleid.apple.com';
 const BUNDLE_ID = 'app.inkfold';

@@ -1,5 +1,7 @@
 import type { Logger } from 'pino';
-import { ApiError } from '../http/apiError.js';
+import { ApiError } from './http/apiError.js';
+
+export const EXTERNAL_SERVICE_TIMEOUT_MS = 10_000;
 
 /** Returns the client of an optional configuration group, which is null if the group is unset. */
 export function requireConfigured<Client>(client: Client | null, serviceName: string): Client {

@@ -8,11 +8,11 @@ import {
 } from '@apple/app-store-server-library';
 import { Router } from 'express';
 import { jwtVerify } from 'jose';
-import { readBearerToken } from '../src/auth/authenticateRequest.js';
+import { readBearerToken } from '../../src/auth/authenticateRequest.js';
+import { writeTemporaryFile } from '../temporaryFiles.js';
+import { addDays } from '../testClock.js';
+import { startTestSite } from '../testSite.js';
 import { createAppStoreSigner, type AppStoreSigner } from './appStoreSigner.js';
-import { addDays } from './subscriptionFixtures.js';
-import { writeTemporaryFile } from './temporaryFiles.js';
-import { startTestSite } from './testSite.js';
 
 const BUNDLE_ID = 'app.inkfold';
 const APP_ID = 1234567890;
@@ -26,7 +26,7 @@ export interface AppStoreSubscription {
 }
 
 interface AppStoreMock extends Pick<AppStoreSigner, 'signPayload'> {
-    variables: Record<string, string>;
+    environment: Record<string, string>;
     /** `transaction` overrides the fields of a monthly subscription with 30 days left. */
     createSubscription: (transaction?: JWSTransactionDecodedPayload) => AppStoreSubscription;
     signNotification: (subscription: AppStoreSubscription) => Promise<string>;
@@ -58,7 +58,7 @@ export async function startAppStoreMock(): Promise<AppStoreMock> {
         });
 
     return {
-        variables: {
+        environment: {
             APP_STORE_BUNDLE_ID: BUNDLE_ID,
             APP_STORE_APP_ID: String(APP_ID),
             APP_STORE_ISSUER_ID: ISSUER_ID,

@@ -11,8 +11,8 @@ import { json } from 'node:stream/consumers';
 import { SubjectAlternativeNameExtension, X509CertificateGenerator } from '@peculiar/x509';
 import { jwtVerify } from 'jose';
 import { afterAll } from 'vitest';
-import type { Environment } from '../src/config/environment.js';
-import { writeTemporaryFile } from './temporaryFiles.js';
+import type { Environment } from '../../src/config/environment.js';
+import { writeTemporaryFile } from '../temporaryFiles.js';
 
 const TEAM_ID = 'TEAM123456';
 const KEY_ID = 'KEY1234567';

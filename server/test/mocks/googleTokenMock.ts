@@ -1,8 +1,8 @@
 import { generateKeyPairSync, randomUUID } from 'node:crypto';
 import { Router, urlencoded, type Request } from 'express';
 import { jwtVerify } from 'jose';
-import { writeTemporaryFile } from './temporaryFiles.js';
-import type { TestSite } from './testSite.js';
+import { writeTemporaryFile } from '../temporaryFiles.js';
+import type { TestSite } from '../testSite.js';
 
 const CLIENT_EMAIL = 'server@inkfold-test.example';
 const GRANT_TYPE = 'urn:ietf:params:oauth:grant-type:jwt-bearer';

@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { json, raw, Router, type RequestHandler } from 'express';
 import { z } from 'zod';
-import { readBearerToken } from '../src/auth/authenticateRequest.js';
-import type { Environment } from '../src/config/environment.js';
-import type { TabletDocument } from '../src/devices/tabletClient.js';
-import type { TestSite } from './testSite.js';
+import { readBearerToken } from '../../src/auth/authenticateRequest.js';
+import type { Environment } from '../../src/config/environment.js';
+import type { TabletDocument } from '../../src/devices/tabletClient.js';
+import type { TestSite } from '../testSite.js';
 
 export const VALID_PAIRING_CODE = 'abcdefgh';
 
