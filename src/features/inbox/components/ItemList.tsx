@@ -1,6 +1,6 @@
 import { useNavigation, useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useCallback, useRef, type ReactElement } from 'react';
+import { useCallback, useEffect, useRef, type ReactElement } from 'react';
 
 import type { Item } from '@/api/generated/schema';
 import { useContentBottomInset } from '@/components/screen/ScreenBody';
@@ -10,8 +10,7 @@ import { ItemRow, type ListedItem } from '@/features/inbox/components/ItemRow';
 import { ItemMenuSheet } from '@/features/items/components/ItemMenuSheet';
 import { formatRelativeTime } from '@/i18n/formatters';
 
-/** Arrivals come into view at the top of the list, and leave a scrolled list where it is. */
-const SCROLL_ANCHORING = { autoscrollToTopThreshold: 48 };
+const MAX_TOP_OFFSET = 48;
 
 export interface ItemListProps {
     items: ListedItem[];
@@ -35,7 +34,14 @@ export function ItemList({
     const paddingBottom = useContentBottomInset();
     const refreshControl = useRefreshControl(onRefresh);
     const listRef = useRef<FlashListRef<ListedItem>>(null);
+    const isAtTopRef = useRef(true);
+    const firstItemId = items[0]?.id;
     useScrollToTop(listRef);
+
+    // FlashList keeps the visible rows still, which would hide an arrival above the first one.
+    useEffect(() => {
+        if (isAtTopRef.current) listRef.current?.scrollToTop();
+    }, [firstItemId]);
 
     const openItem = useCallback(
         ({ id }: Item) => navigation.navigate('Reader', { itemId: id }),
@@ -61,7 +67,10 @@ export function ItemList({
                 ListFooterComponent={footer}
                 ListEmptyComponent={emptyState}
                 contentContainerStyle={{ paddingBottom }}
-                maintainVisibleContentPosition={SCROLL_ANCHORING}
+                maintainVisibleContentPosition={{ autoscrollToTopThreshold: MAX_TOP_OFFSET }}
+                onScroll={({ nativeEvent }) => {
+                    isAtTopRef.current = nativeEvent.contentOffset.y <= MAX_TOP_OFFSET;
+                }}
                 refreshControl={refreshControl}
                 onEndReached={onEndReached}
                 onEndReachedThreshold={1}

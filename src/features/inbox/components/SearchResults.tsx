@@ -1,4 +1,3 @@
-import CloudOff from 'lucide-react-native/icons/cloud-off';
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,6 +8,7 @@ import { EmptyState } from '@/components/states/EmptyState';
 import { QueryState } from '@/components/states/QueryState';
 import { ItemList } from '@/features/inbox/components/ItemList';
 import { ItemListSkeleton } from '@/features/inbox/components/ItemListSkeleton';
+import { OfflineSearchResults } from '@/features/inbox/components/OfflineSearchResults';
 import { useSearchQuery } from '@/features/items/hooks/searchQueries';
 
 interface SearchResultsProps {
@@ -16,22 +16,11 @@ interface SearchResultsProps {
 }
 
 export function SearchResults({ searchText }: SearchResultsProps): ReactElement {
-    const { t } = useTranslation(['inbox', 'common']);
+    const { t } = useTranslation('inbox');
     const searchQuery = useSearchQuery(searchText);
     const isOnline = useIsOnline();
 
-    if (!isOnline && !searchQuery.data) {
-        return (
-            <ScrollBody>
-                <EmptyState
-                    icon={CloudOff}
-                    tone="neutral"
-                    title={t('common:offline.title')}
-                    message={t('search.offlineMessage')}
-                />
-            </ScrollBody>
-        );
-    }
+    if (!isOnline && !searchQuery.data) return <OfflineSearchResults searchText={searchText} />;
 
     if (searchQuery.data?.length === 0) {
         return (

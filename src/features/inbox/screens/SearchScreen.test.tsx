@@ -3,12 +3,14 @@ import { screen, userEvent } from '@testing-library/react-native';
 import type { SearchResult } from '@/api/generated/schema';
 import { createItem } from '@test/fixtures/item';
 import { createItemApi, type ItemApi } from '@test/fixtures/itemApi';
+import { findRow } from '@test/itemRows';
 import { renderApp } from '@test/renderApp';
 
 async function renderSearch(results: SearchResult[]): Promise<ItemApi> {
-    const api = createItemApi();
+    const api = createItemApi([createItem({ title: 'Tides' })]);
     api.setHandler('get', '/search', () => ({ items: results }));
     await renderApp({ api, route: { name: 'Search' } });
+    await screen.findByText('Tides', { includeHiddenElements: true });
     return api;
 }
 
@@ -39,12 +41,12 @@ describe('SearchScreen', () => {
         expect(api.getRequests('get', '/search').map(({ query }) => query.q)).toEqual(['tide']);
     });
 
-    it('says that search needs a connection when the server is unreachable', async () => {
+    it('searches the cached titles when the server is unreachable', async () => {
         const api = await renderSearch([]);
         api.setReachable(false);
 
         await typeSearchText('tide');
 
-        expect(await screen.findByText(/Search needs a connection/)).toBeOnTheScreen();
+        expect(await findRow('Tides')).toBeOnTheScreen();
     });
 });

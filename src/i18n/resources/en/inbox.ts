@@ -114,7 +114,7 @@ export const inbox = {
         },
         newsletters: {
             title: 'No newsletters',
-            message: 'Mail sent to your address shows up here.',
+            message: 'Subscribe with your address, or forward a newsletter to it.',
         },
         files: {
             title: 'No files',
@@ -155,7 +155,7 @@ export const inbox = {
         introMessage: 'Search titles, authors, sources and the full text, your archive included.',
         emptyTitle: 'No matches',
         emptyMessage: 'Check the spelling or try fewer words.',
-        offlineMessage: 'Search needs a connection. Your inbox is still here to read.',
+        offlineMessage: 'Searching the full text and your archive needs a connection.',
     },
     sourceItems: {
         emptyTitle: 'Nothing new',
