@@ -6,6 +6,7 @@ import type { AddKind } from '@/features/inbox/addKinds';
 import { FilterEmptyState } from '@/features/inbox/components/FilterEmptyState';
 import { PagedItemList } from '@/features/inbox/components/PagedItemList';
 import { PendingSaveList } from '@/features/inbox/components/PendingSaveList';
+import { NextIssueCard } from '@/features/issues/components/NextIssueCard';
 import type { ItemListQuery } from '@/features/items/hooks/itemListQueries';
 import type { PendingSave } from '@/features/offline/operations';
 import { usePendingOperations } from '@/features/offline/stores/operationStore';
@@ -35,7 +36,9 @@ export function InboxList({ filter, query, onAdd }: InboxListProps): ReactElemen
             header={
                 <>
                     {GENERAL_FILTERS.includes(filter) && (
-                        <Box paddingHorizontal="l" paddingVertical="xs"></Box>
+                        <Box paddingHorizontal="l" paddingVertical="xs">
+                            <NextIssueCard />
+                        </Box>
                     )}
                     <PendingSaveList saves={pendingSaves} />
                 </>
