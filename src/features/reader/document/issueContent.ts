@@ -1,4 +1,5 @@
 import type { IssueContent } from '@/api/generated/schema';
+import { parseCoverDate } from '@/features/issues/parseCoverDate';
 import { renderIssue } from '@/features/reader/document/issueMarkup';
 import { formatReadingTime } from '@/features/reader/document/itemContent';
 import type { Markup } from '@/features/reader/document/markup';
@@ -13,8 +14,7 @@ function formatArticleCount(count: number): string {
 
 export function renderIssueContent(issue: IssueContent): Markup {
     const issueNumber = issue.number;
-    // A date without a time parses as midnight UTC.
-    const date = formatDate(issue.date, 'short', 'UTC');
+    const date = formatDate(parseCoverDate(issue.date), 'short');
 
     return renderIssue({
         cover: {
