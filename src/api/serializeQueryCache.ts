@@ -3,6 +3,8 @@ import * as v from 'valibot';
 
 /** Android cannot read an AsyncStorage value above 2 MB, and a character takes up to 3 bytes. */
 export const MAX_CHARACTER_COUNT = 600_000;
+/** One large query, such as a list of thousands of feeds, must not displace the inbox. */
+export const MAX_QUERY_CHARACTER_COUNT = MAX_CHARACTER_COUNT / 2;
 const MAX_PAGE_COUNT = 3;
 
 type PersistedQuery = PersistedClient['clientState']['queries'][number];
@@ -22,7 +24,7 @@ export function serializeQueryCache(client: PersistedClient): string {
     let remainingCharacterCount = MAX_CHARACTER_COUNT;
     for (const query of candidates) {
         const characterCount = JSON.stringify(query).length;
-        if (characterCount > remainingCharacterCount) continue;
+        if (characterCount > Math.min(remainingCharacterCount, MAX_QUERY_CHARACTER_COUNT)) continue;
         queries.push(query);
         remainingCharacterCount -= characterCount;
     }
