@@ -1,16 +1,16 @@
 import { getDocumentAsync } from 'expo-document-picker';
 
 import type {
-    DownloadRequest,
     FileTransfer,
     PickedDocument,
+    SharedFile,
     UploadRequest,
     UploadResponse,
 } from '@/services/fileTransfer/fileTransfer';
 
 /** Uses the browser's file input, and its download in place of the share sheet. */
 export function createFakeFileTransfer(): FileTransfer {
-    return { pickDocument, uploadDocument, downloadAndShareFile };
+    return { pickDocument, uploadDocument, shareFile };
 }
 
 async function pickDocument(mimeTypes: string[]): Promise<PickedDocument | null> {
@@ -47,14 +47,12 @@ async function uploadDocument(upload: UploadRequest): Promise<UploadResponse> {
     });
 }
 
-async function downloadAndShareFile({ url, headers, fileName }: DownloadRequest): Promise<void> {
-    const response = await fetch(url, { headers });
-    if (!response.ok) {
-        throw new Error(`Download failed with status=${response.status} for url=${url}`);
-    }
+async function shareFile({ fileName, mimeType, chunks }: SharedFile): Promise<void> {
+    const parts: BlobPart[] = [];
+    for await (const chunk of chunks) parts.push(chunk);
 
     const link = document.createElement('a');
-    link.href = URL.createObjectURL(await response.blob());
+    link.href = URL.createObjectURL(new Blob(parts, { type: mimeType }));
     link.download = fileName;
     link.click();
     URL.revokeObjectURL(link.href);

@@ -22,7 +22,7 @@ export function createTestServices(overrides: Partial<Services> = {}): Services 
         fileTransfer: {
             pickDocument: jest.fn(),
             uploadDocument: jest.fn(),
-            downloadAndShareFile: jest.fn(),
+            shareFile: jest.fn(),
         },
         network: createTestNetwork(),
         providerSignIn: createFakeProviderSignIn(),

@@ -18,10 +18,7 @@ interface ApiResult {
 let client: ApiClient | null = null;
 
 export function configureApi(apiUrl: string): void {
-    client = createClient<paths>({
-        baseUrl: apiUrl,
-        fetch: (request) => sendRequest(request, (headers) => fetchWithTimeout(request, headers)),
-    });
+    client = createClient<paths>({ baseUrl: apiUrl, fetch: fetchWithSession });
 }
 
 /** Returns the typed client, inside or outside React. It sends the current session's token. */
@@ -39,6 +36,18 @@ export async function unwrapResponse<Result extends ApiResult>(
     return data;
 }
 
+/** Sends a request without the typed client. Returns its unread response, or throws `ApiError`. */
+export async function fetchResponse(request: Request): Promise<Response> {
+    const response = await fetchWithSession(request);
+    if (!response.ok) throw new ApiError(response.status, await response.json().catch(() => null));
+    return response;
+}
+
+function fetchWithSession(request: Request): Promise<Response> {
+    return sendRequest(request, (headers) => fetchWithTimeout(request, headers));
+}
+
+/** The timeout ends when the headers arrive, so a long download can finish. */
 async function fetchWithTimeout(
     request: Request,
     headers: Record<string, string>,

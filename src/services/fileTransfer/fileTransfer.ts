@@ -19,11 +19,11 @@ export interface UploadResponse {
     body: string;
 }
 
-export interface DownloadRequest {
-    url: string;
-    headers: Record<string, string>;
+export interface SharedFile {
     fileName: string;
     mimeType: string;
+    /** Streamed, because a library export can exceed the available memory. */
+    chunks: AsyncIterable<Uint8Array<ArrayBuffer>>;
 }
 
 export interface FileTransfer {
@@ -31,6 +31,6 @@ export interface FileTransfer {
     pickDocument(mimeTypes: string[]): Promise<PickedDocument | null>;
     /** Posts the document as the multipart field `file`. Rejects only if no response arrives. */
     uploadDocument(request: UploadRequest): Promise<UploadResponse>;
-    /** Downloads the file and opens the system share sheet for it. */
-    downloadAndShareFile(request: DownloadRequest): Promise<void>;
+    /** Writes the file and opens the system share sheet for it. */
+    shareFile(file: SharedFile): Promise<void>;
 }

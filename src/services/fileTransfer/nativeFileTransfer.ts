@@ -1,16 +1,25 @@
+import { randomUUID } from 'expo-crypto';
 import { getDocumentAsync } from 'expo-document-picker';
-import { Directory, File, Paths, UploadType } from 'expo-file-system';
+import { Directory, File, FileMode, Paths, UploadType } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
 import type { FileTransfer } from '@/services/fileTransfer/fileTransfer';
 
 const RESERVED_FILE_NAME_CHARACTERS = /[\\/:*?"<>|]/g;
 
-/** Returns a path in `directoryName`, deleting the previous transfer's file to bound disk use. */
-function prepareTemporaryFile(directoryName: string, fileName: string): File {
-    const directory = new Directory(Paths.cache, directoryName);
-    if (directory.exists) directory.delete();
-    directory.create();
+let hasDeletedOldTransfers = false;
+
+/**
+ * Returns a path in a new directory, so that concurrent transfers do not collide. Another app may
+ * still be reading a shared file, so files are deleted by the first transfer of the next launch.
+ */
+function prepareTemporaryFile(fileName: string): File {
+    const transfersDirectory = new Directory(Paths.cache, 'transfers');
+    if (!hasDeletedOldTransfers && transfersDirectory.exists) transfersDirectory.delete();
+    hasDeletedOldTransfers = true;
+
+    const directory = new Directory(transfersDirectory, randomUUID());
+    directory.create({ intermediates: true });
     return new File(directory, fileName.replace(RESERVED_FILE_NAME_CHARACTERS, '-'));
 }
 
@@ -21,7 +30,7 @@ export const nativeFileTransfer: FileTransfer = {
         if (!asset) return null;
 
         // The picker's copy has a random name, and an upload sends the name on disk.
-        const file = prepareTemporaryFile('uploads', asset.name);
+        const file = prepareTemporaryFile(asset.name);
         await new File(asset.uri).move(file);
 
         return { uri: file.uri, name: asset.name, sizeBytes: file.size, mimeType: asset.mimeType };
@@ -40,9 +49,15 @@ export const nativeFileTransfer: FileTransfer = {
         });
     },
 
-    async downloadAndShareFile({ url, headers, fileName, mimeType }) {
-        const destination = prepareTemporaryFile('downloads', fileName);
-        const file = await File.downloadFileAsync(url, destination, { headers });
+    async shareFile({ fileName, mimeType, chunks }) {
+        const file = prepareTemporaryFile(fileName);
+        file.create();
+        const handle = file.open(FileMode.WriteOnly);
+        try {
+            for await (const chunk of chunks) handle.writeBytes(chunk);
+        } finally {
+            handle.close();
+        }
         await shareAsync(file.uri, { mimeType, dialogTitle: fileName });
     },
 };
