@@ -81,8 +81,8 @@ export const sources = {
     },
     sourceMenu: {
         open: 'Options for {{title}}',
-        move: 'Move to folder',
         rename: 'Rename',
+        renameTitle: 'Rename source',
         mute: 'Mute',
         muteDescription: 'New articles go straight to the archive',
         unmute: 'Unmute',
@@ -90,7 +90,6 @@ export const sources = {
         visitSite: 'Visit website',
         unsubscribeOnSite: 'Opens the publisher’s page',
     },
-    rename: { title: 'Rename source', label: 'Name' },
     move: { title: 'Move to folder', success: 'Moved to {{name}}' },
     removal: {
         unfollow: {
@@ -127,5 +126,5 @@ export const sources = {
         empty: 'Nothing here yet',
         moveSources: 'Move sources',
     },
-    nameRequired: 'Enter a name.',
+    name: { folder: 'Folder name', source: 'Source name', required: 'Enter a name.' },
 } as const;

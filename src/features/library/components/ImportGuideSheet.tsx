@@ -1,0 +1,52 @@
+import { useRef, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { ImportFormat } from '@/api/generated/schema';
+import { Row } from '@/components/Row';
+import { RowGroup } from '@/components/RowGroup';
+import { BottomSheet } from '@/components/sheets/BottomSheet';
+import type { SheetProps } from '@/components/sheets/useSheet';
+import { Text } from '@/components/Text';
+import { ChooseFileButton } from '@/features/library/components/ChooseFileButton';
+
+interface ImportGuideSheetProps extends SheetProps {
+    format: ImportFormat;
+    /** Runs once the sheet has closed, when iOS can present the picker. */
+    onChooseFile: () => void;
+}
+
+export function ImportGuideSheet({
+    format,
+    onChooseFile,
+    ...sheetProps
+}: ImportGuideSheetProps): ReactElement {
+    const { t } = useTranslation('library');
+    const isPickerRequested = useRef(false);
+    const steps: readonly string[] = t(`guides.${format}.steps`, { returnObjects: true });
+
+    function requestPicker(): void {
+        isPickerRequested.current = true;
+        sheetProps.onClose();
+    }
+
+    function openRequestedPicker(): void {
+        if (isPickerRequested.current) onChooseFile();
+        isPickerRequested.current = false;
+    }
+
+    return (
+        <BottomSheet
+            {...sheetProps}
+            title={t(`guides.${format}.title`)}
+            onClosed={openRequestedPicker}
+        >
+            <RowGroup>
+                {steps.map((step, index) => (
+                    <Row key={step} tile={index + 1} title={step} />
+                ))}
+            </RowGroup>
+            <Text variant="metadata">{t(`guides.${format}.note`)}</Text>
+            <ChooseFileButton onPress={requestPicker} />
+        </BottomSheet>
+    );
+}

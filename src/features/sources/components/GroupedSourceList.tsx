@@ -1,0 +1,114 @@
+import { useScrollToTop } from '@react-navigation/native';
+import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { useMemo, useRef, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Folder, Source } from '@/api/generated/schema';
+import { useContentBottomInset } from '@/components/screen/ScreenBody';
+import { useRefreshControl } from '@/components/screen/useRefreshControl';
+import { EmptyState } from '@/components/states/EmptyState';
+import { CardSegment } from '@/features/sources/components/CardSegment';
+import { EmptyFolderCard } from '@/features/sources/components/EmptyFolderCard';
+import { FolderHeader } from '@/features/sources/components/FolderHeader';
+import { SourceRow } from '@/features/sources/components/SourceRow';
+import { SourceSearchField } from '@/features/sources/components/SourceSearchField';
+import {
+    createSourceListEntries,
+    type SourceListEntry,
+} from '@/features/sources/sourceListEntries';
+import { useAppTheme } from '@/theme/theme';
+
+const MIN_SEARCHABLE_SOURCE_COUNT = 20;
+
+interface GroupedSourceListProps {
+    sources: Source[];
+    folders: Folder[];
+    isEditing: boolean;
+    onStartEditing: () => void;
+    onOpenSourceMenu: (source: Source) => void;
+    onOpenFolderMenu: (folder: Folder) => void;
+    onRefresh: () => Promise<unknown>;
+}
+
+export function GroupedSourceList({
+    sources,
+    folders,
+    isEditing,
+    onStartEditing,
+    onOpenSourceMenu,
+    onOpenFolderMenu,
+    onRefresh,
+}: GroupedSourceListProps): ReactElement {
+    const { t } = useTranslation('sources');
+    const { spacing } = useAppTheme();
+    const paddingBottom = useContentBottomInset();
+    const refreshControl = useRefreshControl(onRefresh);
+    const listRef = useRef<FlashListRef<SourceListEntry>>(null);
+    const [searchText, setSearchText] = useState('');
+    const entries = useMemo(
+        () => createSourceListEntries(sources, folders, searchText),
+        [sources, folders, searchText],
+    );
+    const hasSearchField = sources.length >= MIN_SEARCHABLE_SOURCE_COUNT || searchText !== '';
+    const canStartEditing = sources.length > 0 && !isEditing;
+
+    useScrollToTop(listRef);
+
+    function changeSearchText(text: string): void {
+        setSearchText(text);
+        listRef.current?.scrollToTop();
+    }
+
+    function renderEntry({ item: entry }: ListRenderItemInfo<SourceListEntry>): ReactElement {
+        switch (entry.type) {
+            case 'header':
+                return <FolderHeader folder={entry.folder} onOpenMenu={onOpenFolderMenu} />;
+            case 'emptyFolder':
+                return (
+                    <EmptyFolderCard
+                        onStartEditing={canStartEditing ? onStartEditing : undefined}
+                    />
+                );
+            case 'source':
+                return (
+                    <CardSegment isFirst={entry.isFirst} isLast={entry.isLast}>
+                        <SourceRow
+                            source={entry.source}
+                            isEditing={isEditing}
+                            onOpenMenu={onOpenSourceMenu}
+                        />
+                    </CardSegment>
+                );
+        }
+    }
+
+    return (
+        <>
+            {hasSearchField && (
+                <SourceSearchField text={searchText} onChangeText={changeSearchText} />
+            )}
+            <FlashList
+                ref={listRef}
+                data={entries}
+                renderItem={renderEntry}
+                keyExtractor={({ key }) => key}
+                getItemType={({ type }) => type}
+                // Otherwise the viewport follows a source that moves to another folder.
+                maintainVisibleContentPosition={{ disabled: true }}
+                ListEmptyComponent={
+                    <EmptyState
+                        icon={SearchX}
+                        tone="neutral"
+                        title={t('search.emptyTitle')}
+                        message={t('search.emptyMessage')}
+                    />
+                }
+                keyboardShouldPersistTaps="handled"
+                keyboardDismissMode="on-drag"
+                refreshControl={refreshControl}
+                contentContainerStyle={{ paddingHorizontal: spacing.l, paddingBottom }}
+            />
+        </>
+    );
+}

@@ -1,0 +1,43 @@
+import type { Source } from '@/api/generated/schema';
+import { formatDate, formatRelativeTime, joinMetadata } from '@/i18n/formatters';
+import { i18n } from '@/i18n/i18n';
+
+/** Returns the first letter or digit of `title`, or undefined if it has none. */
+export function getInitial(title: string): string | undefined {
+    return /[\p{L}\p{N}]/u.exec(title)?.[0].toUpperCase();
+}
+
+/** Returns the line below a source's title. */
+export function getStatusText(source: Source): string {
+    if (source.isFlagged) return getFailureText(source);
+    if (source.muted) return i18n.t('sources:status.muted');
+    if (source.kind === 'newsletter') return i18n.t('sources:status.newsletter');
+    if (!source.lastFetchedAt) return i18n.t('sources:status.waiting');
+    return i18n.t('sources:status.updated', { time: formatTimeInSentence(source.lastFetchedAt) });
+}
+
+function getFailureText({ failureCause, failingSince }: Source): string {
+    const cause = i18n.t(`sources:failures.${failureCause ?? 'unreachable'}`);
+    if (!failingSince) return cause;
+    return i18n.t('sources:status.failing', { cause, time: formatDate(failingSince, 'short') });
+}
+
+/** Weekdays and months keep their capital inside a sentence; "Just now" and "Yesterday" do not. */
+function formatTimeInSentence(date: string): string {
+    const time = formatRelativeTime(date);
+    const isAdverb = time === i18n.t('time.justNow') || time === i18n.t('time.yesterday');
+    return isAdverb ? time.toLowerCase() : time;
+}
+
+/** Returns for example "5 feeds · 2 newsletters". */
+export function formatSourceCounts(sources: Source[]): string {
+    if (sources.length === 0) return i18n.t('sources:sources.noSources');
+
+    const newsletterCount = sources.filter(({ kind }) => kind === 'newsletter').length;
+    const feedCount = sources.length - newsletterCount;
+    return joinMetadata([
+        feedCount > 0 && i18n.t('sources:sources.feedCount', { count: feedCount }),
+        newsletterCount > 0 &&
+            i18n.t('sources:sources.newsletterCount', { count: newsletterCount }),
+    ]);
+}
