@@ -1,10 +1,72 @@
-import type { ReactElement } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import KeyRound from 'lucide-react-native/icons/key-round';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { getErrorMessage } from '@/api/getErrorMessage';
+import { Button } from '@/components/Button';
+import { ScrollBody } from '@/components/screen/ScrollBody';
 import { StackScreen } from '@/components/screen/StackScreen';
+import { TextField } from '@/components/TextField';
+import { showToast } from '@/components/toast/showToast';
+import { InstructionList } from '@/features/devices/components/InstructionList';
+import { SetupHeading } from '@/features/devices/components/SetupHeading';
+import { useLinkDeviceMutation } from '@/features/devices/hooks/deviceQueries';
+import { REMARKABLE_PAIRING_URL } from '@/features/devices/vendorUrls';
 
 export function LinkTabletScreen(): ReactElement {
     const { t } = useTranslation('devices');
+    const navigation = useNavigation();
+    const linkMutation = useLinkDeviceMutation();
+    const [code, setCode] = useState('');
 
-    return <StackScreen title={t('linkTablet.title')} />;
+    function changeCode(nextCode: string): void {
+        if (linkMutation.isError) linkMutation.reset();
+        setCode(nextCode);
+    }
+
+    function confirmLink(): void {
+        showToast({ message: t('linkTablet.linked'), tone: 'success' });
+        navigation.goBack();
+    }
+
+    function submitCode(): void {
+        // A code works once, so a second request would report a failure after a successful link.
+        if (linkMutation.isPending) return;
+        linkMutation.mutate({ kind: 'tablet', code }, { onSuccess: confirmLink });
+    }
+
+    return (
+        <StackScreen
+            title={t('linkTablet.title')}
+            footer={
+                <Button
+                    label={t('linkTablet.submit')}
+                    isLoading={linkMutation.isPending}
+                    onPress={submitCode}
+                />
+            }
+        >
+            <ScrollBody>
+                <SetupHeading title={t('linkTablet.heading')} message={t('linkTablet.message')} />
+                <TextField
+                    label={t('linkTablet.codeLabel')}
+                    icon={KeyRound}
+                    placeholder={t('linkTablet.codePlaceholder')}
+                    errorMessage={linkMutation.error && getErrorMessage(linkMutation.error)}
+                    value={code}
+                    onChangeText={changeCode}
+                    autoComplete="off"
+                    autoCapitalize="none"
+                    autoCorrect={false}
+                    enterKeyHint="done"
+                    onSubmitEditing={submitCode}
+                />
+                <InstructionList
+                    {...t('linkTablet.instructions', { returnObjects: true })}
+                    url={REMARKABLE_PAIRING_URL}
+                />
+            </ScrollBody>
+        </StackScreen>
+    );
 }

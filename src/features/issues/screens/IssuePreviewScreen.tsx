@@ -1,10 +1,47 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { IssuePreview } from '@/api/generated/schema';
+import { Box } from '@/components/Box';
+import { ScrollBody } from '@/components/screen/ScrollBody';
 import { StackScreen } from '@/components/screen/StackScreen';
+import { QueryState } from '@/components/states/QueryState';
+import { EmptyQueue } from '@/features/issues/components/EmptyQueue';
+import { OmittedItemList } from '@/features/issues/components/OmittedItemList';
+import { PreviewContents } from '@/features/issues/components/PreviewContents';
+import { PreviewCover } from '@/features/issues/components/PreviewCover';
+import { useIssuePreviewQuery } from '@/features/issues/hooks/issuePreviewQueries';
+
+const COVER_WIDTH = 208;
 
 export function IssuePreviewScreen(): ReactElement {
     const { t } = useTranslation('issues');
+    const previewQuery = useIssuePreviewQuery();
 
-    return <StackScreen title={t('issuePreview.title')} />;
+    return (
+        <StackScreen title={t('issuePreview.title')}>
+            <QueryState query={previewQuery}>
+                {(preview) => (
+                    <ScrollBody onRefresh={previewQuery.refetch}>
+                        {renderPreview(preview)}
+                    </ScrollBody>
+                )}
+            </QueryState>
+        </StackScreen>
+    );
+}
+
+function renderPreview(preview: IssuePreview): ReactElement {
+    const hasOmittedItems = preview.omittedItems.length > 0;
+    if (preview.itemCount === 0 && !hasOmittedItems) return <EmptyQueue />;
+
+    return (
+        <>
+            <Box alignItems="center" paddingVertical="s">
+                <PreviewCover preview={preview} width={COVER_WIDTH} />
+            </Box>
+            <PreviewContents preview={preview} />
+            {hasOmittedItems && <OmittedItemList items={preview.omittedItems} />}
+        </>
+    );
 }

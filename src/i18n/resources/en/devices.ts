@@ -1,6 +1,155 @@
 export const devices = {
-    devices: { title: 'Devices' },
-    linkMailIn: { title: 'Link your Kindle' },
-    linkTablet: { title: 'Link your reMarkable' },
-    linkCatalog: { title: 'Other e-readers' },
+    devices: {
+        title: 'Devices',
+        emptyTitle: 'Where do you read?',
+        emptyMessage: 'Link your e-reader once, and every issue finds its way there.',
+        link: 'Link an e-reader',
+        openPageFailed: 'Couldn’t open your browser. Go to {{url}}',
+    },
+    kinds: {
+        mailin: {
+            title: 'Kindle',
+            description: 'Or any e-reader with an e-mail address',
+            error: '{{address}} was refused',
+            relink: 'Change address',
+        },
+        tablet: {
+            title: 'reMarkable',
+            description: 'PDFs with a margin for notes',
+            error: 'No longer linked to Inkfold',
+            relink: 'Link again',
+        },
+    },
+    statuses: { linked: 'Linked', error: 'Error' },
+    deviceMenu: {
+        sendTestPage: 'Send a test page',
+        sendingTestPage: 'Sending a test page…',
+        testPageSent: 'A test page is on its way to your {{name}}',
+        copySender: 'Copy the sender to approve',
+    },
+    unlink: {
+        title: 'Unlink your {{name}}?',
+        message: 'New issues won’t be sent to it. The ones already on it stay there.',
+        confirm: 'Unlink',
+    },
+    linkMailIn: { title: 'Link your {{name}}', step: 'Step {{number}} of {{total}}' },
+    address: {
+        title: 'What’s its address?',
+        message: 'Every Kindle has an e-mail address of its own. Your issues will be sent there.',
+        label: 'E-reader’s address',
+        placeholder: 'name@kindle.com',
+        hint: 'A PocketBook’s or another e-reader’s address works too.',
+        submit: 'Continue',
+        instructions: {
+            label: 'Find it on Amazon’s website',
+            steps: [
+                { title: 'Open Content & Devices', subtitle: 'Then choose Devices' },
+                { title: 'Select your Kindle', subtitle: 'Its address ends in @kindle.com' },
+            ],
+        },
+    },
+    approval: {
+        message: 'Your {{name}} only accepts mail from senders you approve. Add this one:',
+        senderAddress: 'sender address',
+        recipient: 'Sending to {{address}}',
+        changeAddress: 'Change',
+        skip: 'Skip the test',
+        amazon: {
+            title: 'Let Amazon know it’s us',
+            instructions: {
+                label: 'On Amazon’s website',
+                steps: [
+                    { title: 'Open Content & Devices', subtitle: 'Then choose Preferences' },
+                    {
+                        title: 'Personal Document Settings',
+                        subtitle: 'Find the approved e-mail list',
+                    },
+                    { title: 'Add the address above' },
+                ],
+            },
+        },
+        other: {
+            title: 'Let it know it’s us',
+            instructions: {
+                label: 'In your e-reader’s account',
+                steps: [
+                    {
+                        title: 'Open its e-mail settings',
+                        subtitle: 'Find the list of trusted senders',
+                    },
+                    { title: 'Add the address above' },
+                ],
+            },
+        },
+    },
+    confirmation: {
+        title: 'Check your {{name}}',
+        message: 'A test page is on its way to {{address}}. It usually takes a few minutes.',
+        tips: {
+            label: 'If it doesn’t arrive',
+            network: { title: 'Connect it to Wi-Fi', subtitle: 'Then sync its library' },
+            verification: {
+                title: 'Look in your own e-mail',
+                subtitle: 'You may be asked to confirm the delivery',
+            },
+            approval: { title: 'Check both addresses', subtitle: 'Then send another test page' },
+        },
+    },
+    linkTablet: {
+        title: 'Link your reMarkable',
+        heading: 'One code, just once',
+        message: 'Enter a code from reMarkable’s website, and every issue will appear in My files.',
+        codeLabel: 'One-time code',
+        codePlaceholder: '8 letters',
+        submit: 'Link reMarkable',
+        linked: 'Your reMarkable is linked',
+        instructions: {
+            label: 'Get your code',
+            steps: [
+                { title: 'Open my.remarkable.com', subtitle: 'Sign in with your tablet’s account' },
+                { title: 'Copy the code it shows', subtitle: 'It works for a few minutes' },
+                { title: 'Enter it above' },
+            ],
+        },
+    },
+    catalog: {
+        title: 'KOReader',
+        description: 'On Kobo, Boox and PocketBook',
+        on: 'On',
+        unused: 'Not opened yet',
+        lastUsed: 'Last opened {{date}}',
+    },
+    linkCatalog: {
+        title: 'Other e-readers',
+        heading: 'Your issues in KOReader',
+        message:
+            'Add Inkfold as an OPDS catalogue on your Kobo, Boox or PocketBook, and download any issue there. Its password opens your issues and nothing else.',
+        create: 'Create a password',
+        instructions: {
+            label: 'In KOReader',
+            steps: [
+                { title: 'Open OPDS catalog', subtitle: 'In the file browser’s search menu' },
+                { title: 'Add a catalog', subtitle: 'Name it Inkfold and enter the details above' },
+                { title: 'Tap an issue to download it' },
+            ],
+        },
+    },
+    catalogLogin: {
+        url: 'Catalogue address',
+        username: 'Username',
+        password: 'Password',
+        passwordShownOnce: 'Enter it now: it’s shown only this once.',
+        passwordHidden: 'It was shown only once. If you’ve lost it, replace it below.',
+    },
+    replacePassword: {
+        title: 'Replace the password?',
+        message: 'The old one stops working, so you’ll need to enter the new one on each e-reader.',
+        confirmLabel: 'Replace password',
+    },
+    revokePassword: {
+        title: 'Revoke access?',
+        message:
+            'Your e-readers won’t be able to open the catalogue. Issues already on them stay there.',
+        confirmLabel: 'Revoke access',
+    },
 } as const;

@@ -41,7 +41,6 @@ export const issues = {
     },
     targets: {
         title: 'Where should it go?',
-        tabletFormat: 'PDF, with a margin for notes',
         app: 'In the app only',
         appDescription: 'Read it here, or share the file',
         linkDevice: 'Link an e-reader',
@@ -56,7 +55,7 @@ export const issues = {
         emptyTitle: 'No issues yet',
         emptyMessage: 'Every issue you build is kept here, to read, share or send again.',
         emptyAction: 'Start your first issue',
-        building: 'Typesetting…',
+        building: 'Typesetting your issue…',
         buildFailed: 'This issue couldn’t be built. Its articles are back where they were.',
         openQueue: 'See queue',
         nextPageFailed: 'Couldn’t load older issues.',
@@ -66,6 +65,7 @@ export const issues = {
         open: 'More options for {{title}}',
         send: 'Send to {{name}}',
         sendAgain: 'Send again to {{name}}',
+        resent: 'Sending {{title}} to your {{name}}',
         share: { epub: 'Share EPUB', pdf: 'Share PDF' },
         preparingFile: 'Getting the file ready…',
         returnItems: 'Return articles to inbox',
@@ -89,7 +89,6 @@ export const issues = {
         tablet_unavailable: 'reMarkable’s cloud didn’t answer.',
         mail_unavailable: 'The e-mail to your {{name}} couldn’t be sent.',
         too_large: 'This issue is too large for your {{name}}. Try one with fewer articles.',
-        build_failed: 'This issue couldn’t be built.',
         internal_error: 'Something went wrong on our side while sending to your {{name}}.',
     },
     remedies: {

@@ -14,8 +14,11 @@ export const schedule = {
     status: {
         label: 'Send automatically',
         nextRun: 'Next: {{runTime}}',
-        unsaved: 'Save to see when the next one goes out',
+        unsaved: 'Save to set the next issue',
         off: 'Off',
+        paused: 'Paused',
+        planEnded: 'Your plan has ended, so no issue is being sent.',
+        renew: 'Renew',
         noDevice: 'No e-reader is linked, so issues will wait for you in the app.',
         linkDevice: 'Link one',
     },
@@ -39,7 +42,7 @@ export const schedule = {
         emptyHint: 'With nothing selected, issues hold only what you queue.',
     },
     lastRun: {
-        label: 'Last time',
+        time: 'Last: {{runTime}}',
         issue_created: 'Issue {{number}} was built',
         nothing_to_send: 'Skipped: nothing to send',
         subscription_required: 'Skipped: your plan had ended',

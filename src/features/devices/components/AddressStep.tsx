@@ -1,0 +1,74 @@
+import Mail from 'lucide-react-native/icons/mail';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Device } from '@/api/generated/schema';
+import { getErrorMessage } from '@/api/getErrorMessage';
+import { Button } from '@/components/Button';
+import { TextField } from '@/components/TextField';
+import { InstructionList } from '@/features/devices/components/InstructionList';
+import { MailInStep } from '@/features/devices/components/MailInStep';
+import { useDevicesQuery, useLinkDeviceMutation } from '@/features/devices/hooks/deviceQueries';
+import { AMAZON_DEVICES_URL } from '@/features/devices/vendorUrls';
+
+interface AddressStepProps {
+    onLinked: (device: Device) => void;
+}
+
+export function AddressStep({ onLinked }: AddressStepProps): ReactElement {
+    const { t } = useTranslation('devices');
+    const linkedDevice = useDevicesQuery().data?.devices.find(({ kind }) => kind === 'mailin');
+    const linkMutation = useLinkDeviceMutation();
+    const [typedAddress, setTypedAddress] = useState<string | null>(null);
+    const address = typedAddress ?? linkedDevice?.address ?? '';
+
+    function changeAddress(nextAddress: string): void {
+        if (linkMutation.isError) linkMutation.reset();
+        setTypedAddress(nextAddress);
+    }
+
+    function submitAddress(): void {
+        if (linkMutation.isPending) return;
+        linkMutation.mutate(
+            { kind: 'mailin', address },
+            { onSuccess: (device) => onLinked(device) },
+        );
+    }
+
+    return (
+        <MailInStep
+            stepName="address"
+            deviceName={linkedDevice?.name ?? 'Kindle'}
+            title={t('address.title')}
+            message={t('address.message')}
+            footer={
+                <Button
+                    label={t('address.submit')}
+                    isLoading={linkMutation.isPending}
+                    onPress={submitAddress}
+                />
+            }
+        >
+            <TextField
+                label={t('address.label')}
+                icon={Mail}
+                placeholder={t('address.placeholder')}
+                hint={t('address.hint')}
+                errorMessage={linkMutation.error && getErrorMessage(linkMutation.error)}
+                value={address}
+                onChangeText={changeAddress}
+                inputMode="email"
+                // Autofill would offer the user's own address, not the device's.
+                autoComplete="off"
+                autoCapitalize="none"
+                autoCorrect={false}
+                enterKeyHint="next"
+                onSubmitEditing={submitAddress}
+            />
+            <InstructionList
+                {...t('address.instructions', { returnObjects: true })}
+                url={AMAZON_DEVICES_URL}
+            />
+        </MailInStep>
+    );
+}

@@ -1,0 +1,40 @@
+import ExternalLink from 'lucide-react-native/icons/external-link';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Linking } from 'react-native';
+
+import { Icon } from '@/components/Icon';
+import { Row } from '@/components/Row';
+import { RowGroup } from '@/components/RowGroup';
+import { showToast } from '@/components/toast/showToast';
+
+interface InstructionListProps {
+    label: string;
+    steps: readonly { title: string; subtitle?: string }[];
+    /** The web page that pressing the first step opens. */
+    url?: string;
+}
+
+/** Numbered steps that the user follows outside the app. */
+export function InstructionList({ label, steps, url }: InstructionListProps): ReactElement {
+    const { t } = useTranslation('devices');
+
+    function openWebPage(pageUrl: string): void {
+        Linking.openURL(pageUrl).catch(() =>
+            showToast({ message: t('devices.openPageFailed', { url: pageUrl }), tone: 'error' }),
+        );
+    }
+
+    const linkProps = url && {
+        onPress: () => openWebPage(url),
+        trailing: <Icon icon={ExternalLink} size={18} />,
+    };
+
+    return (
+        <RowGroup label={label}>
+            {steps.map((step, index) => (
+                <Row key={step.title} {...step} tile={index + 1} {...(index === 0 && linkProps)} />
+            ))}
+        </RowGroup>
+    );
+}

@@ -1,0 +1,26 @@
+import type { ReactElement } from 'react';
+
+import { Box } from '@/components/Box';
+import { Text } from '@/components/Text';
+import { useAnnouncement } from '@/components/useAnnouncement';
+
+interface SetupHeadingProps {
+    /** Shown above the title. */
+    label?: string;
+    title: string;
+    message: string;
+}
+
+export function SetupHeading({ label, title, message }: SetupHeadingProps): ReactElement {
+    useAnnouncement(title);
+
+    return (
+        <Box gap="s" marginTop="s">
+            {label ? <Text variant="sectionLabel">{label}</Text> : null}
+            <Text role="heading" variant="headline">
+                {title}
+            </Text>
+            <Text color="onSurfaceVariant">{message}</Text>
+        </Box>
+    );
+}

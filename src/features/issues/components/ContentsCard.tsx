@@ -1,0 +1,98 @@
+import { useNavigation } from '@react-navigation/native';
+import { LinearGradient } from 'expo-linear-gradient';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
+
+import type { IssuePreview } from '@/api/generated/schema';
+import { Box } from '@/components/Box';
+import { Text } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
+import { PreviewCover } from '@/features/issues/components/PreviewCover';
+import { formatMinutes } from '@/i18n/formatters';
+import { useAppTheme } from '@/theme/theme';
+
+/** The height at the default text size, for the skeleton. */
+export const CONTENTS_CARD_HEIGHT = 190;
+
+const MAX_SECTION_COUNT = 3;
+const MAX_COVER_WIDTH = 116;
+const COVER_WIDTH_RATIO = 0.3;
+
+interface ContentsCardProps {
+    preview: IssuePreview;
+}
+
+export function ContentsCard({ preview }: ContentsCardProps): ReactElement {
+    const { t } = useTranslation('issues');
+    const navigation = useNavigation();
+    const { colors, spacing, borderRadii } = useAppTheme();
+    const coverWidth = Math.min(MAX_COVER_WIDTH, useWindowDimensions().width * COVER_WIDTH_RATIO);
+    const { sections, title } = preview;
+    const hiddenSectionCount = sections.length - MAX_SECTION_COUNT;
+
+    return (
+        <Touchable
+            role="button"
+            aria-label={t('contents.previewLabel', { title })}
+            onPress={() => navigation.navigate('IssuePreview')}
+        >
+            <LinearGradient
+                colors={[colors.surfaceVariant, colors.outline]}
+                start={{ x: 0, y: 0 }}
+                end={{ x: 1, y: 1 }}
+                style={{
+                    flexDirection: 'row',
+                    alignItems: 'center',
+                    gap: spacing.l,
+                    padding: spacing.l,
+                    borderRadius: borderRadii.card,
+                }}
+            >
+                <PreviewCover preview={preview} width={coverWidth} />
+                <Box flex={1} alignSelf="stretch">
+                    <Text variant="sectionLabel">{t('contents.label')}</Text>
+                    <Box flexGrow={1}>
+                        {sections.length === 0 && (
+                            <Text variant="metadata" marginTop="s">
+                                {t('contents.empty')}
+                            </Text>
+                        )}
+                        {sections.slice(0, MAX_SECTION_COUNT).map((section, index) => (
+                            <Box
+                                key={index}
+                                flexDirection="row"
+                                alignItems="center"
+                                gap="s"
+                                paddingVertical="s"
+                                borderBottomWidth={1}
+                                borderColor="track"
+                            >
+                                <Text variant="compactTitle" flex={1} numberOfLines={1}>
+                                    {section.title}
+                                </Text>
+                                <Text variant="metadata">{formatMinutes(section.minutes)}</Text>
+                            </Box>
+                        ))}
+                    </Box>
+                    <Box
+                        flexDirection="row"
+                        flexWrap="wrap"
+                        alignItems="center"
+                        justifyContent="space-between"
+                        marginTop="s"
+                    >
+                        <Text variant="actionLabel" color="accent">
+                            {t('contents.preview')}
+                        </Text>
+                        {hiddenSectionCount > 0 && (
+                            <Text variant="metadata">
+                                {t('contents.moreSections', { count: hiddenSectionCount })}
+                            </Text>
+                        )}
+                    </Box>
+                </Box>
+            </LinearGradient>
+        </Touchable>
+    );
+}

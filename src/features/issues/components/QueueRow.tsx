@@ -1,0 +1,71 @@
+import GripVertical from 'lucide-react-native/icons/grip-vertical';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import Sortable from 'react-native-sortables';
+
+import type { Item } from '@/api/generated/schema';
+import { Box } from '@/components/Box';
+import { Icon } from '@/components/Icon';
+import type { LabeledAction } from '@/components/labeledAction';
+import { Text } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
+import { getSourceLabel } from '@/features/items/itemText';
+import { formatMinutes, joinMetadata } from '@/i18n/formatters';
+import { sizes } from '@/theme/theme';
+
+interface QueueRowProps {
+    item: Item;
+    /** Offered to screen readers in place of dragging. */
+    actions: LabeledAction[];
+    onPress: () => void;
+}
+
+export function QueueRow({ item, actions, onPress }: QueueRowProps): ReactElement {
+    const { t } = useTranslation('issues');
+    const { status } = item;
+
+    return (
+        <Box
+            flexDirection="row"
+            borderBottomWidth={1}
+            borderColor="outline"
+            backgroundColor="surface"
+        >
+            <Touchable
+                role="button"
+                onPress={onPress}
+                accessibilityActions={actions.map(({ label }) => ({ name: label, label }))}
+                onAccessibilityAction={({ nativeEvent }) =>
+                    actions.find(({ label }) => label === nativeEvent.actionName)?.onPress()
+                }
+                flex={1}
+                paddingLeft="l"
+                paddingVertical="m"
+            >
+                <Text variant="compactTitle" numberOfLines={2}>
+                    {item.title}
+                </Text>
+                <Text
+                    variant="metadata"
+                    color={status === 'failed' ? 'error' : 'onSurfaceVariant'}
+                    numberOfLines={2}
+                >
+                    {joinMetadata([
+                        getSourceLabel(item),
+                        status === 'ready'
+                            ? formatMinutes(item.minutes)
+                            : t(`omissionReasons.${status}`),
+                    ])}
+                </Text>
+            </Touchable>
+            <Sortable.Handle style={styles.handle}>
+                <Icon icon={GripVertical} size={20} color="onSurfaceVariant" />
+            </Sortable.Handle>
+        </Box>
+    );
+}
+
+const styles = StyleSheet.create({
+    handle: { width: sizes.touchTarget, alignItems: 'center', justifyContent: 'center' },
+});

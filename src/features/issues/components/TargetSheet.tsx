@@ -1,0 +1,79 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ApiError, HTTP_STATUS } from '@/api/errors';
+import type { DeliveryTarget } from '@/api/generated/schema';
+import { getErrorMessage } from '@/api/getErrorMessage';
+import { playHaptic } from '@/components/haptics';
+import { BottomSheet } from '@/components/sheets/BottomSheet';
+import type { SheetProps } from '@/components/sheets/useSheet';
+import { QueryFallback } from '@/components/states/QueryFallback';
+import { useDevicesQuery } from '@/features/devices/hooks/deviceQueries';
+import { TargetForm } from '@/features/issues/components/TargetForm';
+import { useCreateIssueMutation } from '@/features/issues/hooks/issueMutations';
+import { UnsyncedQueueError } from '@/features/issues/queueSync';
+
+interface TargetSheetProps extends SheetProps {
+    subtitle: string;
+}
+
+export function TargetSheet({ isOpen, onClose, subtitle }: TargetSheetProps): ReactElement {
+    const { t } = useTranslation('issues');
+    const navigation = useNavigation();
+    const devicesQuery = useDevicesQuery();
+    const createMutation = useCreateIssueMutation();
+
+    function closeSheet(): void {
+        if (createMutation.isError) createMutation.reset();
+        onClose();
+    }
+
+    function openScreen(routeName: 'Devices' | 'IssueHistory'): void {
+        closeSheet();
+        navigation.navigate(routeName);
+    }
+
+    function createIssue(targets: DeliveryTarget[]): void {
+        createMutation.mutate(targets, {
+            onSuccess: () => {
+                playHaptic('success');
+                openScreen('IssueHistory');
+            },
+            onError: (error) => {
+                if (!(error instanceof ApiError) || error.status !== HTTP_STATUS.paymentRequired)
+                    return;
+                // The API client has opened Paywall, which the sheet would cover.
+                createMutation.reset();
+                onClose();
+            },
+        });
+    }
+
+    function describeError(error: Error): string {
+        return error instanceof UnsyncedQueueError
+            ? t('targets.unsyncedQueue')
+            : getErrorMessage(error);
+    }
+
+    return (
+        <BottomSheet
+            isOpen={isOpen}
+            onClose={closeSheet}
+            title={t('targets.title')}
+            subtitle={subtitle}
+        >
+            {devicesQuery.data ? (
+                <TargetForm
+                    devices={devicesQuery.data.devices}
+                    isSubmitting={createMutation.isPending}
+                    errorMessage={createMutation.error && describeError(createMutation.error)}
+                    onSubmit={createIssue}
+                    onOpenDevices={() => openScreen('Devices')}
+                />
+            ) : (
+                <QueryFallback query={devicesQuery} />
+            )}
+        </BottomSheet>
+    );
+}

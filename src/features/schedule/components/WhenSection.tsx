@@ -1,0 +1,41 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Box } from '@/components/Box';
+import { FieldError } from '@/components/FieldError';
+import { Row } from '@/components/Row';
+import { RowGroup } from '@/components/RowGroup';
+import type { ScheduleSectionProps } from '@/features/schedule/components/scheduleSectionProps';
+import { WeekdayPicker } from '@/features/schedule/components/WeekdayPicker';
+import { isWeekdayMissing } from '@/features/schedule/scheduleDraft';
+import { useServices } from '@/services/ServicesProvider';
+
+export function WhenSection({ savedSchedule, draft, onEdit }: ScheduleSectionProps): ReactElement {
+    const { t } = useTranslation('schedule');
+    const { TimePicker } = useServices();
+
+    return (
+        <RowGroup label={t('when.label')}>
+            <Box gap="s" padding="m">
+                <WeekdayPicker
+                    weekdays={draft.weekdays}
+                    onChange={(weekdays) => onEdit({ weekdays })}
+                />
+                {isWeekdayMissing(draft) && <FieldError message={t('when.weekdayRequired')} />}
+            </Box>
+            <Row
+                title={t('when.time')}
+                subtitle={t('when.timeZone', { city: savedSchedule.timezone })}
+                control={
+                    <Box marginRight="xs">
+                        <TimePicker
+                            accessibilityLabel={t('when.time')}
+                            time={draft.time}
+                            onChange={(time) => onEdit({ time })}
+                        />
+                    </Box>
+                }
+            />
+        </RowGroup>
+    );
+}
