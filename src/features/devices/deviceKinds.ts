@@ -11,6 +11,6 @@ export const DEVICE_ICONS = { mailin: Tablet, tablet: NotebookPen };
 
 /** Returns what is wrong with the device's link, or else how issues reach it. */
 export function getDeviceSubtitle({ kind, status, address }: Device): string {
-    if (status === 'error') return t(`kinds.${kind}.error`, { address });
+    if (status === 'error') return t(`kinds.${kind}.error`);
     return address ?? t(`kinds.${kind}.description`);
 }

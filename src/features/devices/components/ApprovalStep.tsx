@@ -67,7 +67,7 @@ export function ApprovalStep({
                 url={vendor === 'amazon' ? AMAZON_DEVICES_URL : undefined}
             />
             <Notice
-                message={t('approval.recipient', { address: device.address })}
+                message={t('approval.recipient', { address: device.address ?? device.name })}
                 action={{ label: t('approval.changeAddress'), onPress: onChangeAddress }}
             />
         </MailInStep>

@@ -29,7 +29,7 @@ export function ConfirmationStep({
             stepName="confirmation"
             deviceName={name}
             title={t('confirmation.title', { name })}
-            message={t('confirmation.message', { address })}
+            message={t('confirmation.message', { address: address ?? name })}
             footer={<Button label={t('common:actions.done')} onPress={navigation.goBack} />}
         >
             <RowGroup label={tips.label}>

@@ -63,12 +63,12 @@ export function LinkCatalogScreen(): ReactElement {
                 <InstructionList {...t('linkCatalog.instructions', { returnObjects: true })} />
                 <RowGroup>
                     <Row
-                        title={t('replacePassword.confirmLabel')}
+                        title={t('linkCatalog.replace')}
                         tile={KeyRound}
                         onPress={() => requireSubscription(replaceSheet.open)}
                     />
                     <Row
-                        title={t('revokePassword.confirmLabel')}
+                        title={t('linkCatalog.revoke')}
                         tile={Unlink}
                         isDestructive
                         onPress={revokeSheet.open}

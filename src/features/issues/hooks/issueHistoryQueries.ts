@@ -14,6 +14,7 @@ import { invalidateDevices } from '@/features/devices/hooks/deviceQueries';
 import { issueKeys } from '@/features/issues/issueKeys';
 import { invalidateItems } from '@/features/items/itemCache';
 import { IDLE_POLL_INTERVAL_MS, PROCESSING_POLL_INTERVAL_MS } from '@/features/items/itemPolling';
+import { invalidateSources } from '@/features/sources/hooks/sourceQueries';
 
 const issueHistoryQueryOptions = infiniteQueryOptions({
     queryKey: issueKeys.history,
@@ -63,7 +64,7 @@ export function invalidateIssueOutcomes(queryClient: QueryClient): void {
     void invalidateItems(queryClient);
     void invalidateDevices(queryClient);
     void queryClient.invalidateQueries({ queryKey: issueKeys.preview });
-    void queryClient.invalidateQueries({ queryKey: ['sources'] });
+    void invalidateSources(queryClient);
 }
 
 /** Loads the first page, so that history opens with the newest issue in it. Never rejects. */

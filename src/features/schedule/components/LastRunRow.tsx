@@ -21,7 +21,7 @@ export function LastRunRow({
 
     return (
         <Row
-            title={t(`lastRun.${result}`, { number: issue?.number })}
+            title={issue ? t('lastRun.issue', { number: issue.number }) : t(`lastRun.${result}`)}
             subtitle={t('lastRun.time', { runTime: formatRunTime(ranAt, timeZone) })}
             tile={History}
             onPress={issue ? () => navigation.navigate('IssueHistory') : undefined}

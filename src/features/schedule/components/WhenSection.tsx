@@ -5,6 +5,7 @@ import { Box } from '@/components/Box';
 import { FieldError } from '@/components/FieldError';
 import { Row } from '@/components/Row';
 import { RowGroup } from '@/components/RowGroup';
+import { getTimeZoneCity } from '@/features/account/timeZones';
 import type { ScheduleSectionProps } from '@/features/schedule/components/scheduleSectionProps';
 import { WeekdayPicker } from '@/features/schedule/components/WeekdayPicker';
 import { isWeekdayMissing } from '@/features/schedule/scheduleDraft';
@@ -25,7 +26,7 @@ export function WhenSection({ savedSchedule, draft, onEdit }: ScheduleSectionPro
             </Box>
             <Row
                 title={t('when.time')}
-                subtitle={t('when.timeZone', { city: savedSchedule.timezone })}
+                subtitle={t('when.timeZone', { city: getTimeZoneCity(savedSchedule.timezone) })}
                 control={
                     <Box marginRight="xs">
                         <TimePicker

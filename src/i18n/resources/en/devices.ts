@@ -10,7 +10,7 @@ export const devices = {
         mailin: {
             title: 'Kindle',
             description: 'Or any e-reader with an e-mail address',
-            error: '{{address}} was refused',
+            error: 'Its address was refused',
             relink: 'Change address',
         },
         tablet: {
@@ -125,6 +125,8 @@ export const devices = {
         message:
             'Add Inkfold as an OPDS catalogue on your Kobo, Boox or PocketBook, and download any issue there. Its password opens your issues and nothing else.',
         create: 'Create a password',
+        replace: 'Replace password',
+        revoke: 'Revoke access',
         instructions: {
             label: 'In KOReader',
             steps: [
@@ -144,12 +146,12 @@ export const devices = {
     replacePassword: {
         title: 'Replace the password?',
         message: 'The old one stops working, so you’ll need to enter the new one on each e-reader.',
-        confirmLabel: 'Replace password',
+        confirmLabel: 'Replace',
     },
     revokePassword: {
         title: 'Revoke access?',
         message:
             'Your e-readers won’t be able to open the catalogue. Issues already on them stay there.',
-        confirmLabel: 'Revoke access',
+        confirmLabel: 'Revoke',
     },
 } as const;

@@ -43,7 +43,8 @@ export const schedule = {
     },
     lastRun: {
         time: 'Last: {{runTime}}',
-        issue_created: 'Issue {{number}} was built',
+        issue: 'Issue {{number}} was built',
+        issue_created: 'An issue was built',
         nothing_to_send: 'Skipped: nothing to send',
         subscription_required: 'Skipped: your plan had ended',
         daily_issue_limit_reached: 'Skipped: you had reached the limit of 50 issues a day',

@@ -1,0 +1,14 @@
+import { formatScheduleSummary, formatShortRunTime } from '@/features/schedule/scheduleText';
+import { createSchedule } from '@test/fixtures/schedule';
+
+it.each([
+    { weekdays: [6], expectedText: 'Saturdays at 07:00' },
+    { weekdays: [0, 1, 3], expectedText: 'Mon, Wed and Sun at 07:00' },
+    { weekdays: [0, 1, 2, 3, 4, 5, 6], expectedText: 'Every day at 07:00' },
+])('summarizes weekdays=$weekdays as "$expectedText"', ({ weekdays, expectedText }) => {
+    expect(formatScheduleSummary(createSchedule({ weekdays }))).toContain(expectedText);
+});
+
+it("formats a run time in the schedule's time zone", () => {
+    expect(formatShortRunTime('2027-01-09T02:00:00Z', 'America/New_York')).toBe('Friday, 21:00');
+});
