@@ -1,4 +1,4 @@
-import { formatScheduleSummary, formatShortRunTime } from '@/features/schedule/scheduleText';
+import { formatRunTime, formatScheduleSummary } from '@/features/schedule/scheduleText';
 import { createSchedule } from '@test/fixtures/schedule';
 
 it.each([
@@ -10,5 +10,7 @@ it.each([
 });
 
 it("formats a run time in the schedule's time zone", () => {
-    expect(formatShortRunTime('2027-01-09T02:00:00Z', 'America/New_York')).toBe('Friday, 21:00');
+    expect(formatRunTime('2027-01-09T02:00:00Z', 'America/New_York', 'short')).toBe(
+        'Friday, 21:00',
+    );
 });

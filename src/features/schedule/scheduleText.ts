@@ -25,18 +25,15 @@ export function formatScheduleSummary({ enabled, weekdays, time, maxMinutes }: S
     });
 }
 
-/** Returns "Saturday, January 9 at 7:00". */
-export function formatRunTime(runAt: string, timeZone: string): string {
-    return t('runTime.full', {
-        date: formatDate(runAt, 'full', timeZone),
-        time: formatTime(runAt, timeZone),
-    });
-}
-
-/** Returns "Saturday, 7:00". */
-export function formatShortRunTime(runAt: string, timeZone: string): string {
-    return t('runTime.short', {
+/** Returns "Saturday, Jan 9 at 7:00", or "Saturday, 7:00" in the short style. */
+export function formatRunTime(
+    runAt: string,
+    timeZone: string,
+    style: 'full' | 'short' = 'full',
+): string {
+    return t(`runTime.${style}`, {
         weekday: new Date(runAt).toLocaleDateString(i18n.language, { weekday: 'long', timeZone }),
+        date: formatDate(runAt, 'short', timeZone),
         time: formatTime(runAt, timeZone),
     });
 }

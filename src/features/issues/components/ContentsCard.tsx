@@ -68,7 +68,12 @@ export function ContentsCard({ preview }: ContentsCardProps): ReactElement {
                                 borderBottomWidth={1}
                                 borderColor="track"
                             >
-                                <Text variant="compactTitle" flex={1} numberOfLines={1}>
+                                <Text
+                                    variant="compactTitle"
+                                    fontSize={14}
+                                    flex={1}
+                                    numberOfLines={2}
+                                >
                                     {section.title}
                                 </Text>
                                 <Text variant="metadata">{formatMinutes(section.minutes)}</Text>

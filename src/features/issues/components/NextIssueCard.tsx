@@ -15,7 +15,7 @@ import { sumMinutes } from '@/features/issues/sumMinutes';
 import { useQueueQuery } from '@/features/items/hooks/queueQueries';
 import { useScheduleQuery } from '@/features/schedule/hooks/scheduleQueries';
 import { useIsSchedulePaused } from '@/features/schedule/hooks/useIsSchedulePaused';
-import { formatShortRunTime } from '@/features/schedule/scheduleText';
+import { formatRunTime } from '@/features/schedule/scheduleText';
 import { formatMinutes, joinMetadata } from '@/i18n/formatters';
 
 const COVER_WIDTH = 40;
@@ -37,7 +37,7 @@ export function NextIssueCard(): ReactElement | null {
     const { maxMinutes, timezone } = schedule;
     const minutes = sumMinutes(queue.items);
     const heading = nextRunAt
-        ? t('nextIssue.scheduled', { title, runTime: formatShortRunTime(nextRunAt, timezone) })
+        ? t('nextIssue.scheduled', { title, runTime: formatRunTime(nextRunAt, timezone, 'short') })
         : t('nextIssue.unscheduled', { title });
     const details = joinMetadata([
         t('nextIssue.queuedCount', { count: queue.items.length }),

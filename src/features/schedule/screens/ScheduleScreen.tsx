@@ -64,7 +64,7 @@ export function ScheduleScreen(): ReactElement {
         return (
             <ScrollBody onRefresh={scheduleQuery.refetch}>
                 <StatusSection {...sectionProps} />
-                {savedSchedule.enabled && <PushPrompt location="schedule" />}
+                {saveMutation.data?.enabled && <PushPrompt location="schedule" />}
                 <WhenSection {...sectionProps} />
                 <LengthSection {...sectionProps} />
                 <FolderSection {...sectionProps} />

@@ -22,7 +22,7 @@ export const schedule = {
         noDevice: 'No e-reader is linked, so issues will wait for you in the app.',
         linkDevice: 'Link one',
     },
-    runTime: { full: '{{date}} at {{time}}', short: '{{weekday}}, {{time}}' },
+    runTime: { full: '{{weekday}}, {{date}} at {{time}}', short: '{{weekday}}, {{time}}' },
     when: {
         label: 'When',
         time: 'Time',
