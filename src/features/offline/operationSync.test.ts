@@ -13,6 +13,7 @@ import {
     useOperationStore,
     waitForPendingOperations,
 } from '@/features/offline/stores/operationStore';
+import { submitOperation } from '@/features/offline/submitOperation';
 import { createErrorResponse } from '@test/fakeApi';
 import { TEST_SESSION } from '@test/fixtures/account';
 import { createItem } from '@test/fixtures/item';
@@ -164,6 +165,15 @@ describe('accounts', () => {
         await reconnectAndSend();
 
         expect(api.items).toMatchObject([{ url: save.url }]);
+    });
+
+    it('does not pass a change that is submitted after sign-out to the next account', async () => {
+        endSession();
+        await submitOperation(archive);
+
+        await restartSync({ userId: 'user-2', token: 'other-token' });
+
+        expect(getPendingOperations()).toEqual([]);
     });
 
     it('does not load the operations of another account', async () => {
