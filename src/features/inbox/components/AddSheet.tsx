@@ -8,6 +8,7 @@ import { ADD_KINDS, type AddKind } from '@/features/inbox/addKinds';
 import { AddFileForm } from '@/features/inbox/components/AddFileForm';
 import { AddLinkForm } from '@/features/inbox/components/AddLinkForm';
 import { useFileUpload } from '@/features/inbox/hooks/useFileUpload';
+import { FollowFeedForm } from '@/features/sources/components/FollowFeedForm';
 
 interface AddSheetProps extends SheetProps {
     kind: AddKind;
@@ -41,6 +42,7 @@ export function AddSheet({
                 <AddLinkForm text={linkText} onChangeText={setLinkText} onSaved={onAdded} />
             )}
             {kind === 'file' && <AddFileForm upload={upload} />}
+            {kind === 'feed' && <FollowFeedForm onFollowed={onAdded} />}
         </BottomSheet>
     );
 }

@@ -41,7 +41,10 @@ export function SwipeableRow({
     const { width } = useWindowDimensions();
     const [direction, setDirection] = useRecyclingState<'left' | 'right' | null>(null, [resetKey]);
     const offset = useSharedValue(0);
-    const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
+    const slideStyle = useAnimatedStyle(() => ({
+        transform: [{ translateX: offset.get() }],
+        pointerEvents: offset.get() === 0 ? 'auto' : 'none',
+    }));
     const maxOffset = rightSwipe ? width : 0;
     const onRightSwipe = rightSwipe?.onSwipe;
     const onLeftSwipe = leftSwipe.onSwipe;
@@ -67,9 +70,11 @@ export function SwipeableRow({
             const isTriggered = isReleased && isBeyondThreshold(offset.get());
             const isLeftSwipe = offset.get() < 0;
             const onSwipe = isLeftSwipe ? onLeftSwipe : onRightSwipe;
+            const finalOffset = isTriggered && isLeftSwipe ? -width : 0;
 
             offset.set(
-                withTiming(isTriggered && isLeftSwipe ? -width : 0, SLIDE_ANIMATION, () => {
+                withTiming(finalOffset, SLIDE_ANIMATION, (isFinished) => {
+                    if (isFinished && finalOffset === 0) scheduleOnRN(setDirection, null);
                     if (isTriggered && onSwipe) scheduleOnRN(onSwipe);
                 }),
             );

@@ -9,6 +9,7 @@ import { StackScreen } from '@/components/screen/StackScreen';
 import { EmptyState } from '@/components/states/EmptyState';
 import { PagedItemList } from '@/features/inbox/components/PagedItemList';
 import { useItemListQuery } from '@/features/items/hooks/itemListQueries';
+import { useSource } from '@/features/sources/hooks/sourceQueries';
 import type { RootScreenProps } from '@/navigation/routes';
 
 const FILTERS = ['all', 'unread', 'archived'] as const;
@@ -16,6 +17,7 @@ const FILTERS = ['all', 'unread', 'archived'] as const;
 export function SourceItemsScreen({ route }: RootScreenProps<'SourceItems'>): ReactElement {
     const { t } = useTranslation('inbox');
     const { sourceId, title } = route.params;
+    const source = useSource(sourceId);
     const [filter, setFilter] = useState<(typeof FILTERS)[number]>('all');
     const listQuery = useItemListQuery({ filter, sourceId });
 
@@ -39,7 +41,7 @@ export function SourceItemsScreen({ route }: RootScreenProps<'SourceItems'>): Re
         );
 
     return (
-        <StackScreen title={title}>
+        <StackScreen title={source?.title ?? title}>
             <FilterPills
                 accessibilityLabel={t('filters.label')}
                 options={FILTERS.map((value) => ({ value, label: t(`filters.${value}`) }))}
