@@ -1,16 +1,17 @@
 import { FILE_TYPES } from '@/features/items/fileFormats';
+import { i18n } from '@/i18n/i18n';
 import type { PickedDocument } from '@/services/fileTransfer/fileTransfer';
 
 export const MAX_FILE_SIZE_BYTES = 20 * 1024 * 1024;
 
-type DocumentErrorCode = 'unsupported_file_type' | 'file_too_large';
+const t = i18n.getFixedT(null, 'errors');
 
-/** Returns why the server would refuse the file, to spare the upload. It checks the content too. */
-export function validateDocument(document: PickedDocument): DocumentErrorCode | null {
+/** Returns a message if the file's type or size would make the server refuse the upload. */
+export function validateDocument(document: PickedDocument): string | null {
     const isSupported = Object.values(FILE_TYPES).some(
         ({ extension, mimeType }) =>
             document.mimeType === mimeType || document.name.toLowerCase().endsWith(extension),
     );
-    if (!isSupported) return 'unsupported_file_type';
-    return document.sizeBytes > MAX_FILE_SIZE_BYTES ? 'file_too_large' : null;
+    if (!isSupported) return t('codes.unsupported_file_type');
+    return document.sizeBytes > MAX_FILE_SIZE_BYTES ? t('codes.file_too_large') : null;
 }

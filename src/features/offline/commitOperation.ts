@@ -1,10 +1,12 @@
 import type { QueryClient, QueryKey } from '@tanstack/react-query';
 
 import type { Item } from '@/api/generated/schema';
+import { issueKeys } from '@/features/issues/issueKeys';
 import { itemKeys, writeChangedItems, writeUnreadCount } from '@/features/items/itemCache';
 import { updateItemFiles } from '@/features/items/itemFiles';
 import type { ChangedItems } from '@/features/items/pendingChanges';
 import type { Operation } from '@/features/offline/operations';
+import { sourcesQueryOptions } from '@/features/sources/hooks/sourceQueries';
 import type { FileCache } from '@/services/fileCache/fileCache';
 
 const HIGHLIGHTS_KEY = ['highlights'];
@@ -12,8 +14,8 @@ const HIGHLIGHTS_KEY = ['highlights'];
 const DERIVED_QUERY_KEYS = [
     itemKeys.counts,
     itemKeys.newestUnread,
-    ['issues', 'preview'],
-    ['sources'],
+    issueKeys.preview,
+    sourcesQueryOptions.queryKey,
 ];
 
 interface Caches {

@@ -3,16 +3,16 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useIsOnline } from '@/api/connectivity';
+import type { DocumentUpload } from '@/api/useDocumentUpload';
 import { Box } from '@/components/Box';
 import { Button } from '@/components/Button';
 import { FieldError } from '@/components/FieldError';
 import { ProgressBar } from '@/components/ProgressBar';
 import { Text } from '@/components/Text';
 import { Tile } from '@/components/Tile';
-import type { FileUpload } from '@/features/inbox/hooks/useFileUpload';
 
 interface AddFileFormProps {
-    upload: FileUpload;
+    upload: DocumentUpload;
 }
 
 export function AddFileForm({ upload }: AddFileFormProps): ReactElement {

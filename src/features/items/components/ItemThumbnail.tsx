@@ -1,6 +1,7 @@
 import { skipToken, useQuery } from '@tanstack/react-query';
 import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import type { Item } from '@/api/generated/schema';
 import { Box } from '@/components/Box';
@@ -43,9 +44,16 @@ export function ItemThumbnail({ item }: ItemThumbnailProps): ReactElement {
             borderRadius="tile"
             backgroundColor="surfaceVariant"
             overflow="hidden"
+            style={styles.container}
         >
             {/* The file cache already holds the image, and sign-out empties only that cache. */}
-            <Image source={uri} recyclingKey={imageId} cachePolicy="memory" style={{ flex: 1 }} />
+            <Image source={uri} recyclingKey={imageId} cachePolicy="memory" style={styles.image} />
         </Box>
     );
 }
+
+const styles = StyleSheet.create({
+    // A drag that starts on the image must swipe its row.
+    container: { pointerEvents: 'none' },
+    image: { flex: 1 },
+});
