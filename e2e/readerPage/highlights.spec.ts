@@ -91,7 +91,7 @@ test('marks a range across elements and paragraphs', async ({ page }) => {
 
     await reader.sendCommand(createHighlightsCommand(RANGE));
 
-    await expect(page.getByRole('mark')).toHaveText(['two', 'three.', 'Four']);
+    await expect(page.locator('mark')).toHaveText(['two', 'three.', 'Four']);
 });
 
 test('restores the markup when overlapping highlights are removed', async ({ page }) => {
@@ -112,14 +112,14 @@ test('skips a range outside the article', async ({ page }) => {
         createHighlightsCommand({ ...RANGE, startBlockIndex: 8, endBlockIndex: 9 }, RANGE),
     );
 
-    await expect(page.getByRole('mark')).toHaveCount(3);
+    await expect(page.locator('mark')).toHaveCount(3);
 });
 
 test('reports a press on a highlight', async ({ page }) => {
     const reader = await openArticle(page, ARTICLE);
     await reader.sendCommand(createHighlightsCommand(RANGE));
 
-    await page.getByRole('mark').last().tap();
+    await page.locator('mark').last().tap();
 
     await expect
         .poll(() => reader.getEvents('highlightPressed'))

@@ -1,4 +1,9 @@
-import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import {
+    infiniteQueryOptions,
+    useInfiniteQuery,
+    useQuery,
+    useQueryClient,
+} from '@tanstack/react-query';
 
 import { getApi, unwrapResponse } from '@/api/client';
 import {
@@ -16,15 +21,35 @@ export interface HighlightedArticlesQuery extends Omit<ItemListQuery, 'data'> {
     data: ArticleHighlights[] | undefined;
 }
 
+const articlesQueryOptions = infiniteQueryOptions({
+    queryKey: ['highlights', 'articles'],
+    queryFn: ({ pageParam: cursor, signal }) =>
+        unwrapResponse(
+            getApi().GET('/highlights/articles', {
+                params: { query: { cursor: cursor ?? undefined } },
+                signal,
+            }),
+        ),
+    initialPageParam: null as string | null,
+    getNextPageParam: (page) => page.nextCursor,
+});
+
 /** Returns the item's highlights, including those that have not reached the server. */
 export function useItemHighlights(itemId: string): LocalHighlight[] {
+    const queryClient = useQueryClient();
     const { data } = useQuery({
         queryKey: ['highlights', 'item', itemId],
         queryFn: ({ signal }) =>
             unwrapResponse(getApi().GET('/highlights', { params: { query: { itemId } }, signal })),
     });
+    // The cached list lets a passage open at once, and without a connection.
+    const listedArticle = queryClient
+        .getQueryData(articlesQueryOptions.queryKey)
+        ?.pages.flatMap((page) => page.articles)
+        .find((article) => article.itemId === itemId);
+    const highlights = (data ?? listedArticle)?.highlights ?? [];
 
-    return applyHighlightOperations(itemId, data?.highlights ?? [], usePendingOperations());
+    return applyHighlightOperations(itemId, highlights, usePendingOperations());
 }
 
 /** Describes articles from their cached files, for highlights that the server does not have yet. */
@@ -43,18 +68,7 @@ function useCachedArticles(itemIds: string[]): ArticleHighlights[] {
 
 export function useHighlightedArticlesQuery(): HighlightedArticlesQuery {
     const operations = usePendingOperations();
-    const query = useInfiniteQuery({
-        queryKey: ['highlights', 'articles'],
-        queryFn: ({ pageParam: cursor, signal }) =>
-            unwrapResponse(
-                getApi().GET('/highlights/articles', {
-                    params: { query: { cursor: cursor ?? undefined } },
-                    signal,
-                }),
-            ),
-        initialPageParam: null as string | null,
-        getNextPageParam: (page) => page.nextCursor,
-    });
+    const query = useInfiniteQuery(articlesQueryOptions);
 
     const serverArticles = query.data?.pages.flatMap((page) => page.articles) ?? [];
     const unlistedItemIds = listPendingItemIds(operations).filter(

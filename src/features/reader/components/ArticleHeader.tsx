@@ -38,20 +38,22 @@ export function ArticleHeader({
         transform: [{ translateY: withTiming(isVisible ? 0 : hiddenOffset, CONTROLS_ANIMATION) }],
     }));
 
-    const progress =
-        useLatestPageEvent(bridge, 'locationChanged')?.location.progress ?? item.readProgress;
-    const minutesLeft = Math.ceil(item.minutes * (1 - progress));
-    const caption =
-        minutesLeft > 0
-            ? t('article.timeLeft', { duration: formatMinutes(minutesLeft) })
-            : t('article.finished');
+    const { progress = item.readProgress, position } =
+        useLatestPageEvent(bridge, 'locationChanged')?.location ?? {};
+
+    function getCaption(): string {
+        const minutesLeft = Math.ceil(item.minutes * (1 - progress));
+        if (minutesLeft > 0) return t('article.timeLeft', { duration: formatMinutes(minutesLeft) });
+        // An article that fits on the screen is at its end before it has been read.
+        return position ? t('article.finished') : '';
+    }
 
     return (
         <Animated.View style={[styles.header, slideStyle]}>
             <Box backgroundColor="background" style={{ paddingTop }}>
                 <Fade isVisible={isVisible}>
                     <HeaderRow
-                        caption={caption}
+                        caption={getCaption()}
                         action={
                             <IconButton
                                 icon={Ellipsis}

@@ -51,7 +51,10 @@ export function ArticleReader({ item, html, highlightId }: ArticleReaderProps): 
         navigation.goBack();
     });
 
-    const openedHighlight = highlighting.highlights.find(({ id }) => id === highlightId);
+    // It is state so that the page does not jump when the user deletes this highlight.
+    const [openedHighlight] = useState(() =>
+        highlighting.highlights.find(({ id }) => id === highlightId),
+    );
     const restoreCommand: RestoreCommand = openedHighlight
         ? { type: 'restoreRange', range: openedHighlight }
         : { type: 'restorePosition', position: item.readPosition };

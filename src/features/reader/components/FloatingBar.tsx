@@ -1,10 +1,11 @@
+import { ThemeProvider } from '@shopify/restyle';
 import type { ReactElement, ReactNode } from 'react';
 
 import { Box } from '@/components/Box';
 import { useScreenInsets } from '@/components/screen/screenInsets';
 import { Fade } from '@/features/reader/components/Fade';
 import { FLOATING_BAR_HEIGHT } from '@/features/reader/controlSizes';
-import { shadows } from '@/theme/theme';
+import { lightTheme, shadows } from '@/theme/theme';
 
 const MAX_WIDTH = 336;
 
@@ -28,19 +29,22 @@ export function FloatingBar({ isVisible, children }: FloatingBarProps): ReactEle
                 maxWidth: MAX_WIDTH,
             }}
         >
-            <Box
-                role="toolbar"
-                flexDirection="row"
-                alignItems="center"
-                justifyContent="space-around"
-                height={FLOATING_BAR_HEIGHT}
-                paddingHorizontal="s"
-                borderRadius="round"
-                backgroundColor="inverseSurface"
-                style={{ boxShadow: shadows.floating }}
-            >
-                {children}
-            </Box>
+            {/* The bar is dark in both themes: a light one would glare over a dark page. */}
+            <ThemeProvider theme={lightTheme}>
+                <Box
+                    role="toolbar"
+                    flexDirection="row"
+                    alignItems="center"
+                    justifyContent="space-around"
+                    height={FLOATING_BAR_HEIGHT}
+                    paddingHorizontal="s"
+                    borderRadius="round"
+                    backgroundColor="inverseSurface"
+                    style={{ boxShadow: shadows.floating }}
+                >
+                    {children}
+                </Box>
+            </ThemeProvider>
         </Fade>
     );
 }

@@ -24,6 +24,7 @@
 
 .ending p {
     max-width: min(100%, 22em);
+    text-wrap: balance;
 }
 
 .ending button {
