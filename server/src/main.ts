@@ -22,10 +22,10 @@ await runEntryPoint(async () => {
         pushSender: createPushSender(process.env, logger),
         httpMiddleware: [],
     });
+    const shutdownSignal = waitForShutdownSignal();
     logger.info({ httpPort: server.httpPort, smtpPort: server.smtpPort }, 'Listening');
 
-    const signal = await waitForShutdownSignal();
-    logger.info({ signal }, 'Shutting down');
+    logger.info({ signal: await shutdownSignal }, 'Shutting down');
     await server.close();
     // Clients of outside services keep idle connections open.
     process.exit(0);

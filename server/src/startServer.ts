@@ -26,9 +26,10 @@ export async function startServer(
 ): Promise<RunningServer> {
     const context = await openServerContext(config, dependencies);
     await migrateDatabase(context.database);
-    const jobRunners = await startJobRunners(context, allJobs, allCronTasks);
     const smtpListener = await startSmtpListener(context);
     const httpServer = await startHttpServer(context, allRoutes);
+    // Last, so that a process that fails to start holds no job.
+    const jobRunners = startJobRunners(context, allJobs, allCronTasks);
 
     return {
         context,

@@ -6,11 +6,24 @@ import { ConfigurationError } from '../config/environment.js';
 
 const MAX_CONNECTION_COUNT = 20;
 const CONNECTION_TIMEOUT_MS = 15_000;
+const DRIZZLE_CONFIG = { casing: 'snake_case' } as const;
 
 /** The connection pool or an open transaction. */
 export type Database = PgDatabase<NodePgQueryResultHKT>;
 
 export type PooledDatabase = NodePgDatabase & { $client: pg.Pool };
+
+function createPooledDatabase(pool: pg.Pool): PooledDatabase {
+    const database = drizzle(pool, DRIZZLE_CONFIG);
+    // Drizzle never releases a connection on which `begin` fails, so outages would drain the pool.
+    database.transaction = async (runQueries, config) => {
+        const client = await pool.connect();
+        return drizzle(client, DRIZZLE_CONFIG)
+            .transaction(runQueries, config)
+            .finally(() => client.release());
+    };
+    return database;
+}
 
 export async function connectToDatabase(
     databaseUrl: string,
@@ -32,7 +45,7 @@ export async function connectToDatabase(
             `Cannot connect to PostgreSQL (${error.message || error.code}). Start it, or set DATABASE_URL=postgres://user:password@host:5432/database`,
         );
     });
-    return drizzle({ client: pool, casing: 'snake_case' });
+    return createPooledDatabase(pool);
 }
 
 /** Returns the row of a statement that always yields one, such as `insert … returning`. */

@@ -1,8 +1,8 @@
 import { once } from 'node:events';
-import type { AddressInfo } from 'node:net';
 import express, { type Express, type Request, type RequestHandler, type Response } from 'express';
 import helmet from 'helmet';
 import { pinoHttp } from 'pino-http';
+import { CLOSE_TIMEOUT_MS, waitUntilListening, type Listener } from '../listener.js';
 import type { ServerContext } from '../serverContext.js';
 import { MS_PER_HOUR } from '../units.js';
 import { ApiError } from './apiError.js';
@@ -12,12 +12,6 @@ import { createOpenApiDocument } from './openApiDocument.js';
 
 /** Long enough to upload a 2 GB library over a slow connection. */
 const REQUEST_TIMEOUT_MS = MS_PER_HOUR;
-const SHUTDOWN_TIMEOUT_MS = 10_000;
-
-export interface Listener {
-    port: number;
-    close: () => Promise<void>;
-}
 
 /** Headers and query strings hold tokens and search terms, so the log omits them. */
 const REQUEST_LOG_SERIALIZERS = {
@@ -54,11 +48,10 @@ const rejectUnknownRoute: RequestHandler = ({ method, path }) => {
 export async function startHttpServer(context: ServerContext, routes: Route[]): Promise<Listener> {
     const server = createApp(context, routes).listen(context.config.port, context.config.host);
     server.requestTimeout = REQUEST_TIMEOUT_MS;
-    await once(server, 'listening');
     return {
-        port: (server.address() as AddressInfo).port,
+        port: await waitUntilListening(server, 'PORT'),
         close: async () => {
-            const timer = setTimeout(() => server.closeAllConnections(), SHUTDOWN_TIMEOUT_MS);
+            const timer = setTimeout(() => server.closeAllConnections(), CLOSE_TIMEOUT_MS);
             await once(server.close(), 'close');
             clearTimeout(timer);
         },

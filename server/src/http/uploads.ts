@@ -1,9 +1,9 @@
 import { mkdir } from 'node:fs/promises';
-import path from 'node:path';
 import { promisify } from 'node:util';
 import type { Request, Response } from 'express';
 import multer from 'multer';
 import type { ServerConfig } from '../config/serverConfig.js';
+import { getUploadDirectory, isSystemError } from '../storage/dataFiles.js';
 import { BYTES_PER_MEGABYTE } from '../units.js';
 import { ApiError } from './apiError.js';
 
@@ -17,8 +17,7 @@ function convertUploadError(error: Error, maxMegabytes: number): Error {
     if (error instanceof multer.MulterError && error.code === 'LIMIT_FILE_SIZE') {
         return new ApiError('file_too_large', `The file exceeds the limit of ${maxMegabytes} MB`);
     }
-    const isDiskError = 'syscall' in error;
-    return isDiskError
+    return isSystemError(error)
         ? error
         : new ApiError('invalid_request', `Invalid multipart body: ${error.message}`);
 }
@@ -30,7 +29,7 @@ export async function receiveUpload(
     response: Response,
     maxMegabytes: number,
 ): Promise<UploadedFile> {
-    const uploadDirectory = path.join(config.dataDirectory, 'uploads');
+    const uploadDirectory = getUploadDirectory(config);
     await mkdir(uploadDirectory, { recursive: true });
     const parseMultipart = multer({
         dest: uploadDirectory,

@@ -33,11 +33,6 @@ export async function readFileHead(file: ImportFile): Promise<Buffer> {
     return head.subarray(0, HEAD_BYTE_COUNT);
 }
 
-/** Distinguishes a fault of the disk from an error that a file's content causes in a parser. */
-export function isSystemError(error: unknown): boolean {
-    return error instanceof Error && 'syscall' in error;
-}
-
 /** An export that was unpacked and compressed again has all its files in one directory. */
 function stripCommonDirectory(files: ImportFiles): ImportFiles {
     const filePaths = [...files.keys()];

@@ -1,11 +1,12 @@
 import path from 'node:path';
 import { eq } from 'drizzle-orm';
 import type { ServerContext } from '../serverContext.js';
+import { isSystemError } from '../storage/dataFiles.js';
 import { enqueueDirectoryDeletion } from '../storage/directoryDeletion.js';
 import { BYTES_PER_MEGABYTE } from '../units.js';
 import { recognizeFormat } from './formats/recognizeFormat.js';
 import { createFailedEntry, isSourceEntry, type ImportEntry } from './importEntries.js';
-import { isSystemError, runWithImportFiles, type ImportFiles } from './importFiles.js';
+import { runWithImportFiles, type ImportFiles } from './importFiles.js';
 import { importBatches, imports, type Import } from './importTables.js';
 import { getUploadPath } from './startImport.js';
 

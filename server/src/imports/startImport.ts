@@ -8,10 +8,10 @@ import { ApiError } from '../http/apiError.js';
 import type { UploadedFile } from '../http/uploads.js';
 import { enqueueJob } from '../jobs/enqueueJob.js';
 import type { ServerContext } from '../serverContext.js';
-import { getUserDirectory } from '../storage/dataFiles.js';
+import { getUserDirectory, isSystemError } from '../storage/dataFiles.js';
 import { recognizeFormat } from './formats/recognizeFormat.js';
 import type { ImportFormat, ImportReader } from './importEntries.js';
-import { isSystemError, runWithImportFiles } from './importFiles.js';
+import { runWithImportFiles } from './importFiles.js';
 import { imports, type Import } from './importTables.js';
 
 const MAX_FEED_COUNT = 5000;

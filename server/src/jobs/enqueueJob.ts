@@ -1,6 +1,9 @@
 import { sql } from 'drizzle-orm';
 import type { Database } from '../database/database.js';
 
+/** About four days of retries at the delay that `limitRetryDelays` allows. */
+const MAX_ATTEMPT_COUNT = 2000;
+
 export type JobName =
     | 'processItem'
     | 'processBackgroundItem'
@@ -39,6 +42,7 @@ export async function enqueueJobs(
             ${name}::text,
             json_build_object('id', id),
             run_at => ${runAt.toISOString()}::timestamptz,
+            max_attempts => ${MAX_ATTEMPT_COUNT}::int,
             job_key => ${name}::text || ':' || id
         )
         from unnest(${sql.param(ids)}::text[]) as id

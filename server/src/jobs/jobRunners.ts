@@ -1,3 +1,5 @@
+import { addAbortListener } from 'node:events';
+import { setTimeout } from 'node:timers/promises';
 import {
     Logger as WorkerLogger,
     parseCronItems,
@@ -10,6 +12,10 @@ import { z } from 'zod';
 import type { ServerContext } from '../serverContext.js';
 import { JOB_POOLS, type CronTask, type JobDefinition } from './jobDefinition.js';
 import { runWithHeartbeat } from './stalledJobs.js';
+
+const RESTART_DELAY_MS = 2000;
+/** A job that is still running after this time is abandoned, and later requeued as stalled. */
+const SHUTDOWN_TIMEOUT_MS = 20_000;
 
 const jobPayloadSchema = z.object({ id: z.string() });
 
@@ -38,42 +44,69 @@ export function createRunnerOptions({ database, logger }: ServerContext): Runner
             () => (level: string, message) =>
                 logger[level === 'error' ? 'error' : 'debug'](message),
         ),
-        // Only batched results are retried when PostgreSQL is briefly unavailable.
+        // A failure to store a batched result stops the runner; otherwise it ends the process.
         preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
     };
 }
 
-/** Starts the workers. `close` resolves once the running jobs have finished. */
-export async function startJobRunners(
+async function runUntilStopped(options: RunnerOptions, shutdownSignal: AbortSignal): Promise<void> {
+    const runner = await run(options);
+    // `stop` rejects if the runner is already stopping by itself.
+    const abortListener = addAbortListener(
+        shutdownSignal,
+        () => void runner.stop().catch(() => undefined),
+    );
+    await runner.promise.finally(() => abortListener[Symbol.dispose]());
+}
+
+/** A runner stops permanently if PostgreSQL is unavailable when a job ends, so it is replaced. */
+async function superviseRunner(
+    context: ServerContext,
+    options: RunnerOptions,
+    shutdownSignal: AbortSignal,
+): Promise<void> {
+    while (!shutdownSignal.aborted) {
+        await runUntilStopped(
+            { ...createRunnerOptions(context), ...options },
+            shutdownSignal,
+        ).catch((error: unknown) => context.logger.error({ error }, 'A job runner failed'));
+        if (!shutdownSignal.aborted) await setTimeout(RESTART_DELAY_MS);
+    }
+}
+
+/** Starts one runner per job pool and one for the cron tasks. `close` waits for the running jobs. */
+export function startJobRunners(
     context: ServerContext,
     jobs: JobDefinition[],
     cronTasks: CronTask[],
-): Promise<{ close: () => Promise<void> }> {
-    const options = createRunnerOptions(context);
-    const runners = await Promise.all([
-        ...JOB_POOLS.map(({ name, concurrency }) => {
-            const poolJobs = jobs.filter((job) => job.pool === name);
-            return run({
-                ...options,
-                concurrency,
-                taskList: createTaskList(context, poolJobs),
-                parsedCronItems: [],
-            });
-        }),
-        run({
-            ...options,
-            concurrency: cronTasks.length,
-            taskList: Object.fromEntries(
-                cronTasks.map((task) => [task.name, () => task.runTask(context)]),
-            ),
-            parsedCronItems: parseCronItems(
-                cronTasks.map((task) => ({ task: task.name, match: task.cronPattern })),
-            ),
-        }),
-    ]);
+): { close: (timeoutMs?: number) => Promise<void> } {
+    const poolOptions = JOB_POOLS.map(({ name, concurrency }) => ({
+        concurrency,
+        taskList: createTaskList(
+            context,
+            jobs.filter((job) => job.pool === name),
+        ),
+        parsedCronItems: [],
+    }));
+    const cronOptions = {
+        concurrency: cronTasks.length,
+        taskList: Object.fromEntries(
+            cronTasks.map((task) => [task.name, () => task.runTask(context)]),
+        ),
+        parsedCronItems: parseCronItems(
+            cronTasks.map((task) => ({ task: task.name, match: task.cronPattern })),
+        ),
+    };
+    const shutdown = new AbortController();
+    const runnersStopped = Promise.all(
+        [...poolOptions, cronOptions].map((options) =>
+            superviseRunner(context, options, shutdown.signal),
+        ),
+    );
     return {
-        close: async () => {
-            await Promise.all(runners.map((runner) => runner.stop()));
+        close: async (timeoutMs = SHUTDOWN_TIMEOUT_MS) => {
+            shutdown.abort();
+            await Promise.race([runnersStopped, setTimeout(timeoutMs, undefined, { ref: false })]);
         },
     };
 }

@@ -1,6 +1,9 @@
 import { execFileSync } from 'node:child_process';
 import { readFile, rm } from 'node:fs/promises';
 import path from 'node:path';
+import { PassThrough } from 'node:stream';
+import { pipeline } from 'node:stream/promises';
+import { eq } from 'drizzle-orm';
 import { createTransport } from 'nodemailer';
 import { describe, expect, it, onTestFinished } from 'vitest';
 import { fetchItems, fetchItemTitles } from '../../test/fixtures/itemFixtures.js';
@@ -9,7 +12,10 @@ import { startTestServer } from '../../test/testServer.js';
 import { connectToDatabase } from '../database/database.js';
 import type { ServerContext } from '../serverContext.js';
 import { getUserDirectory, writeDataFile } from '../storage/dataFiles.js';
+import { inboundMails } from './newsletterTables.js';
 import { startSmtpListener } from './startSmtpListener.js';
+
+const LONGEST_LINE = `${'a'.repeat(998)}\r\n`;
 
 const server = await startTestServer();
 const { config, logger } = server.context;
@@ -93,7 +99,7 @@ describe('faults', () => {
 
         const delivery = sendNewsletter(server, {
             envelope: { from: 'editor@example.org', to: user.forwardingAddress },
-            raw: `Subject: Flood\r\n\r\n${`${'a'.repeat(998)}\r\n`.repeat(32_000)}`,
+            raw: `Subject: Flood\r\n\r\n${LONGEST_LINE.repeat(32_000)}`,
         });
 
         await expect(delivery).rejects.toMatchObject({ responseCode: 552 });
@@ -123,6 +129,35 @@ describe('faults', () => {
         await server.runDueJobs();
 
         expect(await fetchItems(user)).toHaveLength(1);
+    });
+});
+
+describe('shutdown', () => {
+    it('stores a message that is in flight', async () => {
+        const user = await server.createUser();
+        const listener = await startSmtpListener(server.context);
+        const message = new PassThrough();
+        const delivery = sendNewsletter(
+            { smtpPort: listener.port },
+            {
+                envelope: { from: 'editor@example.org', to: user.forwardingAddress },
+                raw: message,
+            },
+        );
+        // More than the sockets can buffer, so this ends only once the listener is reading.
+        await pipeline(
+            ['Subject: Flood\r\n\r\n', ...new Array<string>(25_000).fill(LONGEST_LINE)],
+            message,
+            { end: false },
+        );
+
+        const closing = listener.close();
+        message.end();
+        await Promise.all([delivery, closing]);
+
+        expect(
+            await server.context.database.$count(inboundMails, eq(inboundMails.userId, user.id)),
+        ).toBe(1);
     });
 });
 

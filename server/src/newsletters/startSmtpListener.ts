@@ -1,6 +1,4 @@
-import { once } from 'node:events';
 import { readFile } from 'node:fs/promises';
-import type { AddressInfo } from 'node:net';
 import { eq } from 'drizzle-orm';
 import {
     SMTPServer,
@@ -11,7 +9,7 @@ import {
 import { users } from '../accounts/accountTables.js';
 import { ConfigurationError } from '../config/environment.js';
 import type { ServerConfig } from '../config/serverConfig.js';
-import type { Listener } from '../http/startHttpServer.js';
+import { CLOSE_TIMEOUT_MS, waitUntilListening, type Listener } from '../listener.js';
 import type { ServerContext } from '../serverContext.js';
 import { BYTES_PER_MEGABYTE } from '../units.js';
 import { storeMail } from './storeMail.js';
@@ -19,7 +17,6 @@ import { storeMail } from './storeMail.js';
 const MAX_MESSAGE_MEGABYTES = 30;
 /** Bounds memory, since each connection buffers its message. Further senders are told to retry. */
 const MAX_CONNECTION_COUNT = 100;
-const SHUTDOWN_TIMEOUT_MS = 10_000;
 
 class SmtpError extends Error {
     constructor(
@@ -100,7 +97,7 @@ export async function startSmtpListener(context: ServerContext): Promise<Listene
         name: config.mailDomain,
         size: MAX_MESSAGE_MEGABYTES * BYTES_PER_MEGABYTE,
         maxClients: MAX_CONNECTION_COUNT,
-        closeTimeout: SHUTDOWN_TIMEOUT_MS,
+        closeTimeout: CLOSE_TIMEOUT_MS,
         disableReverseLookup: true,
         disabledCommands: ['AUTH'],
         ...(await readTlsOptions(config)),
@@ -110,9 +107,9 @@ export async function startSmtpListener(context: ServerContext): Promise<Listene
             sendReply(receiveMessage(context, stream, session), callback),
     });
     server.on('error', (error) => logger.warn(`Inbound SMTP error: ${error.message}`));
-    await once(server.listen(config.inboundSmtpPort, config.host), 'listening');
+    const tcpServer = server.listen(config.inboundSmtpPort, config.host);
     return {
-        port: (server.server.address() as AddressInfo).port,
+        port: await waitUntilListening(tcpServer, 'INBOUND_SMTP_PORT'),
         close: () => new Promise((resolve) => server.close(resolve)),
     };
 }

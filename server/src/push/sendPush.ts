@@ -3,7 +3,7 @@ import type { ServerContext } from '../serverContext.js';
 import { PushRefusalError } from './pushSender.js';
 import { pendingPushes, pushTokens } from './pushTables.js';
 
-/** With the job queue's exponential backoff, these attempts span about 30 minutes. */
+/** With the job queue's backoff, these attempts span about 10 minutes. */
 const MAX_PUSH_ATTEMPT_COUNT = 8;
 
 export async function sendPush(

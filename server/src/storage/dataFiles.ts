@@ -2,6 +2,11 @@ import { mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import type { ServerConfig } from '../config/serverConfig.js';
 
+/** Holds the files of the requests in progress. */
+export function getUploadDirectory(config: ServerConfig): string {
+    return path.join(config.dataDirectory, 'uploads');
+}
+
 /** Every file of a user is below this directory, so deleting it deletes them all. */
 export function getUserDirectory(config: ServerConfig, userId: string): string {
     return path.join(config.dataDirectory, 'users', userId);
@@ -19,4 +24,9 @@ export function getItemDirectory(
 export async function writeDataFile(filePath: string, bytes: Uint8Array): Promise<void> {
     await mkdir(path.dirname(filePath), { recursive: true });
     await writeFile(filePath, bytes, { flush: true });
+}
+
+/** Distinguishes a fault of the disk from an error that a file's content causes in a parser. */
+export function isSystemError(error: unknown): boolean {
+    return error instanceof Error && 'syscall' in error;
 }
