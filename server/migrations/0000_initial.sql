@@ -220,6 +220,7 @@ CREATE TABLE "items" (
 	"user_id" uuid NOT NULL,
 	"source_id" uuid,
 	"source_title" text,
+	"pending_source_hash" text,
 	"origin" "item_origin" NOT NULL,
 	"url" text,
 	"file_format" "file_format",
@@ -401,6 +402,7 @@ CREATE INDEX "items_origin_index" ON "items" USING btree ("user_id","origin","sa
 CREATE INDEX "items_unread_index" ON "items" USING btree ("user_id","saved_at","id","source_id") WHERE state <> 'archived' and not is_read;--> statement-breakpoint
 CREATE INDEX "items_state_index" ON "items" USING btree ("user_id","state","saved_at","id");--> statement-breakpoint
 CREATE INDEX "items_source_index" ON "items" USING btree ("source_id","saved_at","id");--> statement-breakpoint
+CREATE INDEX "items_pending_source_index" ON "items" USING btree ("user_id","pending_source_hash") WHERE pending_source_hash is not null;--> statement-breakpoint
 CREATE INDEX "items_reservation_index" ON "items" USING btree ("reserved_issue_id") WHERE reserved_issue_id is not null;--> statement-breakpoint
 CREATE INDEX "pending_pushes_token_index" ON "pending_pushes" USING btree ("token");--> statement-breakpoint
 CREATE INDEX "push_tokens_user_id_index" ON "push_tokens" USING btree ("user_id");--> statement-breakpoint

@@ -3,32 +3,27 @@ import path from 'node:path';
 import { eq } from 'drizzle-orm';
 import { renderArticleHtml } from '../articles/renderArticleHtml.js';
 import { getImagePath } from '../images/imagePaths.js';
+import { extractStoredContent } from '../items/extractStoredContent.js';
 import { getOriginalFilePath } from '../items/itemFiles.js';
 import { itemContents, type Item } from '../items/itemTables.js';
 import type { ServerContext } from '../serverContext.js';
-import { isResourceLimitError } from '../workers/processPool.js';
+import { catchResourceLimitError } from '../workers/processPool.js';
 import { listPageImageIds, renderArticlePage } from './articlePage.js';
 import type { LibraryItem } from './exportedItems.js';
 import type { ZipEntry } from './writeZip.js';
 
-/** A deferred item has only its supplied HTML, which is sanitized here and keeps remote images. */
-async function loadArticleHtml(
-    { database, extractionPool }: ServerContext,
-    item: Item,
-): Promise<string | null> {
-    const [content] = await database
+/** A deferred item has no article HTML yet, so it is extracted here and keeps its remote images. */
+async function loadArticleHtml(context: ServerContext, item: Item): Promise<string | null> {
+    const [content] = await context.database
         .select({ html: itemContents.html, suppliedHtml: itemContents.suppliedHtml })
         .from(itemContents)
         .where(eq(itemContents.itemId, item.id));
-    if (!content?.suppliedHtml) return content?.html ?? null;
+    if (!content) return null;
+    if (content.html !== null) return content.html;
 
-    const fragment = { html: content.suppliedHtml, baseUrl: item.url, title: item.title };
-    const result = await extractionPool
-        .runTask('extractFragment', fragment)
-        .catch((error: unknown) => {
-            if (isResourceLimitError(error)) return null;
-            throw error;
-        });
+    const result = await catchResourceLimitError(
+        extractStoredContent(context, item, content.suppliedHtml),
+    );
     return result?.ok ? renderArticleHtml(result.value.tree) : null;
 }
 

@@ -35,6 +35,8 @@ export const exportedItemSchema = itemSchema
     })
     .extend({
         ...itemChangesSchema.required().shape,
+        /** The `url` of one of the exported sources. */
+        sourceUrl: z.string().nullable().default(null),
         queuePosition: itemChangesSchema.shape.queuePosition.unwrap().nullable(),
         language: z
             .string()

@@ -1,13 +1,16 @@
 import { randomUUID } from 'node:crypto';
 import { unzipSync } from 'fflate';
 import { describe, expect, it } from 'vitest';
-import { createFollower, createPost, serveFeed } from '../../test/fixtures/feedFixtures.js';
+import { copyToNewAccount, downloadExport } from '../../test/fixtures/exportFixtures.js';
 import { createZip, importFile, listLibraryItems } from '../../test/fixtures/importFixtures.js';
-import { createImage, insertReadyItem } from '../../test/fixtures/itemFixtures.js';
+import {
+    createImage,
+    failExtractionTask,
+    insertReadyItem,
+} from '../../test/fixtures/itemFixtures.js';
 import { startTestServer, type TestUser } from '../../test/testServer.js';
 import { startTestSite } from '../../test/testSite.js';
 import type { Item } from '../items/itemTables.js';
-import { findOrCreateNewsletterSource } from '../newsletters/newsletterSources.js';
 
 const server = await startTestServer();
 const site = await startTestSite();
@@ -27,18 +30,8 @@ const STRUCTURED_HTML = `<h2>Gauges</h2><p>D&amp;D <em>at</em> <math><mi>x</mi><
 <table><tr><th>Day</th><th>Level</th></tr><tr><td>1</td><td>2</td></tr></table>
 <section role="doc-endnotes"><ol><li id="n1"><p>In metres.</p></li></ol></section>`;
 
-async function downloadExport(user: TestUser): Promise<Buffer> {
-    return (await user.api.get('/exports/library').responseType('blob').expect(200)).body;
-}
-
 async function readExportedText(user: TestUser, path: string): Promise<string> {
     return Buffer.from(unzipSync(await downloadExport(user))[path] ?? []).toString();
-}
-
-async function copyToNewAccount(user: TestUser): Promise<TestUser> {
-    const newUser = await server.createUser();
-    await importFile(server, newUser, await downloadExport(user));
-    return newUser;
 }
 
 async function openFirstItem(user: TestUser): Promise<Item & { html: string }> {
@@ -119,7 +112,7 @@ describe('importing an export into a new account', () => {
             };
             const { title, sourceTitle, savedAt } = await insertReadyItem(server, user, values);
 
-            const newUser = await copyToNewAccount(user);
+            const newUser = await copyToNewAccount(server, user);
 
             expect(await listLibraryItems(newUser)).toMatchObject([
                 {
@@ -138,7 +131,7 @@ describe('importing an export into a new account', () => {
         const user = await server.createUser();
         await insertReadyItem(server, user, { html: STRUCTURED_HTML });
 
-        const newUser = await copyToNewAccount(user);
+        const newUser = await copyToNewAccount(server, user);
 
         expect((await openFirstItem(newUser)).html).toBe((await openFirstItem(user)).html);
     });
@@ -152,7 +145,7 @@ describe('importing an export into a new account', () => {
                 state,
             });
 
-            const newUser = await copyToNewAccount(await copyToNewAccount(user));
+            const newUser = await copyToNewAccount(server, await copyToNewAccount(server, user));
 
             const { html } = await openFirstItem(newUser);
             const image = await newUser.api.get(/src="(.+?)"/.exec(html)?.[1] ?? '');
@@ -166,75 +159,31 @@ describe('importing an export into a new account', () => {
             .post('/items/files')
             .attach('file', Buffer.from('Walk to the weir.'), 'Notes.txt');
 
-        const newUser = await copyToNewAccount(user);
+        const newUser = await copyToNewAccount(server, user);
 
         const { id } = await openFirstItem(newUser);
         expect((await newUser.api.get(`/items/${id}/original`)).text).toBe('Walk to the weir.');
+    });
+
+    it('reports an original whose format detection exceeds its timeout as failed', async () => {
+        const user = await server.createUser();
+        await user.api.post('/items/files').attach('file', Buffer.from('Noon'), 'tides.txt');
+        const zip = await downloadExport(user);
+        failExtractionTask(server, 'detectDocumentFormat');
+
+        const result = await importFile(server, await server.createUser(), zip);
+
+        expect(result).toMatchObject({ status: 'completed', failedCount: 1 });
     });
 
     it('restores highlights', async () => {
         const user = await server.createUser();
         await insertHighlightedItem(user);
 
-        const newUser = await copyToNewAccount(user);
+        const newUser = await copyToNewAccount(server, user);
 
         const response = await newUser.api.get('/highlights/articles');
         expect(response.body.articles).toMatchObject([{ highlights: [HIGHLIGHT] }]);
-    });
-
-    it('restores a newsletter with its mail, folder and muting', async () => {
-        const user = await server.createUser();
-        const newsletter = { sourceKey: 'weekly.example.org', sourceTitle: 'Weekly' };
-        const source = await findOrCreateNewsletterSource(
-            server.context.database,
-            user.id,
-            newsletter,
-        );
-        await insertReadyItem(server, user, {
-            origin: 'newsletter',
-            sourceId: source.id,
-            sourceTitle: 'Weekly',
-        });
-        const folder = await user.api.post('/folders').send({ name: 'Mail' });
-        await user.api
-            .patch(`/sources/${source.id}`)
-            .send({ muted: true, folderId: folder.body.id });
-
-        const newUser = await copyToNewAccount(user);
-
-        const { folders } = (await newUser.api.get('/folders')).body;
-        expect((await newUser.api.get('/sources')).body.sources).toMatchObject([
-            {
-                kind: 'newsletter',
-                title: 'Weekly',
-                muted: true,
-                folderId: folders[0].id,
-                unreadCount: 1,
-            },
-        ]);
-    });
-
-    it('restores empty folders in their order', async () => {
-        const user = await server.createUser();
-        await user.api.post('/folders').send({ name: 'Work' });
-        await user.api.post('/folders').send({ name: 'Art' });
-
-        const newUser = await copyToNewAccount(user);
-
-        expect((await newUser.api.get('/folders')).body.folders).toMatchObject([
-            { name: 'Work' },
-            { name: 'Art' },
-        ]);
-    });
-
-    it('restores feed entries that share a URL once each, with their source', async () => {
-        const posts = [1, 2].map((day) => createPost(day, { link: `/log#${day}` }));
-        const user = await createFollower(server, serveFeed(site, posts).url);
-
-        const newUser = await copyToNewAccount(user);
-
-        const sourceId = (await newUser.api.get('/sources')).body.sources[0].id;
-        expect(await listLibraryItems(newUser)).toMatchObject([{ sourceId }, { sourceId }]);
     });
 
     it('reads articles.csv alone, without its formula escapes', async () => {

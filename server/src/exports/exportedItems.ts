@@ -1,15 +1,24 @@
 import path from 'node:path';
 import { desc, eq, inArray, sql } from 'drizzle-orm';
 import type { Database } from '../database/database.js';
+import { feeds } from '../feeds/feedTables.js';
 import { listHighlights } from '../highlights/highlightQueries.js';
 import type { Highlight } from '../highlights/highlightTables.js';
 import { getOriginalFilePath } from '../items/itemFiles.js';
 import { itemContents, items, type Item } from '../items/itemTables.js';
 import type { ServerContext } from '../serverContext.js';
+import { sources } from '../sources/sourceTables.js';
 import type { ExportedItem } from './exportFormat.js';
 
 const PAGE_SIZE = 250;
 const NEWEST_FIRST = [desc(items.savedAt), desc(items.id)];
+
+const hasText = sql<boolean>`(
+    ${itemContents.html} is not null
+    or ${itemContents.suppliedHtml} is not null
+    or (${items.origin} = 'newsletter' and ${items.status} = 'ready')
+)`;
+const sourceUrl = sql<string | null>`coalesce(${feeds.url}, ${sources.url})`;
 
 /** An item as it is stored and as the export describes it. */
 export interface LibraryItem {
@@ -28,7 +37,7 @@ export async function listItemIds(database: Database, userId: string): Promise<s
 
 function describeItem(
     { config }: ServerContext,
-    { item, hasText }: { item: Item; hasText: boolean },
+    { item, hasText, sourceUrl }: { item: Item; hasText: boolean; sourceUrl: string | null },
     highlights: Highlight[],
 ): ExportedItem {
     const directory = `articles/${item.id}`;
@@ -37,6 +46,7 @@ function describeItem(
         url: item.url,
         author: item.author,
         sourceTitle: item.sourceTitle,
+        sourceUrl,
         origin: item.origin,
         language: item.language,
         isSummary: item.isSummary,
@@ -63,13 +73,14 @@ export async function* readLibraryItems(
     userId: string,
     itemIds: string[],
 ): AsyncGenerator<LibraryItem> {
-    const hasText = sql<boolean>`${itemContents.html} is not null or ${itemContents.suppliedHtml} is not null`;
     for (let offset = 0; offset < itemIds.length; offset += PAGE_SIZE) {
         const pageIds = itemIds.slice(offset, offset + PAGE_SIZE);
         const rows = await context.database
-            .select({ item: items, hasText })
+            .select({ item: items, hasText, sourceUrl })
             .from(items)
             .innerJoin(itemContents, eq(itemContents.itemId, items.id))
+            .leftJoin(sources, eq(sources.id, items.sourceId))
+            .leftJoin(feeds, eq(feeds.id, sources.feedId))
             .where(inArray(items.id, pageIds))
             .orderBy(...NEWEST_FIRST);
         const pageHighlights = await listHighlights(context.database, userId, pageIds);

@@ -5,7 +5,8 @@ import { BYTES_PER_MEGABYTE } from '../units.js';
 import { classifyErrorStatus, convertToFetchError, FetchError } from './fetchError.js';
 import { createGuardedAgent } from './guardedAgent.js';
 
-const MAX_BODY_BYTES = 20 * BYTES_PER_MEGABYTE;
+export const MAX_BODY_MEGABYTES = 20;
+const MAX_BODY_BYTES = MAX_BODY_MEGABYTES * BYTES_PER_MEGABYTE;
 const MAX_REDIRECT_COUNT = 10;
 const TIMEOUT_MS = 30_000;
 const REDIRECT_STATUSES = [301, 302, 303, 307, 308];

@@ -20,6 +20,7 @@ export const HTTP_STATUS_BY_ERROR_CODE = {
     device_not_linked: 409,
     request_too_large: 413,
     file_too_large: 413,
+    feed_too_large: 413,
     too_many_feeds: 413,
     unsupported_file_type: 415,
     unsupported_import_format: 415,

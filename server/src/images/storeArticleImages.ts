@@ -6,7 +6,7 @@ import type { Item } from '../items/itemTables.js';
 import { parseWebUrl } from '../items/parseLink.js';
 import type { ServerContext } from '../serverContext.js';
 import { writeDataFile } from '../storage/dataFiles.js';
-import { isResourceLimitError } from '../workers/processPool.js';
+import { catchResourceLimitError } from '../workers/processPool.js';
 import { createImageId, getImagePath } from './imagePaths.js';
 
 const MAX_IMAGE_COUNT = 200;
@@ -40,12 +40,9 @@ async function storeImage(
     bytes: Uint8Array,
     size: ImageSize,
 ): Promise<StoredImage | null> {
-    const image = await context.extractionPool
-        .runTask('convertImage', { bytes, size })
-        .catch((error: unknown) => {
-            if (isResourceLimitError(error)) return null;
-            throw error;
-        });
+    const image = await catchResourceLimitError(
+        context.extractionPool.runTask('convertImage', { bytes, size }),
+    );
     if (!image) return null;
 
     const id = createImageId(item.id, image);

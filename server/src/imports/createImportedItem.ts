@@ -4,6 +4,7 @@ import { normalizeItemLabels, type NewItem } from '../items/insertItems.js';
 import { getSiteHost } from '../items/parseLink.js';
 import { formatUrlAsTitle } from '../items/saveLink.js';
 import { READ_PROGRESS_THRESHOLD } from '../items/updateItem.js';
+import { computeSha256 } from '../security/secrets.js';
 import type { ArticleEntry } from './importEntries.js';
 
 export type ImportedItem = NewItem & { id: string; url: string | null; savedAt: Date };
@@ -22,6 +23,7 @@ function restoreColumns(item: ExportedItem): Partial<Omit<ImportedItem, 'id'>> {
         state,
         isRead,
         readPosition,
+        pendingSourceHash: item.sourceUrl && computeSha256(item.sourceUrl),
         queuePosition: state === 'queued' ? (item.queuePosition ?? 0) : null,
         publishedAt: item.publishedAt ? new Date(item.publishedAt) : null,
     };

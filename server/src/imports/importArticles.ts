@@ -8,6 +8,7 @@ import { getOriginalFilePath } from '../items/itemFiles.js';
 import type { ServerContext } from '../serverContext.js';
 import { findOrCreateFolder } from '../sources/folderQueries.js';
 import { writeDataFile } from '../storage/dataFiles.js';
+import { catchResourceLimitError } from '../workers/processPool.js';
 import { createImportedItem, type ImportedItem } from './createImportedItem.js';
 import { findExistingItemIds, getIdentityKey } from './existingItems.js';
 import { commitBatch } from './importBatches.js';
@@ -36,8 +37,10 @@ async function prepareArticle(
     if (!entry.originalFileBase64) return article;
 
     const originalBytes = Buffer.from(entry.originalFileBase64, 'base64');
-    const format = await extractionPool.runTask('detectDocumentFormat', originalBytes);
-    return format.ok
+    const format = await catchResourceLimitError(
+        extractionPool.runTask('detectDocumentFormat', originalBytes),
+    );
+    return format?.ok
         ? { ...article, item: { ...item, fileFormat: format.value }, originalBytes }
         : createFailedEntry('invalid_entry', entry);
 }

@@ -1,10 +1,11 @@
-import { and, eq, gte, isNull } from 'drizzle-orm';
+import { and, eq, gte } from 'drizzle-orm';
 import pMap from 'p-map';
 import type { Database } from '../database/database.js';
 import { toSingleLine } from '../database/storableText.js';
 import type { FeedFailure } from '../feeds/feedFailure.js';
 import { items } from '../items/itemTables.js';
 import { findOrCreateNewsletterSource } from '../newsletters/newsletterSources.js';
+import { computeSha256 } from '../security/secrets.js';
 import type { ServerContext } from '../serverContext.js';
 import { findOrCreateFolder } from '../sources/folderQueries.js';
 import { followFeed, type FollowResult } from '../sources/followFeed.js';
@@ -93,44 +94,39 @@ function mapAddedEntries(
     return entriesBySourceId;
 }
 
-/** Inkfold's export lists items before their sources, and names each item's source by its title. */
+/** Inkfold's export lists items before their sources. */
 async function linkRestoredItems(
-    database: Database,
+    transaction: Database,
+    userId: string,
     sourceId: string,
-    origin: SourceEntry['kind'],
+    { url }: SourceEntry,
 ): Promise<void> {
-    await database
+    await transaction
         .update(items)
-        .set({ sourceId })
-        .from(sources)
-        .where(
-            and(
-                eq(sources.id, sourceId),
-                eq(items.userId, sources.userId),
-                eq(items.sourceTitle, sources.title),
-                eq(items.origin, origin),
-                isNull(items.sourceId),
-            ),
-        );
+        .set({ sourceId, pendingSourceHash: null })
+        .where(and(eq(items.userId, userId), eq(items.pendingSourceHash, computeSha256(url))));
 }
 
 async function applySourceSettings(
     transaction: Database,
     userId: string,
     sourceId: string,
-    { folderName, muted }: SourceEntry,
+    entry: SourceEntry,
 ): Promise<void> {
+    const { folderName, muted } = entry;
     const folder = folderName ? await findOrCreateFolder(transaction, userId, folderName) : null;
-    await transaction
+    const { rowCount } = await transaction
         .update(sources)
         .set({ folderId: folder?.id, muted })
         .where(eq(sources.id, sourceId));
+    // The user may already have deleted the source.
+    if (rowCount) await linkRestoredItems(transaction, userId, sourceId, entry);
 }
 
 /** Only an added source is filed, so a failed or skipped one leaves no empty folder. */
 export async function importSources(
     context: ServerContext,
-    { userId, format }: Import,
+    { userId }: Import,
     batch: ImportBatch,
 ): Promise<void> {
     const { database } = context;
@@ -146,10 +142,6 @@ export async function importSources(
     const failures = outcomes.flatMap(({ entry, result }) =>
         result.status === 'failed' ? createFailedEntry(getFailureReason(result.cause), entry) : [],
     );
-    if (format === 'inkfold') {
-        for (const [sourceId, entry] of addedEntriesBySourceId)
-            await linkRestoredItems(database, sourceId, entry.kind);
-    }
 
     await commitBatch(database, userId, batch, async (transaction) => {
         for (const [sourceId, entry] of addedEntriesBySourceId)

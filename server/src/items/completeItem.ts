@@ -1,4 +1,4 @@
-import { and, eq } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import { getArticleText } from '../articles/articleText.js';
 import { calculateMinutes } from '../articles/readingTime.js';
 import { renderArticleHtml } from '../articles/renderArticleHtml.js';
@@ -7,6 +7,7 @@ import { storeArticleImages } from '../images/storeArticleImages.js';
 import { indexItems } from '../search/searchIndex.js';
 import type { ServerContext } from '../serverContext.js';
 import { normalizeItemLabels } from './insertItems.js';
+import { matchProcessingItem } from './itemConditions.js';
 import { itemContents, items, type Item } from './itemTables.js';
 
 function mergeMetadata(item: Item, article: ExtractedArticle): Partial<Item> {
@@ -47,13 +48,7 @@ export async function completeItem(
                 thumbnailImageId: stored?.thumbnailImageId,
                 status: 'ready',
             })
-            .where(
-                and(
-                    eq(items.id, item.id),
-                    eq(items.status, 'processing'),
-                    eq(items.isDeferred, item.isDeferred),
-                ),
-            )
+            .where(matchProcessingItem(item))
             .returning();
         if (!readyItem) return;
 

@@ -1,5 +1,5 @@
-import { eq, sql, type SQL } from 'drizzle-orm';
-import { items } from './itemTables.js';
+import { and, eq, sql, type SQL } from 'drizzle-orm';
+import { items, type Item } from './itemTables.js';
 
 // The literals match the predicates of the partial indexes in itemTables.ts.
 
@@ -12,4 +12,9 @@ export const isInQueue = sql`(${items.state} = 'queued' and ${items.reservedIssu
 
 export function matchUserItem(userId: string, itemId: string): SQL {
     return sql`(${eq(items.userId, userId)} and ${eq(items.id, itemId)})`;
+}
+
+/** Excludes a deferred item that was opened since `item` was read: a newer job processes it. */
+export function matchProcessingItem({ id, isDeferred }: Item): SQL | undefined {
+    return and(eq(items.id, id), eq(items.status, 'processing'), eq(items.isDeferred, isDeferred));
 }

@@ -15,3 +15,7 @@ export function getOriginalFilePath(
     const extension = item.fileFormat === 'text' ? 'txt' : item.fileFormat;
     return path.join(getItemDirectory(config, item), `original.${extension}`);
 }
+
+export function getRawMailPath(config: ServerConfig, item: Item): string {
+    return path.join(getItemDirectory(config, item), 'original.eml');
+}

@@ -47,6 +47,8 @@ export const items = pgTable(
         sourceId: uuid().references(() => sources.id, { onDelete: 'set null' }),
         /** The source's title, which outlives the source, or the site's name. Null for a file. */
         sourceTitle: text(),
+        /** SHA-256 of the source's URL, set from the item's import until that of its source. */
+        pendingSourceHash: text(),
         origin: itemOriginEnum().notNull(),
         url: text(),
         fileFormat: fileFormatEnum(),
@@ -90,6 +92,9 @@ export const items = pgTable(
             .where(sql`state <> 'archived' and not is_read`),
         index('items_state_index').on(table.userId, table.state, table.savedAt, table.id),
         index('items_source_index').on(table.sourceId, table.savedAt, table.id),
+        index('items_pending_source_index')
+            .on(table.userId, table.pendingSourceHash)
+            .where(sql`pending_source_hash is not null`),
         index('items_reservation_index')
             .on(table.reservedIssueId)
             .where(sql`reserved_issue_id is not null`),

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 import { insertReadyItem } from '../../test/fixtures/itemFixtures.js';
 import { startTestServer } from '../../test/testServer.js';
@@ -61,10 +62,16 @@ describe('GET /items paging', () => {
         expect(secondPage.body.nextCursor).toBeNull();
     });
 
-    it('refuses a malformed cursor', async () => {
+    it.each([
+        { name: 'no time', cursor: 'page-2' },
+        {
+            name: '200 fractional digits',
+            cursor: `2027-01-09T00:00:00.${'1'.repeat(200)}Z_${randomUUID()}`,
+        },
+    ])('refuses a cursor with $name', async ({ cursor }) => {
         const user = await server.createUser();
 
-        const response = await user.api.get('/items').query({ cursor: 'page-2' });
+        const response = await user.api.get('/items').query({ cursor });
 
         expect(response).toMatchObject({ status: 400, body: { code: 'invalid_request' } });
     });

@@ -1,10 +1,10 @@
-import { readFile } from 'node:fs/promises';
 import { getArticleText } from '../articles/articleText.js';
 import type { ExtractedArticle } from '../extraction/extractionTasks.js';
 import { FetchError } from '../fetching/fetchError.js';
 import { listSearchTerms } from '../search/searchTerms.js';
 import type { ServerContext } from '../serverContext.js';
-import { getOriginalFilePath } from './itemFiles.js';
+import { catchResourceLimitError } from '../workers/processPool.js';
+import { extractStoredContent } from './extractStoredContent.js';
 import type { Item, ItemFailureCause } from './itemTables.js';
 
 const PAGE_ACCEPT_HEADER = 'text/html,application/xhtml+xml,application/pdf;q=0.9,*/*;q=0.8';
@@ -44,40 +44,31 @@ function isPageOfEntry(page: ExtractedArticle, entryTexts: string[]): boolean {
     });
 }
 
-/** Converts the supplied HTML. A summary is replaced by its page's text where that can be had. */
-async function loadSuppliedArticle(
+/** Returns the full text from the entry's page or, if that fails, the summary. */
+async function expandSummary(
     context: ServerContext,
     item: Item,
-    html: string,
+    summary: ExtractedArticle,
 ): Promise<LoadResult> {
-    const supplied = await context.extractionPool.runTask('extractFragment', {
-        html,
-        baseUrl: item.url,
-        title: item.title,
-    });
-    const pageUrl = item.isDeferred ? null : item.url;
-    if (!supplied.ok) return pageUrl ? loadPage(context, pageUrl) : supplied;
-    if (!item.isSummary || supplied.value.wordCount > MAX_SUMMARY_WORD_COUNT) return supplied;
-
-    const page = pageUrl ? await loadPage(context, pageUrl) : null;
+    const page =
+        item.url && !item.isDeferred
+            ? await catchResourceLimitError(loadPage(context, item.url))
+            : null;
     const hasFullText =
-        page?.ok && isPageOfEntry(page.value, [item.title, getArticleText(supplied.value.tree)]);
-    return hasFullText ? page : { ...supplied, isSummary: true };
+        page?.ok && isPageOfEntry(page.value, [item.title, getArticleText(summary.tree)]);
+    return hasFullText ? page : { ok: true, value: summary, isSummary: true };
 }
 
-/** Gets the item's article from its uploaded file, its supplied HTML or its page. */
+/** Gets the item's article from its stored content or from its page. */
 export async function loadArticle(
     context: ServerContext,
     item: Item,
     suppliedHtml: string | null,
 ): Promise<LoadResult> {
-    if (item.fileFormat) {
-        const bytes = await readFile(getOriginalFilePath(context.config, item));
-        return context.extractionPool.runTask('extractDocument', {
-            bytes,
-            format: item.fileFormat,
-        });
-    }
-    if (suppliedHtml) return loadSuppliedArticle(context, item, suppliedHtml);
-    return item.url ? loadPage(context, item.url) : { ok: false, cause: 'no_article' };
+    const stored = await extractStoredContent(context, item, suppliedHtml);
+    if (!stored) return item.url ? loadPage(context, item.url) : { ok: false, cause: 'no_article' };
+    if (!stored.ok) return item.url && !item.isDeferred ? loadPage(context, item.url) : stored;
+
+    const isSummary = item.isSummary && stored.value.wordCount <= MAX_SUMMARY_WORD_COUNT;
+    return isSummary ? expandSummary(context, item, stored.value) : stored;
 }

@@ -4,6 +4,7 @@ import {
     createArticlePage,
     createImage,
     createParagraphs,
+    failExtractionTask,
 } from '../../test/fixtures/itemFixtures.js';
 import { advanceClock } from '../../test/testClock.js';
 import { startTestServer, type TestUser } from '../../test/testServer.js';
@@ -170,6 +171,16 @@ describe('processing a feed summary', () => {
         });
     });
 
+    it('keeps the summary when extracting the page exceeds its timeout', async () => {
+        const user = await server.createUser();
+        const id = await insertSummaryEntry(user, { url: site.serveContent(createArticlePage()) });
+        failExtractionTask(server, 'extractPage');
+
+        const item = await processAndOpen(user, id);
+
+        expect(item).toMatchObject({ status: 'ready', isSummary: true });
+    });
+
     it('does not fetch the page of a deferred entry on arrival', async () => {
         const handler = vi.fn<RequestHandler>((_request, response) => response.end());
         await insertSummaryEntry(await server.createUser(), {
@@ -193,5 +204,22 @@ describe('processing a feed summary', () => {
         const item = await processAndOpen(user, id);
 
         expect(item).toMatchObject({ status: 'ready', wordCount: 300 });
+    });
+
+    it('ignores the failure of a job that started before its deferred entry was opened', async () => {
+        const user = await server.createUser();
+        const url = site.serveContent(createArticlePage());
+        const id = await insertSummaryEntry(user, { url, isDeferred: true });
+        const spy = vi
+            .spyOn(server.context.extractionPool, 'runTask')
+            .mockImplementation(async () => {
+                spy.mockRestore();
+                await user.api.get(`/items/${id}`);
+                return { ok: false, cause: 'no_article' };
+            });
+
+        const item = await processAndOpen(user, id);
+
+        expect(item.status).toBe('ready');
     });
 });

@@ -4,10 +4,11 @@ import { isResourceLimitError } from '../workers/processPool.js';
 import { completeItem } from './completeItem.js';
 import { deleteOrphanedFiles } from './deleteOrphanedFiles.js';
 import { registerFinalUrl } from './duplicates.js';
+import { matchProcessingItem } from './itemConditions.js';
 import { itemContents, items, type Item, type ItemFailureCause } from './itemTables.js';
 import { loadArticle } from './loadArticle.js';
 
-// graphile-worker waits e^n seconds after attempt n, so these end after 10 seconds and 11 minutes.
+// With the job queue's backoff, these attempts span 10 seconds and about 6 minutes.
 const MAX_FETCH_ATTEMPT_COUNT = 3;
 const MAX_ATTEMPT_COUNT = 7;
 
@@ -19,7 +20,7 @@ async function failItem(
     await database
         .update(items)
         .set({ status: 'failed', failureCause })
-        .where(and(eq(items.id, item.id), eq(items.status, 'processing')));
+        .where(matchProcessingItem(item));
 }
 
 async function loadAndStoreArticle(

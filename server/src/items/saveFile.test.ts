@@ -1,7 +1,7 @@
 import { existsSync } from 'node:fs';
 import type { Response } from 'supertest';
 import { describe, expect, it } from 'vitest';
-import { createImage } from '../../test/fixtures/itemFixtures.js';
+import { createImage, failExtractionTask } from '../../test/fixtures/itemFixtures.js';
 import { startTestServer } from '../../test/testServer.js';
 import { getItemDirectory } from '../storage/dataFiles.js';
 import { BYTES_PER_MEGABYTE } from '../units.js';
@@ -63,5 +63,13 @@ describe('uploaded files', () => {
             code: 'file_too_large',
             message: 'The file exceeds the limit of 20 MB',
         });
+    });
+
+    it('refuses a file whose format detection exceeds its timeout', async () => {
+        failExtractionTask(server, 'detectDocumentFormat');
+
+        const response = await uploadFile(NOTE, 'tides.txt');
+
+        expect(response).toMatchObject({ status: 413, body: { code: 'file_too_large' } });
     });
 });

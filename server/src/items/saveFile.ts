@@ -6,6 +6,7 @@ import { ApiError } from '../http/apiError.js';
 import { enqueueJob } from '../jobs/enqueueJob.js';
 import type { ServerContext } from '../serverContext.js';
 import { writeDataFile } from '../storage/dataFiles.js';
+import { catchResourceLimitError } from '../workers/processPool.js';
 import { insertItems } from './insertItems.js';
 import { getOriginalFilePath } from './itemFiles.js';
 import type { Item } from './itemTables.js';
@@ -39,7 +40,11 @@ export async function saveFile(
     fileName: string,
     bytes: Uint8Array,
 ): Promise<Item> {
-    const format = await context.extractionPool.runTask('detectDocumentFormat', bytes);
+    const format = await catchResourceLimitError(
+        context.extractionPool.runTask('detectDocumentFormat', bytes),
+    );
+    if (!format)
+        throw new ApiError('file_too_large', 'Reading the file exceeds the time or memory limit');
     if (!format.ok) throw createRefusal(format.cause);
 
     const newItem = {

@@ -56,6 +56,7 @@ export function insertMailItems(
                 sourceTitle: source.title,
                 origin: 'newsletter',
                 state: source.muted ? 'archived' : 'inbox',
+                isDeferred: source.muted,
             });
         }
         const itemIds = (await insertItems(transaction, newItems)).map(({ id }) => id);

@@ -1,20 +1,27 @@
 import { readdir, rm } from 'node:fs/promises';
 import path from 'node:path';
+import type { RequestHandler } from 'express';
 import type { SendMailOptions } from 'nodemailer';
 import { afterEach, describe, expect, it, vi } from 'vitest';
 import { fetchSources } from '../../test/fixtures/feedFixtures.js';
 import {
     createImage,
+    failExtractionTask,
     fetchItems,
     fetchItemTitles,
     openNewestItem,
 } from '../../test/fixtures/itemFixtures.js';
-import { sendNewsletter } from '../../test/fixtures/newsletterFixtures.js';
+import {
+    createUserWithMutedNewsletter,
+    sendNewsletter,
+} from '../../test/fixtures/newsletterFixtures.js';
 import { runJobsAfter } from '../../test/testClock.js';
 import { startTestServer, type TestUser } from '../../test/testServer.js';
+import { startTestSite } from '../../test/testSite.js';
 import { getUserDirectory, writeDataFile } from '../storage/dataFiles.js';
 
 const server = await startTestServer();
+const site = await startTestSite();
 
 afterEach(() => vi.restoreAllMocks());
 
@@ -97,17 +104,6 @@ describe('sources', () => {
         ]);
     });
 
-    it('archives the mail of a muted newsletter on arrival', async () => {
-        const user = await server.createUser();
-        await receiveNewsletter(user);
-        const { sourceId } = await openNewestItem(user);
-        await user.api.patch(`/sources/${sourceId}`).send({ muted: true }).expect(200);
-
-        await receiveNewsletter(user, { subject: 'Low water' });
-
-        expect(await fetchItemTitles(user, 'archived')).toEqual(['Low water']);
-    });
-
     it('keeps the title that the user gave a newsletter', async () => {
         const user = await server.createUser();
         await receiveNewsletter(user);
@@ -131,6 +127,38 @@ describe('sources', () => {
         });
 
         expect(await fetchSources(user)).toMatchObject([{ unsubscribeUrl }]);
+    });
+});
+
+describe('mail of a muted newsletter', () => {
+    it('is archived on arrival', async () => {
+        const user = await createUserWithMutedNewsletter(server);
+
+        await receiveNewsletter(user);
+
+        expect(await fetchItemTitles(user, 'archived')).toEqual(['High water']);
+    });
+
+    it('causes no image request on arrival', async () => {
+        const user = await createUserWithMutedNewsletter(server);
+        const handler = vi.fn<RequestHandler>((_request, response) => response.end());
+
+        await receiveNewsletter(user, {
+            html: `<p>Noon.</p><img src="${site.serveHandler(handler)}">`,
+        });
+
+        expect(handler).not.toHaveBeenCalled();
+    });
+
+    it('gets its images once it is opened', async () => {
+        const user = await createUserWithMutedNewsletter(server);
+        const imageUrl = site.serveContent(await createImage(), 'image/jpeg');
+        await receiveNewsletter(user, { html: `<p>Noon.</p><img src="${imageUrl}">` });
+
+        await openNewestItem(user, 'archived');
+        await server.runDueJobs();
+
+        expect((await openNewestItem(user, 'archived')).html).toContain('src="/images/');
     });
 });
 
@@ -198,5 +226,18 @@ describe('faults', () => {
         await runJobsAfter(server, [10]);
 
         expect(await fetchItems(user)).toMatchObject([{ id, status: 'ready' }]);
+    });
+
+    it('extracts the raw message again when a failed item is retried', async () => {
+        const user = await server.createUser();
+        const { restoreExtraction } = failExtractionTask(server, 'extractMail');
+        await receiveNewsletter(user);
+        await runJobsAfter(server, [10, 10]);
+        restoreExtraction();
+
+        await user.api.post(`/items/${(await openNewestItem(user)).id}/retry`).expect(200);
+        await server.runDueJobs();
+
+        expect((await openNewestItem(user)).html).toBe('<p>The gauge read four metres.</p>');
     });
 });

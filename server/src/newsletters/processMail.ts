@@ -4,9 +4,10 @@ import { eq, inArray } from 'drizzle-orm';
 import type { ExtractedMail } from '../extraction/extractionTasks.js';
 import { completeItem } from '../items/completeItem.js';
 import { deleteOrphanedFiles } from '../items/deleteOrphanedFiles.js';
+import { getRawMailPath } from '../items/itemFiles.js';
 import { items, type Item } from '../items/itemTables.js';
 import type { ServerContext } from '../serverContext.js';
-import { getItemDirectory, writeDataFile } from '../storage/dataFiles.js';
+import { writeDataFile } from '../storage/dataFiles.js';
 import { enqueueDirectoryDeletion } from '../storage/directoryDeletion.js';
 import { isResourceLimitError } from '../workers/processPool.js';
 import { insertMailItems, type MailExtraction } from './insertMailItems.js';
@@ -39,10 +40,7 @@ async function storeItemContent(
     newsletter: ExtractedMail | undefined,
 ): Promise<void> {
     try {
-        await writeDataFile(
-            path.join(getItemDirectory(context.config, item), 'original.eml'),
-            rawMessage,
-        );
+        await writeDataFile(getRawMailPath(context.config, item), rawMessage);
         if (newsletter) await completeItem(context, item, newsletter.article);
     } finally {
         await deleteOrphanedFiles(context, item);

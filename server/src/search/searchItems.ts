@@ -7,6 +7,8 @@ import { listSearchTerms } from './searchTerms.js';
 
 const MAX_RANKED_COUNT = 200;
 const MAX_RESULT_COUNT = 30;
+/** Bounds the text that a search loads and scans. A later match gets the opening as its snippet. */
+const MAX_SNIPPET_OFFSET = 100_000;
 
 /** Finds the items in which every word of `query` starts a word, and ranks the newest of them. */
 export async function searchItems(
@@ -27,7 +29,10 @@ export async function searchItems(
         .limit(MAX_RANKED_COUNT)
         .as('newest_matches');
     const rows = await database
-        .select({ ...getTableColumns(items), text: itemContents.text })
+        .select({
+            ...getTableColumns(items),
+            text: sql<string>`left(${itemContents.text}, ${MAX_SNIPPET_OFFSET})`,
+        })
         .from(newestMatches)
         .innerJoin(items, eq(items.id, newestMatches.itemId))
         .innerJoin(itemContents, eq(itemContents.itemId, items.id))

@@ -1,4 +1,6 @@
 const MAX_TERM_LENGTH = 40;
+/** About 170,000 words. Tokenizing blocks the event loop, and a text can be 20 times as long. */
+const MAX_TEXT_LENGTH = 1_000_000;
 
 const UNSPACED_CHARACTER = String.raw`[\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}\p{sc=Thai}ー]`;
 const SPACED_CHARACTER = String.raw`(?!${UNSPACED_CHARACTER})[\p{L}\p{N}\p{M}]`;
@@ -20,7 +22,7 @@ export interface SearchToken {
 }
 
 export function* tokenizeText(text: string): Generator<SearchToken> {
-    for (const match of text.matchAll(TOKEN_PATTERN)) {
+    for (const match of text.slice(0, MAX_TEXT_LENGTH).matchAll(TOKEN_PATTERN)) {
         const token = match[0] + (match[1] ?? '');
         const term = token
             .toLowerCase()

@@ -10,6 +10,7 @@ import {
 import { fetchItems } from '../../test/fixtures/itemFixtures.js';
 import { startTestServer } from '../../test/testServer.js';
 import { startTestSite } from '../../test/testSite.js';
+import { BYTES_PER_MEGABYTE } from '../units.js';
 import { followFeed } from './followFeed.js';
 
 const server = await startTestServer();
@@ -73,6 +74,18 @@ describe('POST /sources', () => {
         );
 
         expect(responses.map(({ status }) => status).sort()).toEqual([201, 409]);
+    });
+
+    it('refuses a feed above 20 MB and names the limit', async () => {
+        const user = await server.createUser();
+        const url = site.serveContent(Buffer.alloc(20 * BYTES_PER_MEGABYTE + 1));
+
+        const response = await user.api.post('/sources').send({ url });
+
+        expect(response.body).toEqual({
+            code: 'feed_too_large',
+            message: 'The feed exceeds the limit of 20 MB',
+        });
     });
 
     it('refuses text that is not an address', async () => {

@@ -1,6 +1,7 @@
 import type { FeedFailureCause } from '../feeds/feedFailure.js';
 import { MAX_FEED_URL_LENGTH } from '../feeds/feedTables.js';
 import { pollFeed } from '../feeds/pollFeed.js';
+import { MAX_BODY_MEGABYTES } from '../fetching/urlFetcher.js';
 import { ApiError } from '../http/apiError.js';
 import { idParamsSchema } from '../http/commonSchemas.js';
 import { defineRoute, type Route } from '../http/defineRoute.js';
@@ -32,7 +33,10 @@ function createFollowError(cause: FeedFailureCause): ApiError {
         case 'gone':
             return new ApiError('feed_not_found', `No feed at this address: cause=${cause}`);
         case 'too_large':
-            return new ApiError('file_too_large', 'The feed exceeds the limit of 20 MB');
+            return new ApiError(
+                'feed_too_large',
+                `The feed exceeds the limit of ${MAX_BODY_MEGABYTES} MB`,
+            );
         default:
             return new ApiError('feed_unreachable', `Cannot fetch the feed: cause=${cause}`);
     }

@@ -58,3 +58,11 @@ export function isResourceLimitError(error: unknown): boolean {
         error instanceof workerpool.TerminateError
     );
 }
+
+/** Resolves to null if `task` exceeds a resource limit. */
+export function catchResourceLimitError<Result>(task: Promise<Result>): Promise<Result | null> {
+    return task.catch((error: unknown) => {
+        if (isResourceLimitError(error)) return null;
+        throw error;
+    });
+}

@@ -1,0 +1,50 @@
+import { readFile } from 'node:fs/promises';
+import { and, arrayContains, eq } from 'drizzle-orm';
+import type { ExtractedArticle, ExtractionResult } from '../extraction/extractionTasks.js';
+import { inboundMails } from '../newsletters/newsletterTables.js';
+import type { ServerContext } from '../serverContext.js';
+import { getOriginalFilePath, getRawMailPath } from './itemFiles.js';
+import type { Item } from './itemTables.js';
+
+/** Returns null for a newsletter that was imported, which has no raw message. */
+async function extractRawMail(
+    { config, database, extractionPool }: ServerContext,
+    item: Item,
+): Promise<ExtractionResult<ExtractedArticle> | null> {
+    const [mail] = await database
+        .select()
+        .from(inboundMails)
+        .where(
+            and(
+                eq(inboundMails.userId, item.userId),
+                arrayContains(inboundMails.itemIds, [item.id]),
+            ),
+        );
+    if (!mail?.itemIds) return null;
+
+    const rawMessage = await readFile(getRawMailPath(config, item));
+    const extraction = await extractionPool.runTask('extractMail', rawMessage);
+    if (!extraction.ok) return extraction;
+    const newsletter = extraction.value[mail.itemIds.indexOf(item.id)];
+    return newsletter
+        ? { ok: true, value: newsletter.article }
+        : { ok: false, cause: 'no_article' };
+}
+
+/** Extracts the item's uploaded file, supplied HTML or raw mail. Returns null if it has none. */
+export async function extractStoredContent(
+    context: ServerContext,
+    item: Item,
+    suppliedHtml: string | null,
+): Promise<ExtractionResult<ExtractedArticle> | null> {
+    const { config, extractionPool } = context;
+    if (item.fileFormat) {
+        const bytes = await readFile(getOriginalFilePath(config, item));
+        return extractionPool.runTask('extractDocument', { bytes, format: item.fileFormat });
+    }
+    if (suppliedHtml) {
+        const fragment = { html: suppliedHtml, baseUrl: item.url, title: item.title };
+        return extractionPool.runTask('extractFragment', fragment);
+    }
+    return item.origin === 'newsletter' ? extractRawMail(context, item) : null;
+}
