@@ -5,8 +5,9 @@ export const EXTERNAL_SERVICE_TIMEOUT_MS = 10_000;
 
 /** Returns the client of an optional configuration group, which is null if the group is unset. */
 export function requireConfigured<Client>(client: Client | null, serviceName: string): Client {
-    if (client === null)
+    if (client === null) {
         throw new ApiError('not_configured', `${serviceName} is not configured on this server`);
+    }
     return client;
 }
 

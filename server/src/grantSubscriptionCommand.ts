@@ -15,15 +15,17 @@ const argumentsSchema = z.tuple([
 
 await runEntryPoint(async () => {
     const parsedArguments = argumentsSchema.safeParse(process.argv.slice(2));
-    if (!parsedArguments.success)
+    if (!parsedArguments.success) {
         throw new ConfigurationError('Usage: npm run grant-subscription -- <email> <day_count>');
+    }
     const [email, dayCount] = parsedArguments.data;
 
     const { DATABASE_URL } = parseEnvironment(databaseVariablesSchema, process.env);
     const database = await connectToDatabase(DATABASE_URL, createLogger('error'));
     const [user] = await database.select().from(users).where(eq(users.email, email));
-    if (!user)
+    if (!user) {
         throw new ConfigurationError(`No account with email=${email}; it must sign in once first`);
+    }
 
     const endsAt = await grantSubscription(database, user.id, dayCount);
     console.log(`${email} has complimentary access until ${endsAt.toISOString()}`);

@@ -13,8 +13,9 @@ export type FakeIdentityProviders = IdentityProviders;
  */
 async function verifyToken(identityToken: string): Promise<VerifiedIdentity> {
     const match = TOKEN_PATTERN.exec(identityToken);
-    if (!match)
+    if (!match) {
         throw new ApiError('invalid_identity_token', `identityToken must match ${TOKEN_PATTERN}`);
+    }
     const email = match.groups?.email?.toLowerCase() ?? DEMO_EMAIL;
     return { subject: email, email, isEmailAuthoritative: email === DEMO_EMAIL };
 }

@@ -49,8 +49,9 @@ export function createFakePurchaseToken(
 
 function parseToken(token: string): z.output<typeof tokenFieldsSchema> {
     const fields = tokenFieldsSchema.safeParse(token.split(':'));
-    if (!fields.success)
+    if (!fields.success) {
         throw new ApiError('invalid_purchase', `purchaseToken must be ${TOKEN_FORMAT}`);
+    }
     return fields.data;
 }
 

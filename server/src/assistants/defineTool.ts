@@ -32,8 +32,9 @@ export function defineTool<Input, Result>(
         try {
             return createTextResult(resultSchema.parse(await handleInput(caller, input)));
         } catch (error) {
-            if (error instanceof ApiError)
+            if (error instanceof ApiError) {
                 return createTextResult({ code: error.code, message: error.message }, true);
+            }
             // The SDK would send the error's own message, which can hold a query's parameters.
             caller.context.logger.error({ error, name }, 'Tool call failed');
             return createTextResult({ code: 'internal_error', message: `${name} failed` }, true);

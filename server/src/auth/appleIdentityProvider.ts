@@ -65,10 +65,12 @@ async function exchangeAuthorizationCode(
         code,
     });
     const body = tokenResponseSchema.parse(await response.json());
-    if (body.error === 'invalid_grant')
+    if (body.error === 'invalid_grant') {
         throw new ApiError('invalid_identity_token', 'authorizationCode has expired or was used');
-    if (!body.refresh_token)
+    }
+    if (!body.refresh_token) {
         throw new Error(`Code exchange failed with status=${response.status} error=${body.error}`);
+    }
     return body.refresh_token;
 }
 
@@ -92,8 +94,9 @@ export function createAppleIdentityProvider(
     return {
         verifyToken: async (identityToken, expectedNonce) => {
             const { sub, nonce, email, email_verified } = await verifyClaims(identityToken);
-            if (nonce !== expectedNonce)
+            if (nonce !== expectedNonce) {
                 throw new ApiError('invalid_identity_token', 'identityToken has another nonce');
+            }
             const isAppleAddress = APPLE_MAIL_DOMAINS.includes(getEmailDomain(email ?? ''));
             return { subject: sub, email, isEmailAuthoritative: email_verified && isAppleAddress };
         },

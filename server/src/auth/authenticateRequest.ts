@@ -22,9 +22,10 @@ export async function authenticateRequest(
     const userId = isAssistant
         ? await authenticateAssistant(context, token)
         : await findSessionUserId(context.database, token);
-    if (!userId)
+    if (!userId) {
         throw new ApiError('unauthorized', 'The bearer token is missing, invalid or revoked', {
             'WWW-Authenticate': 'Bearer',
         });
+    }
     return { userId, isAssistant };
 }

@@ -23,8 +23,9 @@ interface TokenRequirements<Claims> {
 }
 
 function throwVerificationError(error: Error): never {
-    if (TOKEN_ERROR_TYPES.some((errorType) => error instanceof errorType))
+    if (TOKEN_ERROR_TYPES.some((errorType) => error instanceof errorType)) {
         throw new ApiError('invalid_identity_token', `Invalid identityToken: ${error.message}`);
+    }
     throw error;
 }
 

@@ -80,11 +80,12 @@ export async function consumeSignInCode(
         .where(and(eq(signInCodes.email, email), gt(signInCodes.expiresAt, new Date())))
         .returning();
     if (!signInCode) throw new ApiError('expired_code', 'The code has expired or was already used');
-    if (signInCode.attemptCount > MAX_ATTEMPT_COUNT)
+    if (signInCode.attemptCount > MAX_ATTEMPT_COUNT) {
         throw new ApiError(
             'too_many_code_attempts',
             `The limit is ${MAX_ATTEMPT_COUNT} attempts per code`,
         );
+    }
 
     const { rowCount } = await context.database
         .delete(signInCodes)

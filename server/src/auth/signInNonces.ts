@@ -32,6 +32,7 @@ export async function consumeNonce(database: Database, nonce: string): Promise<v
     const { rowCount } = await database
         .delete(signInNonces)
         .where(and(eq(signInNonces.nonce, nonce), gt(signInNonces.expiresAt, new Date())));
-    if (rowCount === 0)
+    if (rowCount === 0) {
         throw new ApiError('invalid_identity_token', `nonce=${nonce} is unknown, expired or used`);
+    }
 }

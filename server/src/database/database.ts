@@ -51,7 +51,8 @@ export async function connectToDatabase(
 /** Returns the row of a statement that always yields one, such as `insert … returning`. */
 export function getOnlyRow<Row>(rows: Row[]): Row {
     const [row] = rows;
-    if (row === undefined || rows.length > 1)
+    if (row === undefined || rows.length > 1) {
         throw new Error(`Expected 1 row, got rowCount=${rows.length}`);
+    }
     return row;
 }

@@ -20,8 +20,9 @@ async function replaceDevice(
         userId,
         async (transaction) => {
             const previousDevice = await findDevice(transaction, userId, kind);
-            if (previousDevice)
+            if (previousDevice) {
                 await transaction.delete(devices).where(eq(devices.id, previousDevice.id));
+            }
             const device = getOnlyRow(await transaction.insert(devices).values(values).returning());
             await redirectPendingDeliveries(transaction, device);
             return { device, previousDevice };

@@ -41,8 +41,9 @@ export async function* readArticleFiles(
     context: ServerContext,
     { item, exported: { articlePath, originalPath } }: LibraryItem,
 ): AsyncGenerator<ZipEntry> {
-    if (originalPath)
+    if (originalPath) {
         yield* readStoredFile(getOriginalFilePath(context.config, item), originalPath);
+    }
 
     const html = articlePath && (await loadArticleHtml(context, item));
     if (!html) return;

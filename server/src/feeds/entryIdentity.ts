@@ -81,8 +81,9 @@ export function matchEntries(
         const storedKeysByValue = indexByPair(stored, pair);
         for (const [value, entryKey] of indexByPair(current, pair)) {
             const storedKey = storedKeysByValue.get(value);
-            if (storedKey && !matches.has(entryKey) && unmatchedStoredKeys.delete(storedKey))
+            if (storedKey && !matches.has(entryKey) && unmatchedStoredKeys.delete(storedKey)) {
                 matches.set(entryKey, storedKey);
+            }
         }
     }
     return matches;

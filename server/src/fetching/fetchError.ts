@@ -39,7 +39,8 @@ export function convertToFetchError(error: Error, url: string): FetchError {
     if (rootError instanceof FetchError) return rootError;
 
     const message = `Request failed for url=${url}: ${rootError.message}`;
-    if (rootError.name === 'TimeoutError' || rootError.code === 'UND_ERR_CONNECT_TIMEOUT')
+    if (rootError.name === 'TimeoutError' || rootError.code === 'UND_ERR_CONNECT_TIMEOUT') {
         return new FetchError('timed_out', message);
+    }
     return new FetchError(rootError.code === 'ENOTFOUND' ? 'unknown_host' : 'unreachable', message);
 }

@@ -36,11 +36,12 @@ async function readBody(response: Response): Promise<Buffer> {
     let byteCount = 0;
     for await (const chunk of (response.body ?? []) as AsyncIterable<Uint8Array>) {
         byteCount += chunk.length;
-        if (byteCount > MAX_BODY_BYTES)
+        if (byteCount > MAX_BODY_BYTES) {
             throw new FetchError(
                 'too_large',
                 `Response body exceeds maxBytes=${MAX_BODY_BYTES} for url=${response.url}`,
             );
+        }
         chunks.push(chunk);
     }
     return Buffer.concat(chunks);
@@ -58,11 +59,12 @@ async function rejectErrorStatus({ status, headers, body, url }: Response): Prom
 function resolveRedirect(location: string, baseUrl: string): string {
     // Header values arrive as Latin-1, and servers write unescaped locations in UTF-8.
     const url = parseWebUrl(Buffer.from(location, 'latin1').toString(), baseUrl);
-    if (!url)
+    if (!url) {
         throw new FetchError(
             'blocked',
             `Unsupported redirect location=${location} from url=${baseUrl}`,
         );
+    }
     return url;
 }
 

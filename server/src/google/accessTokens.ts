@@ -30,10 +30,11 @@ async function requestAccessToken(account: ServiceAccount, scope: string): Promi
         }),
         signal: AbortSignal.timeout(EXTERNAL_SERVICE_TIMEOUT_MS),
     });
-    if (!response.ok)
+    if (!response.ok) {
         throw new Error(
             `Access token request for scope=${scope} failed with status=${response.status}: ${await response.text()}`,
         );
+    }
 
     const body = tokenResponseSchema.parse(await response.json());
     return { value: body.access_token, expiresAtMs: Date.now() + body.expires_in * MS_PER_SECOND };
@@ -46,8 +47,9 @@ export function createAccessTokenProvider(
 ): () => Promise<string> {
     let cachedToken: AccessToken | undefined;
     return async () => {
-        if (!cachedToken || cachedToken.expiresAtMs - EXPIRY_MARGIN_MS <= Date.now())
+        if (!cachedToken || cachedToken.expiresAtMs - EXPIRY_MARGIN_MS <= Date.now()) {
             cachedToken = await requestAccessToken(account, scope);
+        }
         return cachedToken.value;
     };
 }

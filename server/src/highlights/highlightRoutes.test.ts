@@ -136,8 +136,9 @@ describe('GET /highlights/articles', () => {
     it('puts the least recently highlighted article on the last page', async () => {
         const { user, itemId } = await createUserWithItem();
         await putHighlight(user, { itemId });
-        for (let index = 0; index < 20; index += 1)
+        for (let index = 0; index < 20; index += 1) {
             await putHighlight(user, { itemId: (await insertReadyItem(server, user)).id });
+        }
         const firstPage = await user.api.get('/highlights/articles');
 
         const response = await user.api

@@ -73,8 +73,9 @@ async function authorizeRequest(
             `An assistant token cannot call operationId=${contract.operationId}`,
         );
     }
-    if (caller.isAssistant || contract.requiresSubscription)
+    if (caller.isAssistant || contract.requiresSubscription) {
         await requireEntitlement(context.database, caller.userId);
+    }
     return caller;
 }
 

@@ -19,8 +19,9 @@ function convertToApiError(error: unknown): ApiError {
 export function createErrorHandler(logger: Logger): ErrorRequestHandler {
     return (error: unknown, request, response, _next) => {
         const { code, message, headers } = convertToApiError(error);
-        if (code === 'internal_error')
+        if (code === 'internal_error') {
             logger.error({ error, method: request.method, path: request.path }, 'Request failed');
+        }
         if (response.headersSent) {
             response.destroy();
             return;

@@ -31,8 +31,9 @@ const SECURITY_BY_ACCESS: Record<Route['access'], ZodOpenApiOperationObject['sec
 };
 
 function describeRequestContent(route: Route): ZodOpenApiContentObject | undefined {
-    if (route.maxUploadMegabytes)
+    if (route.maxUploadMegabytes) {
         return { 'multipart/form-data': { schema: z.object({ file: binarySchema }) } };
+    }
     return route.body && { 'application/json': { schema: route.body } };
 }
 

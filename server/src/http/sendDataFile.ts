@@ -18,12 +18,13 @@ export function sendDataFile(
             { dotfiles: 'allow', headers },
             (error?: NodeJS.ErrnoException) => {
                 if (!error || error.code === 'ECONNABORTED') resolve();
-                else
+                else {
                     reject(
                         error.code === 'ENOENT'
                             ? new ApiError('not_found', 'The file does not exist')
                             : error,
                     );
+                }
             },
         );
     });

@@ -40,7 +40,8 @@ export async function receiveUpload(
     await promisify(parseMultipart)(request, response).catch((error: Error) => {
         throw convertUploadError(error, maxMegabytes);
     });
-    if (!request.file)
+    if (!request.file) {
         throw new ApiError('invalid_request', 'The multipart field "file" is missing');
+    }
     return { path: request.file.path, name: request.file.originalname };
 }

@@ -59,10 +59,11 @@ async function restoreHighlights(
                 existing.text === exported.text &&
                 existing.createdAt.getTime() === createdAt.getTime(),
         );
-        if (!isPresent)
+        if (!isPresent) {
             await transaction
                 .insert(highlights)
                 .values({ ...exported, id: randomUUID(), userId, itemId, createdAt });
+        }
     }
 }
 
@@ -84,11 +85,12 @@ async function insertNewArticles(
         if (itemIdsByKey.has(key)) continue;
         itemIdsByKey.set(key, item.id);
         newItems.push(item);
-        if (originalBytes)
+        if (originalBytes) {
             await writeDataFile(
                 getOriginalFilePath(config, { fileFormat: null, ...item }),
                 originalBytes,
             );
+        }
     }
     await insertItems(transaction, newItems);
 

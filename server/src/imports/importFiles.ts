@@ -42,17 +42,20 @@ function stripCommonDirectory(files: ImportFiles): ImportFiles {
 }
 
 async function listZipFiles(zipFile: yauzl.ZipFile): Promise<ImportFiles> {
-    if (zipFile.entryCount > MAX_ZIP_ENTRY_COUNT)
+    if (zipFile.entryCount > MAX_ZIP_ENTRY_COUNT) {
         throw new ApiError('file_too_large', 'The ZIP exceeds the limit of 250,000 files');
+    }
 
     const files: ImportFiles = new Map();
     let totalByteCount = 0;
     for await (const entry of zipFile.eachEntry()) {
         totalByteCount += entry.uncompressedSize;
-        if (totalByteCount > MAX_DECOMPRESSED_BYTES)
+        if (totalByteCount > MAX_DECOMPRESSED_BYTES) {
             throw new ApiError('file_too_large', 'The ZIP exceeds the limit of 4 GB decompressed');
-        if (entry.isEncrypted())
+        }
+        if (entry.isEncrypted()) {
             throw new ApiError('file_encrypted', 'The ZIP is protected by a password');
+        }
         if (entry.fileName.endsWith('/') || entry.fileName.startsWith('__MACOSX/')) continue;
         // yauzl ends a stream with an error if it exceeds the size that its entry declares.
         files.set(entry.fileName, {

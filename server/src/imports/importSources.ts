@@ -43,13 +43,14 @@ async function addSource(
     entry: SourceEntry,
 ): Promise<FollowResult> {
     const title = entry.title ?? '';
-    if (entry.kind === 'feed')
+    if (entry.kind === 'feed') {
         return followFeed(context, userId, {
             url: entry.url,
             title,
             muted: entry.muted,
             isImported: true,
         });
+    }
 
     const sourceKey = toSingleLine(entry.url, MAX_NEWSLETTER_KEY_LENGTH);
     const existingCount = await context.database.$count(
@@ -144,8 +145,9 @@ export async function importSources(
     );
 
     await commitBatch(database, userId, batch, async (transaction) => {
-        for (const [sourceId, entry] of addedEntriesBySourceId)
+        for (const [sourceId, entry] of addedEntriesBySourceId) {
             await applySourceSettings(transaction, userId, sourceId, entry);
+        }
         const addedCount = addedEntriesBySourceId.size;
         return {
             addedCount,

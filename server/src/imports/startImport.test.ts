@@ -68,8 +68,9 @@ describe('POST /imports', () => {
         for (const offset of [
             zip.indexOf(CENTRAL_HEADER_SIGNATURE),
             zip.lastIndexOf(CENTRAL_HEADER_SIGNATURE),
-        ])
+        ]) {
             zip.writeUInt32LE(3e9, offset + UNCOMPRESSED_SIZE_OFFSET);
+        }
 
         const response = await uploadImport(user, zip);
 

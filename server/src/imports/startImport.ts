@@ -29,8 +29,9 @@ async function checkFeedCount(reader: ImportReader): Promise<void> {
     let feedCount = 0;
     for await (const entry of reader.readEntries()) {
         if (entry.kind === 'feed') feedCount += 1;
-        if (feedCount > MAX_FEED_COUNT)
+        if (feedCount > MAX_FEED_COUNT) {
             throw new ApiError('too_many_feeds', 'The OPML file exceeds the limit of 5,000 feeds');
+        }
     }
 }
 

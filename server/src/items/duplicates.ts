@@ -51,8 +51,9 @@ export function registerFinalUrl(
             .where(matchUserItem(userId, id))
             .returning();
         await moveItemToTop(transaction, userId, existingItemId);
-        if (duplicate?.state === 'queued')
+        if (duplicate?.state === 'queued') {
             await updateItem(transaction, userId, existingItemId, { state: 'queued' });
+        }
         return { isDuplicate: true };
     });
 }

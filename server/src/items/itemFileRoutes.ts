@@ -36,8 +36,9 @@ export const itemFileRoutes: Route[] = [
         },
         async ({ context, userId, params, response }) => {
             const item = await getItem(context.database, userId, params.id);
-            if (!item.fileFormat)
+            if (!item.fileFormat) {
                 throw new ApiError('not_found', `No uploaded file for itemId=${item.id}`);
+            }
             const filePath = getOriginalFilePath(context.config, item);
             await sendDataFile(response, filePath, `${item.title}${path.extname(filePath)}`);
         },

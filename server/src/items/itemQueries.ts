@@ -71,7 +71,8 @@ export async function deleteItem(
             issues,
             and(eq(issues.userId, userId), arrayContains(issues.itemIds, [itemId])),
         );
-        if (issueCount === 0)
+        if (issueCount === 0) {
             await enqueueDirectoryDeletion(transaction, config, getItemDirectory(config, item));
+        }
     });
 }

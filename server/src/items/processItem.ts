@@ -31,8 +31,9 @@ async function loadAndStoreArticle(
 ): Promise<void> {
     const result = await loadArticle(context, item, suppliedHtml);
     if (!result.ok) {
-        if (result.isTransient && attemptNumber < MAX_FETCH_ATTEMPT_COUNT)
+        if (result.isTransient && attemptNumber < MAX_FETCH_ATTEMPT_COUNT) {
             throw new Error(`Fetch failed with cause=${result.cause} for itemId=${item.id}`);
+        }
         return failItem(context, item, result.cause);
     }
     if (result.finalUrl) {
@@ -59,11 +60,11 @@ export async function processItem(
         await loadAndStoreArticle(context, row.item, row.suppliedHtml, attemptNumber);
     } catch (error) {
         // A shutdown also kills worker processes, so one death does not yet implicate the input.
-        if (isResourceLimitError(error) && attemptNumber > 1)
+        if (isResourceLimitError(error) && attemptNumber > 1) {
             await failItem(context, row.item, 'too_large');
-        else if (attemptNumber >= MAX_ATTEMPT_COUNT)
+        } else if (attemptNumber >= MAX_ATTEMPT_COUNT) {
             await failItem(context, row.item, 'internal_error');
-        else throw error;
+        } else throw error;
     } finally {
         await deleteOrphanedFiles(context, row.item);
     }

@@ -43,8 +43,9 @@ export async function saveFile(
     const format = await catchResourceLimitError(
         context.extractionPool.runTask('detectDocumentFormat', bytes),
     );
-    if (!format)
+    if (!format) {
         throw new ApiError('file_too_large', 'Reading the file exceeds the time or memory limit');
+    }
     if (!format.ok) throw createRefusal(format.cause);
 
     const newItem = {

@@ -41,11 +41,12 @@ export async function saveLink(
     input: SaveLinkInput,
 ): Promise<{ item: Item; isDuplicate: boolean }> {
     const url = parseLink(input.url);
-    if (!url)
+    if (!url) {
         throw new ApiError(
             'invalid_url',
             `No http or https address in url=${JSON.stringify(input.url.slice(0, 200))}`,
         );
+    }
 
     return runWithUserLock(database, userId, async (transaction) => {
         const existingItemId = await findItemIdByUrl(transaction, userId, url);

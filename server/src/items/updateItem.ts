@@ -26,8 +26,9 @@ export function updateItem(
         const isRead =
             changes.isRead ??
             (item.isRead || (changes.readProgress ?? 0) >= READ_PROGRESS_THRESHOLD);
-        if (item.isDeferred && state === 'queued')
+        if (item.isDeferred && state === 'queued') {
             await restartProcessing(transaction, userId, itemId);
+        }
 
         return getOnlyRow(
             await transaction

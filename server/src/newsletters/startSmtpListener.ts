@@ -47,8 +47,9 @@ async function readMessage(stream: SMTPServerDataStream): Promise<Buffer> {
     for await (const chunk of stream as AsyncIterable<Buffer>) {
         if (!stream.sizeExceeded) chunks.push(chunk);
     }
-    if (stream.sizeExceeded)
+    if (stream.sizeExceeded) {
         throw new SmtpError(552, `Message exceeds the limit of ${MAX_MESSAGE_MEGABYTES} MB`);
+    }
     return Buffer.concat(chunks);
 }
 

@@ -10,8 +10,9 @@ export async function unsubscribeFromNewsletter(
     sourceId: string,
 ): Promise<void> {
     const { unsubscribeUrl, hasOneClickUnsubscribe } = await getSource(database, userId, sourceId);
-    if (!unsubscribeUrl || !hasOneClickUnsubscribe)
+    if (!unsubscribeUrl || !hasOneClickUnsubscribe) {
         throw new ApiError('invalid_request', `No one-click unsubscribe for sourceId=${sourceId}`);
+    }
     try {
         await fetchUrl(unsubscribeUrl, {}, new URLSearchParams('List-Unsubscribe=One-Click'));
     } catch (error) {

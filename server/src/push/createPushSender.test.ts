@@ -31,8 +31,9 @@ function startFcmMock(
             if (
                 google.findGrantedScope(request) !==
                 'https://www.googleapis.com/auth/cloud-platform'
-            )
+            ) {
                 return response.sendStatus(401);
+            }
             requestBodies.push(request.body);
             const error = { code: status, details: [{ fieldViolations: [] }, { errorCode }] };
             return response.status(status).json(errorCode ? { error } : { name: 'messages/1' });

@@ -89,8 +89,9 @@ export async function followFeed(
     const result = request.isImported
         ? await fetchFeed(context, url)
         : await discoverFeed(context, url);
-    if (result.status === 'failed' && !(request.isImported && result.isTransient))
+    if (result.status === 'failed' && !(request.isImported && result.isTransient)) {
         return { status: 'failed', cause: result.cause };
+    }
     return runWithUserLock(context.database, userId, (transaction) =>
         addSource(transaction, userId, { ...request, url }, result),
     );

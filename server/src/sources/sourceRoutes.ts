@@ -68,11 +68,12 @@ export const sourceRoutes: Route[] = [
         async ({ context, userId, body }) => {
             const result = await followFeed(context, userId, body);
             if (result.status === 'failed') throw createFollowError(result.cause);
-            if (result.status === 'already_followed')
+            if (result.status === 'already_followed') {
                 throw new ApiError(
                     'already_followed',
                     `The feed is already followed as sourceId=${result.sourceId}`,
                 );
+            }
             return getSourceDetail(context.database, userId, result.sourceId);
         },
     ),

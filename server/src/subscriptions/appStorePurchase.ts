@@ -24,8 +24,9 @@ export function convertAppStorePurchase(
     renewal: JWSRenewalInfoDecodedPayload,
 ): Omit<StorePurchase, 'storePurchaseId' | 'lookupKey'> {
     const { productId, expiresDate } = transaction;
-    if (!expiresDate || (productId !== MONTHLY_PRODUCT_ID && productId !== ANNUAL_PRODUCT_ID))
+    if (!expiresDate || (productId !== MONTHLY_PRODUCT_ID && productId !== ANNUAL_PRODUCT_ID)) {
         throw new ApiError('invalid_purchase', `productId=${productId} is not a known plan`);
+    }
 
     const status = STATUS_BY_APP_STORE_STATUS.get(appStoreStatus) ?? 'expired';
     const isTrial = transaction.offerDiscountType === OfferDiscountType.FREE_TRIAL;

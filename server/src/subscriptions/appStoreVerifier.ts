@@ -29,11 +29,12 @@ function throwVerificationError(error: unknown): never {
     if (
         error instanceof VerificationException &&
         error.status !== VerificationStatus.RETRYABLE_VERIFICATION_FAILURE
-    )
+    ) {
         throw new ApiError(
             'invalid_purchase',
             `App Store signature check failed with status=${VerificationStatus[error.status]}`,
         );
+    }
     throw error;
 }
 
@@ -59,8 +60,9 @@ export function createAppStoreVerifier(
         const transaction = await signatureVerifiers[readEnvironment(signedTransaction)]
             .verifyAndDecodeTransaction(signedTransaction)
             .catch(throwVerificationError);
-        if (!transaction.originalTransactionId)
+        if (!transaction.originalTransactionId) {
             throw new ApiError('invalid_purchase', 'The transaction has no originalTransactionId');
+        }
         return transaction.originalTransactionId;
     }
 
@@ -71,8 +73,9 @@ export function createAppStoreVerifier(
         const latest = groups
             .flatMap((group) => group.lastTransactions ?? [])
             .find(({ originalTransactionId }) => originalTransactionId === storePurchaseId);
-        if (!latest?.signedTransactionInfo || !latest.signedRenewalInfo)
+        if (!latest?.signedTransactionInfo || !latest.signedRenewalInfo) {
             throw new Error(`The App Store returned no transaction for lookupKey=${lookupKey}`);
+        }
 
         const signatureVerifier = signatureVerifiers[environment];
         const purchase = convertAppStorePurchase(

@@ -34,11 +34,13 @@ function describePurchase(purchase: Purchase, trialEndsAt: Date | null, now: Dat
     const hasPassed = (time: Date): boolean => time.getTime() + toleranceMs <= now.getTime();
 
     if (status === 'suspended') return { ...expiredAccess, isSuspended: true };
-    if (status === 'expired' || status === 'replaced' || hasPassed(periodEndsAt))
+    if (status === 'expired' || status === 'replaced' || hasPassed(periodEndsAt)) {
         return expiredAccess;
+    }
     // Stores grant one trial per store account, so a user with two of those can start a second.
-    if (status === 'trial' && trialEndsAt && hasPassed(trialEndsAt))
+    if (status === 'trial' && trialEndsAt && hasPassed(trialEndsAt)) {
         return { ...expiredAccess, willRenew, accessStartsAt: willRenew ? periodEndsAt : null };
+    }
     return { ...expiredAccess, status, willRenew, isEntitled: true };
 }
 

@@ -27,9 +27,10 @@ export async function getSubscription(database: Database, userId: string): Promi
 
 export async function requireEntitlement(database: Database, userId: string): Promise<void> {
     const { isEntitled, status } = await getSubscription(database, userId);
-    if (!isEntitled)
+    if (!isEntitled) {
         throw new ApiError(
             'subscription_required',
             `This action needs a subscription; status=${status}`,
         );
+    }
 }

@@ -65,11 +65,12 @@ function convertPurchase(
     const billingPeriod = billingPeriodEnum.enumValues.find(
         (basePlanId) => basePlanId === lineItem?.offerDetails?.basePlanId,
     );
-    if (!lineItem || !billingPeriod)
+    if (!lineItem || !billingPeriod) {
         throw new ApiError(
             'invalid_purchase',
             `The purchase has no base plan of productId=${PRODUCT_ID}`,
         );
+    }
 
     const status = convertState(purchase.subscriptionState, lineItem);
     return {
@@ -103,11 +104,12 @@ export function createGooglePlayVerifier(
             signal: AbortSignal.timeout(EXTERNAL_SERVICE_TIMEOUT_MS),
         });
         if (response.ok) return response;
-        if (INVALID_TOKEN_STATUSES.includes(response.status))
+        if (INVALID_TOKEN_STATUSES.includes(response.status)) {
             throw new ApiError(
                 'invalid_purchase',
                 `Google Play refused purchaseToken with status=${response.status}`,
             );
+        }
         throw new Error(`Google Play answered status=${response.status}: ${await response.text()}`);
     }
 

@@ -17,13 +17,15 @@ export async function submitPurchase(
     );
     const purchase = await recordPurchase(database, userId, store, storePurchase);
     // The job acknowledges the purchase, and retries if the store fails.
-    if (storePurchase.needsAcknowledgement)
+    if (storePurchase.needsAcknowledgement) {
         await enqueueJob(database, 'refreshPurchase', purchase.id);
-    if (purchase.userId !== userId)
+    }
+    if (purchase.userId !== userId) {
         throw new ApiError(
             'purchase_owned_by_other_account',
             `The purchase from store=${store} is bound to another account`,
         );
+    }
 }
 
 /** Follows renewal, grace, expiry and refund without the app being opened. */

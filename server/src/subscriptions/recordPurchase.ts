@@ -74,11 +74,12 @@ export function recordPurchase(
         if (purchase.status === 'expired' || purchase.status === 'replaced') return purchase;
 
         // The previous purchase stays in force while the payment for its successor is pending.
-        if (replacedPurchaseId && purchase.status !== 'suspended')
+        if (replacedPurchaseId && purchase.status !== 'suspended') {
             await transaction
                 .update(purchases)
                 .set({ status: 'replaced' })
                 .where(matchStorePurchase(store, replacedPurchaseId));
+        }
         if (purchase.status === 'trial') await recordFirstTrial(transaction, purchase);
         await enqueueNextRefresh(transaction, purchase);
         return purchase;

@@ -61,8 +61,9 @@ export async function startApnsMock(): Promise<ApnsMock> {
             issuer: TEAM_ID,
             maxTokenAge: '1 hour',
         }).catch(() => null);
-        if (verifiedToken?.protectedHeader.kid !== KEY_ID)
+        if (verifiedToken?.protectedHeader.kid !== KEY_ID) {
             return { status: 403, reason: 'InvalidProviderToken' };
+        }
         return replyByToken.get(request.url.replace('/3/device/', '')) ?? { status: 200 };
     }
 

@@ -46,8 +46,9 @@ export async function startAppStoreMock(): Promise<AppStoreMock> {
                 audience: 'appstoreconnect-v1',
             });
             const subscription = subscriptionById.get(request.params.id);
-            if (subscription?.transaction.environment !== environment)
+            if (subscription?.transaction.environment !== environment) {
                 return response.status(404).json({ errorCode: 4040010 });
+            }
             const lastTransaction = {
                 status: subscription.status,
                 originalTransactionId: request.params.id,

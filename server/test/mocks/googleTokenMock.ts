@@ -25,8 +25,9 @@ export async function startGoogleTokenMock(site: TestSite): Promise<GoogleTokenM
             audience: tokenUrl,
             requiredClaims: ['iat', 'exp', 'scope'],
         });
-        if (request.body.grant_type !== GRANT_TYPE)
+        if (request.body.grant_type !== GRANT_TYPE) {
             return response.status(400).json({ error: 'unsupported_grant_type' });
+        }
 
         const accessToken = randomUUID();
         scopeByAuthorization.set(`Bearer ${accessToken}`, String(payload.scope));

@@ -41,14 +41,16 @@ function createAppleTokenRouter(
     });
     router.post('/auth/token', ({ body }, response) => {
         const [, subject] = /^code:(.+)/.exec(body.code) ?? [];
-        if (body.grant_type !== 'authorization_code' || !subject)
+        if (body.grant_type !== 'authorization_code' || !subject) {
             return response.status(400).json({ error: 'invalid_grant' });
+        }
         refreshTokenBySubject.set(subject, randomUUID());
         return response.json({ refresh_token: refreshTokenBySubject.get(subject) });
     });
     router.post('/auth/revoke', ({ body }, response) => {
-        for (const [subject, token] of refreshTokenBySubject)
+        for (const [subject, token] of refreshTokenBySubject) {
             if (token === body.token) refreshTokenBySubject.delete(subject);
+        }
         response.end();
     });
     return router;

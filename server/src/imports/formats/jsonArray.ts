@@ -14,8 +14,9 @@ export async function* readJsonArray(file: ImportFile): AsyncGenerator<unknown> 
     ): AsyncGenerator<string | Buffer> {
         for await (const chunk of chunks) {
             pendingLength += chunk.length;
-            if (pendingLength > MAX_ELEMENT_LENGTH)
+            if (pendingLength > MAX_ELEMENT_LENGTH) {
                 throw new Error(`JSON array element exceeds maxLength=${MAX_ELEMENT_LENGTH}`);
+            }
             yield chunk;
         }
     }

@@ -40,8 +40,9 @@ async function* readRows(text: string, header: CsvHeader): AsyncGenerator<CsvRow
     const records: AsyncIterable<string[]> = Readable.from(
         readTextChunks(text.slice(header.endOffset)),
     ).pipe(parser);
-    for await (const cells of records)
+    for await (const cells of records) {
         yield Object.fromEntries(header.columns.map((name, index) => [name, cells[index]?.trim()]));
+    }
     yield* new Array<null>(malformedRowCount).fill(null);
 }
 
@@ -69,8 +70,9 @@ function convertRow(row: CsvRow, layout: CsvLayout, dateOrder?: DateOrder): Impo
     if (!row) return createFailedEntry('file_damaged');
     const { url = '', title = '', readingprogress = '' } = row;
     const date = getDateText(row, layout);
-    if (!dateOrder && isAmbiguousDate(date))
+    if (!dateOrder && isAmbiguousDate(date)) {
         return createFailedEntry('ambiguous_date', { url, title });
+    }
 
     return createLinkEntry({
         url,

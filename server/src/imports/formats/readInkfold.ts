@@ -45,8 +45,9 @@ async function convertItem(item: ExportedItem, files: ImportFiles): Promise<Impo
     const original = files.get(item.originalPath ?? '');
     const content = original ?? files.get(item.articlePath ?? '');
     if (!content && !url) return createFailedEntry('invalid_entry', item);
-    if (content && content.byteCount > MAX_ITEM_FILE_BYTES)
+    if (content && content.byteCount > MAX_ITEM_FILE_BYTES) {
         return createFailedEntry('too_large', item);
+    }
 
     return {
         kind: 'article',
@@ -77,6 +78,7 @@ export async function* readInkfold(files: ImportFiles): AsyncGenerator<ImportEnt
         const { data: folder } = exportedFolderSchema.safeParse(element);
         yield folder ? { kind: 'folder', ...folder } : createFailedEntry('invalid_entry');
     }
-    for await (const element of readDataFile(files, EXPORT_DATA_PATHS.sources))
+    for await (const element of readDataFile(files, EXPORT_DATA_PATHS.sources)) {
         yield exportedSourceSchema.safeParse(element).data ?? createFailedEntry('invalid_entry');
+    }
 }

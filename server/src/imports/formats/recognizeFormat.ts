@@ -23,10 +23,12 @@ async function recognizeJson(
 ): Promise<ImportReader | undefined> {
     for await (const element of readJsonArray(file)) {
         const keys = Object.keys(element ?? {});
-        if (keys.includes('is_archived'))
+        if (keys.includes('is_archived')) {
             return { format: 'wallabag', readEntries: () => readWallabag(file) };
-        if (keys.includes('slug') && keys.includes('savedAt'))
+        }
+        if (keys.includes('slug') && keys.includes('savedAt')) {
             return { format: 'omnivore', readEntries: () => readOmnivore(file, files) };
+        }
         break;
     }
     return undefined;
@@ -36,8 +38,9 @@ function recognizeLinkList(file: ImportFile, head: string): ImportReader | undef
     const csvHeader = findCsvHeader(head);
     if (csvHeader) return { format: csvHeader.layout.format, readEntries: () => readCsv(file) };
     if (/<opml[\s>]/i.test(head)) return { format: 'opml', readEntries: () => readOpml(file) };
-    if (/\stime_added\s*=|<title>Pocket Export/i.test(head))
+    if (/\stime_added\s*=|<title>Pocket Export/i.test(head)) {
         return { format: 'pocket', readEntries: () => readPocketHtml(file) };
+    }
     return undefined;
 }
 
@@ -49,11 +52,12 @@ async function recognizeFile(
     if (/^\s*\[\s*\{/.test(head)) return recognizeJson(file, files);
 
     const reader = recognizeLinkList(file, head);
-    if (reader && file.byteCount > MAX_LINK_LIST_MEGABYTES * BYTES_PER_MEGABYTE)
+    if (reader && file.byteCount > MAX_LINK_LIST_MEGABYTES * BYTES_PER_MEGABYTE) {
         throw new ApiError(
             'file_too_large',
             `A CSV, HTML or OPML file exceeds the limit of ${MAX_LINK_LIST_MEGABYTES} MB`,
         );
+    }
     return reader;
 }
 
@@ -74,8 +78,9 @@ async function* readAllParts(
 
 /** Identifies an upload by its content, or throws an error that names the supported formats. */
 export async function recognizeFormat(files: ImportFiles): Promise<ImportReader> {
-    if (files.has(EXPORT_DATA_PATHS.items))
+    if (files.has(EXPORT_DATA_PATHS.items)) {
         return { format: 'inkfold', readEntries: () => readInkfold(files) };
+    }
 
     for (const file of listTopLevelFiles(files).slice(0, MAX_EXAMINED_FILE_COUNT)) {
         const format = (await recognizeFile(file, files))?.format;

@@ -38,8 +38,9 @@ export function isAmbiguousDate(text: string): boolean {
 /** Returns the times that `text` can stand for, of which at most one is plausible. */
 function listCandidateTimes(text: string, columnOrder?: DateOrder): number[] {
     const number = parseLocalizedNumber(text);
-    if (!Number.isNaN(number))
+    if (!Number.isNaN(number)) {
         return [number * MS_PER_SECOND, number, SPREADSHEET_EPOCH_MS + number * MS_PER_DAY];
+    }
     if (ZONED_ISO_PATTERN.test(text)) return [Date.parse(text)];
 
     const isDayFirst = (getDateOrder(text) ?? columnOrder) === 'dayFirst';
