@@ -10,7 +10,5 @@ it.each([
 });
 
 it("formats a run time in the schedule's time zone", () => {
-    expect(formatRunTime('2027-01-09T02:00:00Z', 'America/New_York', 'short')).toBe(
-        'Friday, 21:00',
-    );
+    expect(formatRunTime('2027-01-09T02:00:00Z', 'America/New_York', 'short')).toBe('Fri, 21:00');
 });

@@ -25,14 +25,14 @@ export function formatScheduleSummary({ enabled, weekdays, time, maxMinutes }: S
     });
 }
 
-/** Returns "Saturday, Jan 9 at 7:00", or "Saturday, 7:00" in the short style. */
+/** Returns "Saturday, Jan 9 at 7:00", or "Sat, 7:00" in the short style. */
 export function formatRunTime(
     runAt: string,
     timeZone: string,
-    style: 'full' | 'short' = 'full',
+    style: 'long' | 'short' = 'long',
 ): string {
     return t(`runTime.${style}`, {
-        weekday: new Date(runAt).toLocaleDateString(i18n.language, { weekday: 'long', timeZone }),
+        weekday: new Date(runAt).toLocaleDateString(i18n.language, { weekday: style, timeZone }),
         date: formatDate(runAt, 'short', timeZone),
         time: formatTime(runAt, timeZone),
     });

@@ -21,6 +21,7 @@ const listener = jest.fn();
 
 beforeEach(() => {
     jest.resetAllMocks();
+    notifications.getPermissionsAsync.mockResolvedValue({ granted: false });
     notifications.requestPermissionsAsync.mockResolvedValue({ granted: true });
     notifications.getDevicePushTokenAsync.mockResolvedValue({
         type: Platform.OS,
@@ -55,6 +56,14 @@ describe('register', () => {
         notifications.requestPermissionsAsync.mockResolvedValue({ granted: false });
 
         expect(await nativePush.register()).toBeNull();
+    });
+
+    it('does not request a permission that is already granted', async () => {
+        notifications.getPermissionsAsync.mockResolvedValue({ granted: true });
+
+        await nativePush.register();
+
+        expect(notifications.requestPermissionsAsync).not.toHaveBeenCalled();
     });
 
     it('creates the deliveries channel on Android only', async () => {

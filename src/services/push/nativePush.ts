@@ -27,8 +27,7 @@ export const nativePush: Push = {
         // Android 13 shows the permission dialog only once a channel exists.
         if (Platform.OS === 'android') await createAndroidChannel();
 
-        const { granted } = await Notifications.requestPermissionsAsync();
-        if (!granted) return null;
+        if (!(await requestPermission())) return null;
 
         const { type, data } = await Notifications.getDevicePushTokenAsync();
         return { platform: type === 'ios' ? 'ios' : 'android', token: data };
@@ -57,6 +56,12 @@ export const nativePush: Push = {
         return () => subscriptions.forEach((subscription) => subscription.remove());
     },
 };
+
+/** Skips the request if permission is granted, because on Android a request can pause the activity. */
+async function requestPermission(): Promise<boolean> {
+    const { granted } = await Notifications.getPermissionsAsync();
+    return granted || (await Notifications.requestPermissionsAsync()).granted;
+}
 
 async function createAndroidChannel(): Promise<void> {
     await Notifications.setNotificationChannelAsync(ANDROID_CHANNEL_ID, {

@@ -39,19 +39,11 @@ export function ApprovalStep({
             title={t(`approval.${vendor}.title`)}
             message={t('approval.message', { name: device.name })}
             footer={
-                <>
-                    <Button
-                        label={t('deviceMenu.sendTestPage')}
-                        isLoading={testMutation.isPending}
-                        onPress={() => testMutation.mutate(device, { onSuccess: onTestPageSent })}
-                    />
-                    <Button
-                        label={t('approval.skip')}
-                        variant="text"
-                        isCompact
-                        onPress={navigation.goBack}
-                    />
-                </>
+                <Button
+                    label={t('deviceMenu.sendTestPage')}
+                    isLoading={testMutation.isPending}
+                    onPress={() => testMutation.mutate(device, { onSuccess: onTestPageSent })}
+                />
             }
         >
             {accountQuery.data ? (
@@ -69,6 +61,12 @@ export function ApprovalStep({
             <Notice
                 message={t('approval.recipient', { address: device.address ?? device.name })}
                 action={{ label: t('approval.changeAddress'), onPress: onChangeAddress }}
+            />
+            <Button
+                label={t('approval.skip')}
+                variant="text"
+                isCompact
+                onPress={navigation.goBack}
             />
         </MailInStep>
     );

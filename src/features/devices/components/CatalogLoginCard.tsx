@@ -29,7 +29,10 @@ export function CatalogLoginCard({ url, username, password }: CatalogLoginCardPr
             <Box gap="xs">
                 <Text variant="controlLabel">{t('catalogLogin.password')}</Text>
                 {password ? (
-                    <CopyField label={t('catalogLogin.password')} value={password} />
+                    <CopyField
+                        label={t('catalogLogin.password')}
+                        value={formatPassword(password)}
+                    />
                 ) : null}
                 <Text variant="metadata" color={password ? 'accent' : 'onSurfaceVariant'}>
                     {t(password ? 'catalogLogin.passwordShownOnce' : 'catalogLogin.passwordHidden')}
@@ -37,4 +40,9 @@ export function CatalogLoginCard({ url, username, password }: CatalogLoginCardPr
             </Box>
         </Card>
     );
+}
+
+/** Groups the characters in fours for typing on an e-reader. The server ignores hyphens. */
+function formatPassword(password: string): string {
+    return password.replace(/.{4}(?=.)/g, '$&-');
 }

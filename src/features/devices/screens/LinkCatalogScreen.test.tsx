@@ -6,6 +6,7 @@ import { renderApp } from '@test/renderApp';
 import { pressButton } from '@test/userActions';
 
 const LOGIN = { url: 'http://localhost/opds', username: 'k7m2x9qd', password: 'p4w8h3n6t2c9' };
+const DISPLAYED_PASSWORD = 'p4w8-h3n6-t2c9';
 const CREDENTIAL = {
     username: LOGIN.username,
     lastUsedAt: null,
@@ -32,19 +33,19 @@ it('shows the password after creating it', async () => {
 
     await pressButton('Create a password');
 
-    expect(await screen.findByText(LOGIN.password)).toBeOnTheScreen();
+    expect(await screen.findByText(DISPLAYED_PASSWORD)).toBeOnTheScreen();
 });
 
 it('omits the password when the screen is opened again', async () => {
     await renderCatalog(null);
     await pressButton('Create a password');
-    await screen.findByText(LOGIN.password);
+    await screen.findByText(DISPLAYED_PASSWORD);
 
     await pressButton('Back');
     await pressButton('KOReader');
 
     expect(await screen.findByText(LOGIN.username)).toBeOnTheScreen();
-    expect(screen.queryByText(LOGIN.password)).not.toBeOnTheScreen();
+    expect(screen.queryByText(DISPLAYED_PASSWORD)).not.toBeOnTheScreen();
 });
 
 it('replaces the password after a confirmation', async () => {
@@ -53,7 +54,7 @@ it('replaces the password after a confirmation', async () => {
     await pressButton('Replace password');
     await pressButton('Replace');
 
-    expect(await screen.findByText(LOGIN.password)).toBeOnTheScreen();
+    expect(await screen.findByText(DISPLAYED_PASSWORD)).toBeOnTheScreen();
 });
 
 it('revokes the password after a confirmation', async () => {

@@ -16,7 +16,7 @@ export function EmptyQueue(): ReactElement {
             message={t('queue.emptyMessage')}
             action={{
                 label: t('queue.emptyAction'),
-                onPress: () => navigation.navigate('Tabs', { screen: 'Inbox' }, { pop: true }),
+                onPress: () => navigation.navigate('Tabs', { screen: 'Inbox' }),
             }}
         />
     );

@@ -46,7 +46,7 @@ export function IssueCard({ issue, onOpenMenu }: IssueCardProps): ReactElement {
                         </Text>
                         <Text variant="metadata">
                             {joinMetadata([
-                                formatDate(parseCoverDate(issue.date)),
+                                formatDate(parseCoverDate(issue.date), 'short'),
                                 formatIssueLength(issue.itemCount, issue.totalMinutes),
                             ])}
                         </Text>

@@ -39,7 +39,6 @@ export function IssueDraft({ items, onRefreshItems }: IssueDraftProps): ReactEle
     const refreshControl = useRefreshControl(() =>
         Promise.all([onRefreshItems(), previewQuery.refetch(), invalidateSchedule(queryClient)]),
     );
-    const hasItems = items.length > 0;
 
     function listMenuActions(item: Item): SheetAction[] {
         const openReader = (): void => navigation.navigate('Reader', { itemId: item.id });
@@ -61,12 +60,12 @@ export function IssueDraft({ items, onRefreshItems }: IssueDraftProps): ReactEle
                     paddingBottom,
                 }}
             >
-                {hasItems && previewQuery.isLoading && (
+                {previewQuery.isLoading && (
                     <Skeleton height={CONTENTS_CARD_HEIGHT} borderRadius="card" />
                 )}
-                {hasItems && previewQuery.data && <ContentsCard preview={previewQuery.data} />}
+                {previewQuery.data && <ContentsCard preview={previewQuery.data} />}
                 <ScheduleRow />
-                {hasItems ? (
+                {items.length > 0 ? (
                     <QueueList
                         items={items}
                         scrollViewRef={scrollViewRef}

@@ -11,7 +11,7 @@ it('shows the next run and the queued minutes against maxMinutes', async () => {
     await renderScreen(<NextIssueCard />, { api: createIssueApi({ queuedItems }) });
 
     expect(await screen.findByRole('button')).toHaveAccessibleName(
-        'Issue 12 goes out Saturday, 07:00 · 1 queued · 47 of 60 min',
+        'Issue 12 goes out Sat, 07:00 · 1 queued · 47 of 60 min',
     );
 });
 

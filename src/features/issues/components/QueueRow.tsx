@@ -1,4 +1,5 @@
 import GripVertical from 'lucide-react-native/icons/grip-vertical';
+import ListMinus from 'lucide-react-native/icons/list-minus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -10,6 +11,8 @@ import { Icon } from '@/components/Icon';
 import type { LabeledAction } from '@/components/labeledAction';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
+import { SwipeableRow } from '@/features/inbox/components/SwipeableRow';
+import { unqueueItem } from '@/features/items/itemActions';
 import { getSourceLabel } from '@/features/items/itemText';
 import { formatMinutes, joinMetadata } from '@/i18n/formatters';
 import { sizes } from '@/theme/theme';
@@ -24,45 +27,52 @@ interface QueueRowProps {
 export function QueueRow({ item, actions, onPress }: QueueRowProps): ReactElement {
     const { t } = useTranslation('issues');
     const { status } = item;
+    const removeSwipe = {
+        label: t('queue.removeSwipe'),
+        icon: ListMinus,
+        onSwipe: () => unqueueItem(item),
+    };
 
     return (
-        <Box
-            flexDirection="row"
-            borderBottomWidth={1}
-            borderColor="outline"
-            backgroundColor="surface"
-        >
-            <Touchable
-                role="button"
-                onPress={onPress}
-                accessibilityActions={actions.map(({ label }) => ({ name: label, label }))}
-                onAccessibilityAction={({ nativeEvent }) =>
-                    actions.find(({ label }) => label === nativeEvent.actionName)?.onPress()
-                }
-                flex={1}
-                paddingLeft="l"
-                paddingVertical="m"
+        <SwipeableRow resetKey={`queue:${item.id}`} leftSwipe={removeSwipe} rightSwipe={null}>
+            <Box
+                flexDirection="row"
+                borderBottomWidth={1}
+                borderColor="outline"
+                backgroundColor="surface"
             >
-                <Text variant="compactTitle" numberOfLines={2}>
-                    {item.title}
-                </Text>
-                <Text
-                    variant="metadata"
-                    color={status === 'failed' ? 'error' : 'onSurfaceVariant'}
-                    numberOfLines={2}
+                <Touchable
+                    role="button"
+                    onPress={onPress}
+                    accessibilityActions={actions.map(({ label }) => ({ name: label, label }))}
+                    onAccessibilityAction={({ nativeEvent }) =>
+                        actions.find(({ label }) => label === nativeEvent.actionName)?.onPress()
+                    }
+                    flex={1}
+                    paddingLeft="l"
+                    paddingVertical="m"
                 >
-                    {joinMetadata([
-                        getSourceLabel(item),
-                        status === 'ready'
-                            ? formatMinutes(item.minutes)
-                            : t(`omissionReasons.${status}`),
-                    ])}
-                </Text>
-            </Touchable>
-            <Sortable.Handle style={styles.handle}>
-                <Icon icon={GripVertical} size={20} color="onSurfaceVariant" />
-            </Sortable.Handle>
-        </Box>
+                    <Text variant="compactTitle" numberOfLines={2}>
+                        {item.title}
+                    </Text>
+                    <Text
+                        variant="metadata"
+                        color={status === 'failed' ? 'error' : 'onSurfaceVariant'}
+                        numberOfLines={2}
+                    >
+                        {joinMetadata([
+                            getSourceLabel(item),
+                            status === 'ready'
+                                ? formatMinutes(item.minutes)
+                                : t(`omissionReasons.${status}`),
+                        ])}
+                    </Text>
+                </Touchable>
+                <Sortable.Handle style={styles.handle}>
+                    <Icon icon={GripVertical} size={20} color="onSurfaceVariant" />
+                </Sortable.Handle>
+            </Box>
+        </SwipeableRow>
     );
 }
 

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ApiError, HTTP_STATUS } from '@/api/errors';
-import type { DeliveryTarget } from '@/api/generated/schema';
+import type { DeliveryTarget, IssuePreview } from '@/api/generated/schema';
 import { getErrorMessage } from '@/api/getErrorMessage';
 import { playHaptic } from '@/components/haptics';
 import { BottomSheet } from '@/components/sheets/BottomSheet';
@@ -11,16 +11,16 @@ import type { SheetProps } from '@/components/sheets/useSheet';
 import { QueryFallback } from '@/components/states/QueryFallback';
 import { useDevicesQuery } from '@/features/devices/hooks/deviceQueries';
 import { TargetForm } from '@/features/issues/components/TargetForm';
+import { formatIssueLength } from '@/features/issues/formatIssueLength';
 import { useCreateIssueMutation } from '@/features/issues/hooks/issueMutations';
+import { useIssuePreviewQuery } from '@/features/issues/hooks/issuePreviewQueries';
 import { UnsyncedQueueError } from '@/features/issues/queueSync';
+import { joinMetadata } from '@/i18n/formatters';
 
-interface TargetSheetProps extends SheetProps {
-    subtitle: string;
-}
-
-export function TargetSheet({ isOpen, onClose, subtitle }: TargetSheetProps): ReactElement {
+export function TargetSheet({ isOpen, onClose }: SheetProps): ReactElement {
     const { t } = useTranslation('issues');
     const navigation = useNavigation();
+    const { data: preview } = useIssuePreviewQuery();
     const devicesQuery = useDevicesQuery();
     const createMutation = useCreateIssueMutation();
 
@@ -50,6 +50,14 @@ export function TargetSheet({ isOpen, onClose, subtitle }: TargetSheetProps): Re
         });
     }
 
+    function describeIssue({ title, itemCount, totalMinutes, omittedItems }: IssuePreview): string {
+        return joinMetadata([
+            title,
+            formatIssueLength(itemCount, totalMinutes),
+            omittedItems.length > 0 && t('targets.omittedCount', { count: omittedItems.length }),
+        ]);
+    }
+
     function describeError(error: Error): string {
         return error instanceof UnsyncedQueueError
             ? t('targets.unsyncedQueue')
@@ -61,7 +69,7 @@ export function TargetSheet({ isOpen, onClose, subtitle }: TargetSheetProps): Re
             isOpen={isOpen}
             onClose={closeSheet}
             title={t('targets.title')}
-            subtitle={subtitle}
+            subtitle={preview && describeIssue(preview)}
         >
             {devicesQuery.data ? (
                 <TargetForm

@@ -6,7 +6,6 @@ import { Box } from '@/components/Box';
 import { ScrollBody } from '@/components/screen/ScrollBody';
 import { StackScreen } from '@/components/screen/StackScreen';
 import { QueryState } from '@/components/states/QueryState';
-import { EmptyQueue } from '@/features/issues/components/EmptyQueue';
 import { OmittedItemList } from '@/features/issues/components/OmittedItemList';
 import { PreviewContents } from '@/features/issues/components/PreviewContents';
 import { PreviewCover } from '@/features/issues/components/PreviewCover';
@@ -23,25 +22,16 @@ export function IssuePreviewScreen(): ReactElement {
             <QueryState query={previewQuery}>
                 {(preview) => (
                     <ScrollBody onRefresh={previewQuery.refetch}>
-                        {renderPreview(preview)}
+                        <Box alignItems="center" paddingVertical="s">
+                            <PreviewCover preview={preview} width={COVER_WIDTH} />
+                        </Box>
+                        <PreviewContents preview={preview} />
+                        {preview.omittedItems.length > 0 && (
+                            <OmittedItemList items={preview.omittedItems} />
+                        )}
                     </ScrollBody>
                 )}
             </QueryState>
         </StackScreen>
-    );
-}
-
-function renderPreview(preview: IssuePreview): ReactElement {
-    const hasOmittedItems = preview.omittedItems.length > 0;
-    if (preview.itemCount === 0 && !hasOmittedItems) return <EmptyQueue />;
-
-    return (
-        <>
-            <Box alignItems="center" paddingVertical="s">
-                <PreviewCover preview={preview} width={COVER_WIDTH} />
-            </Box>
-            <PreviewContents preview={preview} />
-            {hasOmittedItems && <OmittedItemList items={preview.omittedItems} />}
-        </>
     );
 }

@@ -18,7 +18,6 @@ import { formatIssueLength } from '@/features/issues/formatIssueLength';
 import { useIssuePreviewQuery } from '@/features/issues/hooks/issuePreviewQueries';
 import { sumMinutes } from '@/features/issues/sumMinutes';
 import { useQueueQuery } from '@/features/items/hooks/queueQueries';
-import { joinMetadata } from '@/i18n/formatters';
 
 const skeleton = (
     <Box gap="m">
@@ -58,7 +57,7 @@ export function IssueScreen(): ReactElement {
             <QueryState query={queueQuery} skeleton={skeleton}>
                 {() => <IssueDraft items={items} onRefreshItems={queueQuery.refetch} />}
             </QueryState>
-            <TargetSheet {...targetSheet.props} subtitle={joinMetadata([title, summary])} />
+            <TargetSheet {...targetSheet.props} />
         </TabScreen>
     );
 }

@@ -60,7 +60,7 @@ it("shows the server's next run after saving", async () => {
     await userEvent.press(screen.getByRole('switch'));
     await pressButton('Save schedule');
 
-    expect(await screen.findByText(/^Next: Saturday, January 9.* at 07:00$/)).toBeOnTheScreen();
+    expect(await screen.findByText(/^Next: Saturday, Jan 9.* at 07:00$/)).toBeOnTheScreen();
 });
 
 it('shows why the last run was skipped', async () => {

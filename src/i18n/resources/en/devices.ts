@@ -9,13 +9,13 @@ export const devices = {
     kinds: {
         mailin: {
             title: 'Kindle',
-            description: 'Or any e-reader with an e-mail address',
+            description: 'Or any e-reader that receives mail',
             error: 'Its address was refused',
             relink: 'Change address',
         },
         tablet: {
             title: 'reMarkable',
-            description: 'PDFs with a margin for notes',
+            description: 'PDFs you can write on',
             error: 'No longer linked to Inkfold',
             relink: 'Link again',
         },
@@ -140,7 +140,7 @@ export const devices = {
         url: 'Catalogue address',
         username: 'Username',
         password: 'Password',
-        passwordShownOnce: 'Enter it now: it’s shown only this once.',
+        passwordShownOnce: 'Shown only this once. The hyphens are optional.',
         passwordHidden: 'It was shown only once. If you’ve lost it, replace it below.',
     },
     replacePassword: {

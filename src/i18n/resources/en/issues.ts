@@ -8,7 +8,9 @@ export const issues = {
     nextIssue: {
         scheduled: '{{title}} goes out {{runTime}}',
         unscheduled: '{{title}} is taking shape',
-        queuedCount: '{{count}} queued',
+        queuedCount_zero: 'Nothing queued yet',
+        queuedCount_one: '{{count}} queued',
+        queuedCount_other: '{{count}} queued',
         minutes: '{{minutes}} of {{maxMinutes}} min',
     },
     contents: {
@@ -16,18 +18,18 @@ export const issues = {
         preview: 'Preview',
         previewLabel: 'Preview {{title}}',
         moreSections: '{{count}} more',
-        empty: 'Articles appear here as soon as they’re ready.',
+        empty: 'Queued articles appear here, grouped by source, once they’re ready.',
     },
     queue: {
         emptyTitle: 'What goes in this issue?',
-        emptyMessage:
-            'Swipe right on articles in your inbox to queue them. Inkfold typesets them for your e-reader.',
+        emptyMessage: 'Swipe right on an article in your inbox to add it to the queue.',
         emptyAction: 'Choose articles',
         read: 'Read',
         moveToTop: 'Move to top',
         moveUp: 'Move up',
         moveDown: 'Move down',
         remove: 'Remove from issue',
+        removeSwipe: 'Remove',
     },
     omissionReasons: {
         processing: 'Still being prepared',
@@ -41,8 +43,9 @@ export const issues = {
     },
     targets: {
         title: 'Where should it go?',
+        omittedCount: '{{count}} left out',
         app: 'In the app only',
-        appDescription: 'Read it here, or share the file',
+        appDescription: 'Read or share it here',
         linkDevice: 'Link an e-reader',
         manageDevices: 'Manage devices',
         send: 'Send issue',

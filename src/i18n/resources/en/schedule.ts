@@ -6,7 +6,7 @@ export const schedule = {
         savedOff: 'Schedule saved. Automatic sending is off.',
     },
     summary: {
-        on: '{{days}} at {{time}} · up to {{maxMinutes}}\u00A0min',
+        on: '{{days}} at {{time}} · up\u00A0to\u00A0{{maxMinutes}}\u00A0min',
         off: 'Off · Have issues sent automatically',
         paused: 'Paused until you renew your plan',
         everyDay: 'Every day',
@@ -22,7 +22,7 @@ export const schedule = {
         noDevice: 'No e-reader is linked, so issues will wait for you in the app.',
         linkDevice: 'Link one',
     },
-    runTime: { full: '{{weekday}}, {{date}} at {{time}}', short: '{{weekday}}, {{time}}' },
+    runTime: { long: '{{weekday}}, {{date}} at {{time}}', short: '{{weekday}}, {{time}}' },
     when: {
         label: 'When',
         time: 'Time',
@@ -38,7 +38,7 @@ export const schedule = {
         label: 'After your queue, fill from',
         unfiled: 'Unfiled',
         unfiledDescription: 'Saved links, files and sources in no folder',
-        hint: 'Unread articles are added oldest first, until the issue is full.',
+        hint: 'Unread articles fill the issue, oldest first.',
         emptyHint: 'With nothing selected, issues hold only what you queue.',
     },
     lastRun: {
