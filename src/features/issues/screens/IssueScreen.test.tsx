@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import Sortable from 'react-native-sortables';
 
 import { createErrorResponse, type FakeApi } from '@test/fakeApi';
 import { createKindle, createTablet } from '@test/fixtures/device';
@@ -13,6 +14,15 @@ const queuedItems = ['Maps', 'Ferries', 'Trains'].map((title, queuePosition) =>
     createItem({ id: title, title, minutes: 10, state: 'queued', queuePosition }),
 );
 
+const longQueue = Array.from({ length: 26 }, (_, index) =>
+    createItem({
+        id: `item-${index}`,
+        title: `Article ${index}`,
+        state: 'queued',
+        queuePosition: index,
+    }),
+);
+
 async function renderIssueTab(state: IssueApiState = {}): Promise<FakeApi> {
     const api = createIssueApi({
         queuedItems,
@@ -22,6 +32,11 @@ async function renderIssueTab(state: IssueApiState = {}): Promise<FakeApi> {
     api.setHandler('put', '/queue', () => ({ items: queuedItems }));
     await renderApp({ api, route: { name: 'Issue' } });
     return api;
+}
+
+async function waitForQueueRequest(api: FakeApi): Promise<unknown> {
+    await waitFor(() => expect(api.getRequests('put', '/queue')).toHaveLength(1));
+    return api.getRequests('put', '/queue')[0]?.body;
 }
 
 async function waitForIssueRequest(api: FakeApi): Promise<unknown> {
@@ -50,11 +65,7 @@ describe('queue', () => {
         await pressButton(/Trains/);
         await pressButton('Move to top');
 
-        await waitFor(() =>
-            expect(api.getRequests('put', '/queue')[0]?.body).toEqual({
-                itemIds: ['Trains', 'Maps', 'Ferries'],
-            }),
-        );
+        expect(await waitForQueueRequest(api)).toEqual({ itemIds: ['Trains', 'Maps', 'Ferries'] });
     });
 
     it('moves an item down with an accessibility action', async () => {
@@ -63,11 +74,7 @@ describe('queue', () => {
 
         fireEvent(row, 'accessibilityAction', { nativeEvent: { actionName: 'Move down' } });
 
-        await waitFor(() =>
-            expect(api.getRequests('put', '/queue')[0]?.body).toEqual({
-                itemIds: ['Ferries', 'Maps', 'Trains'],
-            }),
-        );
+        expect(await waitForQueueRequest(api)).toEqual({ itemIds: ['Ferries', 'Maps', 'Trains'] });
     });
 
     it('removes an item from its menu', async () => {
@@ -78,6 +85,30 @@ describe('queue', () => {
         await pressButton('Remove from issue');
 
         expect(await screen.findByText('2 articles · 20 min')).toBeOnTheScreen();
+    });
+
+    it('shows the next page of a long queue on request', async () => {
+        await renderIssueTab({ queuedItems: longQueue });
+
+        await pressButton('Show more (1 left)');
+
+        expect(await screen.findByText('Article 25')).toBeOnTheScreen();
+    });
+
+    it('keeps the hidden items last when a drag ends', async () => {
+        const api = await renderIssueTab({ queuedItems: longQueue });
+        await screen.findByText('Article 0');
+        const data = [...longQueue.slice(1, 25), ...longQueue.slice(0, 1)];
+
+        fireEvent(screen.UNSAFE_getByType(Sortable.Grid), 'dragEnd', {
+            data,
+            fromIndex: 0,
+            toIndex: 24,
+        });
+
+        expect(await waitForQueueRequest(api)).toEqual({
+            itemIds: [...data.map(({ id }) => id), 'item-25'],
+        });
     });
 
     it('gives the reason for each omitted item in the preview', async () => {

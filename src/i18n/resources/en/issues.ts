@@ -30,6 +30,7 @@ export const issues = {
         moveDown: 'Move down',
         remove: 'Remove from issue',
         removeSwipe: 'Remove',
+        showMore: 'Show more ({{count}} left)',
     },
     omissionReasons: {
         processing: 'Still being prepared',
