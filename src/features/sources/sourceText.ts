@@ -2,9 +2,9 @@ import type { Source } from '@/api/generated/schema';
 import { formatDate, formatRelativeTime, joinMetadata } from '@/i18n/formatters';
 import { i18n } from '@/i18n/i18n';
 
-/** Returns the first letter or digit of `title`, or undefined if it has none. */
+/** Returns the first letter or digit of `title` after a leading "The", if it has one. */
 export function getInitial(title: string): string | undefined {
-    return /[\p{L}\p{N}]/u.exec(title)?.[0].toUpperCase();
+    return /[\p{L}\p{N}]/u.exec(title.replace(/^the\s+/i, ''))?.[0].toUpperCase();
 }
 
 /** Returns the line below a source's title. */

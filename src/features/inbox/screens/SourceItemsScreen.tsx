@@ -9,6 +9,7 @@ import { StackScreen } from '@/components/screen/StackScreen';
 import { EmptyState } from '@/components/states/EmptyState';
 import { PagedItemList } from '@/features/inbox/components/PagedItemList';
 import { useItemListQuery } from '@/features/items/hooks/itemListQueries';
+import { SourceMenuButton } from '@/features/sources/components/SourceMenuButton';
 import { useSource } from '@/features/sources/hooks/sourceQueries';
 import type { RootScreenProps } from '@/navigation/routes';
 
@@ -41,7 +42,10 @@ export function SourceItemsScreen({ route }: RootScreenProps<'SourceItems'>): Re
         );
 
     return (
-        <StackScreen title={source?.title ?? title}>
+        <StackScreen
+            title={source?.title ?? title}
+            actions={<SourceMenuButton sourceId={sourceId} />}
+        >
             <FilterPills
                 accessibilityLabel={t('filters.label')}
                 options={FILTERS.map((value) => ({ value, label: t(`filters.${value}`) }))}

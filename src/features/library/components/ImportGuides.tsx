@@ -37,8 +37,10 @@ export function ImportGuides({ onChooseFile }: ImportGuidesProps): ReactElement 
                         key={format}
                         role="button"
                         onPress={() => guideSheet.open(format)}
+                        flexGrow={1}
+                        alignItems="center"
                         justifyContent="center"
-                        paddingHorizontal="l"
+                        paddingHorizontal="m"
                         borderRadius="round"
                         backgroundColor="surfaceVariant"
                     >

@@ -1,4 +1,3 @@
-import { getStringAsync } from 'expo-clipboard';
 import Rss from 'lucide-react-native/icons/rss';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,7 +6,7 @@ import { useIsOnline } from '@/api/connectivity';
 import { ApiError } from '@/api/errors';
 import { getErrorMessage } from '@/api/getErrorMessage';
 import { Button } from '@/components/Button';
-import { TextField } from '@/components/TextField';
+import { LinkField } from '@/features/items/components/LinkField';
 import { useFollowFeedMutation } from '@/features/sources/hooks/sourceMutations';
 import { setFeedDraft, useFeedDraft } from '@/features/sources/stores/feedDraftStore';
 
@@ -22,18 +21,6 @@ export function FollowFeedForm({ onFollowed }: FollowFeedFormProps): ReactElemen
     const address = useFeedDraft();
     const followMutation = useFollowFeedMutation();
     const [errorMessage, setErrorMessage] = useState<string | null>(null);
-
-    function changeAddress(nextAddress: string): void {
-        setErrorMessage(null);
-        setFeedDraft(nextAddress);
-    }
-
-    async function pasteAddress(): Promise<void> {
-        // The user can refuse access to the clipboard.
-        const clipboardText = await getStringAsync().catch(() => '');
-        if (clipboardText) changeAddress(clipboardText.trim());
-        else setErrorMessage(t('follow.emptyClipboard'));
-    }
 
     function showError(error: Error): void {
         const isTooLarge = error instanceof ApiError && error.code === 'file_too_large';
@@ -55,20 +42,15 @@ export function FollowFeedForm({ onFollowed }: FollowFeedFormProps): ReactElemen
 
     return (
         <>
-            <TextField
+            <LinkField
                 label={t('follow.label')}
-                isLabelHidden
                 icon={Rss}
                 placeholder={t('follow.label')}
                 hint={t(isOnline ? 'follow.hint' : 'common:offline.needsConnection')}
                 value={address}
-                onChangeText={changeAddress}
-                action={{ label: t('common:actions.paste'), onPress: pasteAddress }}
+                onChangeText={setFeedDraft}
                 errorMessage={errorMessage}
-                inputMode="url"
-                autoCapitalize="none"
-                autoCorrect={false}
-                enterKeyHint="go"
+                onChangeErrorMessage={setErrorMessage}
                 onSubmitEditing={submitAddress}
             />
             <Button

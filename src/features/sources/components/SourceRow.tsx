@@ -6,6 +6,7 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Source } from '@/api/generated/schema';
+import { Box } from '@/components/Box';
 import { Icon } from '@/components/Icon';
 import { Row } from '@/components/Row';
 import type { RowContentProps } from '@/components/RowContent';
@@ -43,7 +44,11 @@ export const SourceRow = memo(function SourceRow({
         return (
             <Row
                 {...content}
-                trailing={<Icon icon={Ellipsis} color="accent" />}
+                trailing={
+                    <Box marginRight="xs">
+                        <Icon icon={Ellipsis} color="accent" />
+                    </Box>
+                }
                 accessibilityLabel={menuLabel}
                 onPress={() => onOpenMenu(source)}
             />

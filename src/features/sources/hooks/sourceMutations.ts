@@ -71,6 +71,7 @@ export function useRenameSourceMutation(id: string): UseMutationResult<Source, E
             patchCachedSource(queryClient, id, source);
             void invalidateSources(queryClient);
             void invalidateItems(queryClient);
+            void queryClient.invalidateQueries({ queryKey: ['issues', 'preview'] });
         },
     });
 }

@@ -22,7 +22,7 @@ export const library = {
         readwise: 'Readwise Reader',
         omnivore: 'Omnivore',
         wallabag: 'wallabag',
-        opml: 'Feed readers',
+        opml: 'RSS apps',
         inkfold: 'Inkfold',
     },
     guides: {

@@ -18,7 +18,7 @@ export const sources = {
         exportDescription: 'Your feeds and folders, as one file',
     },
     empty: {
-        title: 'Follow what you love to read',
+        title: 'Follow your first site',
         message:
             'New posts arrive in your inbox by themselves. Newsletters you forward are listed here too.',
     },
@@ -34,7 +34,6 @@ export const sources = {
         hint: 'A site’s address is enough. We’ll find its feed.',
         submit: 'Follow feed',
         required: 'Enter the address of a site or a feed.',
-        emptyClipboard: 'There’s nothing to paste. Copy an address first.',
         success: 'Following {{title}}',
     },
     status: {
@@ -115,7 +114,6 @@ export const sources = {
     },
     folder: {
         openMenu: 'Options for folder {{name}}',
-        nameLabel: 'Folder name',
         create: 'New folder',
         submitCreate: 'Create folder',
         created: 'Created {{name}}',
