@@ -2,7 +2,7 @@ import type { QueryClient } from '@tanstack/react-query';
 
 import { getApi, unwrapResponse } from '@/api/client';
 import { isTransientError } from '@/api/errors';
-import type { Subscription } from '@/api/generated/schema';
+import type { BillingPeriod, Subscription } from '@/api/generated/schema';
 import { updateCachedAccount } from '@/features/account/hooks/accountQueries';
 import { getPlanStatus } from '@/features/billing/planStatus';
 import type {
@@ -27,8 +27,14 @@ export async function verifyTransaction(
     return subscription;
 }
 
-function getVerifiedOutcome(subscription: Subscription): PurchaseOutcome {
-    if (subscription.isEntitled) return 'entitled';
+function getVerifiedOutcome(
+    subscription: Subscription,
+    expectedPeriod: BillingPeriod | undefined,
+): PurchaseOutcome {
+    // While a plan change awaits payment, the store reports the previous plan.
+    const isChangePending = expectedPeriod && subscription.billingPeriod !== expectedPeriod;
+    if (subscription.isEntitled) return isChangePending ? 'pending' : 'entitled';
+
     const status = getPlanStatus(subscription);
     return status === 'suspended' || status === 'upcoming' ? status : 'expired';
 }
@@ -37,13 +43,16 @@ function getVerifiedOutcome(subscription: Subscription): PurchaseOutcome {
 export async function completePurchase(
     queryClient: QueryClient,
     result: PurchaseResult,
+    expectedPeriod?: BillingPeriod,
 ): Promise<PurchaseOutcome> {
     if (result.status !== 'purchased') return result.status;
 
     let outcome: PurchaseOutcome = 'notOwned';
     try {
-        for (const transaction of result.transactions)
-            outcome = getVerifiedOutcome(await verifyTransaction(queryClient, transaction));
+        for (const transaction of result.transactions) {
+            const subscription = await verifyTransaction(queryClient, transaction);
+            outcome = getVerifiedOutcome(subscription, expectedPeriod);
+        }
         return outcome;
     } catch (error) {
         if (isTransientError(error)) return 'unverified';

@@ -8,6 +8,7 @@ import { Row } from '@/components/Row';
 import { RowGroup } from '@/components/RowGroup';
 import { AddressRow } from '@/features/account/components/AddressRow';
 import { useAssistantTokensQuery } from '@/features/connections/hooks/assistantTokenQueries';
+import { useDevicesQuery } from '@/features/devices/hooks/deviceQueries';
 
 interface DeliveryRowsProps {
     forwardingAddress: string;
@@ -17,12 +18,18 @@ export function DeliveryRows({ forwardingAddress }: DeliveryRowsProps): ReactEle
     const { t } = useTranslation('account');
     const navigation = useNavigation();
     const tokens = useAssistantTokensQuery().data?.tokens ?? [];
+    const devices = useDevicesQuery().data?.devices ?? [];
+    const failedDevice = devices.find(({ status }) => status === 'error');
+    const deviceSummary = failedDevice
+        ? t('account.failedDevice', { name: failedDevice.name })
+        : devices.map(({ name }) => name).join(', ');
 
     return (
         <RowGroup label={t('account.sections.delivery')}>
             <Row
                 title={t('account.devices')}
-                subtitle={t('account.noDevices')}
+                subtitle={deviceSummary || t('account.noDevices')}
+                subtitleColor={failedDevice && 'error'}
                 tile={Tablet}
                 onPress={() => navigation.navigate('Devices')}
             />

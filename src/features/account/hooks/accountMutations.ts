@@ -6,6 +6,7 @@ import { showToast } from '@/components/toast/showToast';
 import { updateCachedAccount } from '@/features/account/hooks/accountQueries';
 import { endSession, requireSession } from '@/features/auth/stores/sessionStore';
 import { deleteStoredOperations } from '@/features/offline/operationStorage';
+import { invalidateSchedule } from '@/features/schedule/hooks/scheduleQueries';
 import { i18n } from '@/i18n/i18n';
 
 export function useChangeTimeZoneMutation(): UseMutationResult<Account, Error, string> {
@@ -16,7 +17,7 @@ export function useChangeTimeZoneMutation(): UseMutationResult<Account, Error, s
             unwrapResponse(getApi().PATCH('/account', { body: { timezone } })),
         onSuccess: (account) => {
             updateCachedAccount(queryClient, account);
-            void queryClient.invalidateQueries({ queryKey: ['schedule'] });
+            void invalidateSchedule(queryClient);
         },
     });
 }

@@ -50,7 +50,8 @@ export function DeleteAccountScreen(): ReactElement {
                 {({ email, subscription }) => (
                     <ScrollBody>
                         <Text>{t('deleteAccount.message', { email })}</Text>
-                        <RowGroup>
+                        <StoreBillingWarning subscription={subscription} />
+                        <RowGroup label={t('deleteAccount.consequencesLabel')}>
                             {CONSEQUENCES.map(({ name, icon }) => (
                                 <Row
                                     key={name}
@@ -60,7 +61,6 @@ export function DeleteAccountScreen(): ReactElement {
                                 />
                             ))}
                         </RowGroup>
-                        <StoreBillingWarning subscription={subscription} />
                         <RowGroup>
                             <Row
                                 title={t('deleteAccount.export')}

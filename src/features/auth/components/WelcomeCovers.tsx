@@ -3,9 +3,12 @@ import { useWindowDimensions } from 'react-native';
 
 import { Box } from '@/components/Box';
 import { IssueCover } from '@/components/IssueCover';
+import { useFittedCoverWidth } from '@/components/useFittedCoverWidth';
 
 const MAX_WINDOW_WIDTH_RATIO = 0.48;
-const MAX_WINDOW_HEIGHT_RATIO = 0.22;
+const MIN_WIDTH = 96;
+/** The height of the title, the buttons and the safe areas. */
+const RESERVED_HEIGHT = 480;
 const SIDE_COVER_SCALE = 0.8;
 const SIDE_COVERS = [
     { issueNumber: 10, articleCount: 6, offsetRatio: -0.46, rotate: '-9deg' },
@@ -13,12 +16,13 @@ const SIDE_COVERS = [
 ];
 
 export function WelcomeCovers(): ReactElement {
-    const window = useWindowDimensions();
+    const windowWidth = useWindowDimensions().width;
     const [today] = useState(() => new Date());
-    const width = Math.min(
-        window.width * MAX_WINDOW_WIDTH_RATIO,
-        window.height * MAX_WINDOW_HEIGHT_RATIO,
-    );
+    const width = useFittedCoverWidth({
+        reservedHeight: RESERVED_HEIGHT,
+        minWidth: MIN_WIDTH,
+        maxWidth: windowWidth * MAX_WINDOW_WIDTH_RATIO,
+    });
 
     return (
         <Box alignItems="center" justifyContent="flex-end">

@@ -3,6 +3,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Mail from 'lucide-react-native/icons/mail';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import { getErrorMessage } from '@/api/getErrorMessage';
 import { Box } from '@/components/Box';
@@ -20,10 +21,13 @@ import type { SignInProvider } from '@/services/providerSignIn/providerSignIn';
 import { useServices } from '@/services/ServicesProvider';
 import { LIMITED_FONT_SCALE } from '@/theme/theme';
 
+const NARROW_WINDOW_WIDTH = 370;
+
 export function WelcomeScreen(): ReactElement {
     const { t } = useTranslation('auth');
     const navigation = useNavigation();
     const { bottom } = useScreenInsets();
+    const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
     const { providers } = useServices().providerSignIn;
     const signIn = useSignInWithProviderMutation();
 
@@ -50,14 +54,19 @@ export function WelcomeScreen(): ReactElement {
                         <WelcomeCovers />
                         <Text
                             role="heading"
-                            variant="screenTitle"
+                            variant={isNarrow ? 'headline' : 'screenTitle'}
                             textAlign="center"
                             marginTop="xl"
                             maxFontSizeMultiplier={LIMITED_FONT_SCALE}
                         >
                             {t('welcome.title')}
                         </Text>
-                        <Text color="onSurfaceVariant" textAlign="center">
+                        <Text
+                            color="onSurfaceVariant"
+                            textAlign="center"
+                            alignSelf="center"
+                            maxWidth={320}
+                        >
                             {t('welcome.message')}
                         </Text>
                     </Box>

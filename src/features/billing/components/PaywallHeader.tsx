@@ -1,25 +1,25 @@
 import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 
 import { Box } from '@/components/Box';
 import { Icon } from '@/components/Icon';
 import { IssueCover } from '@/components/IssueCover';
 import { Text } from '@/components/Text';
+import { useFittedCoverWidth } from '@/components/useFittedCoverWidth';
 import { LIMITED_FONT_SCALE } from '@/theme/theme';
 
 const BENEFITS = ['typesetting', 'schedule', 'assistants'] as const;
-const TALL_WINDOW_HEIGHT = 760;
+const COVER_CONSTRAINTS = { reservedHeight: 570, minWidth: 44, maxWidth: 128 };
 
 export function PaywallHeader(): ReactElement {
     const { t } = useTranslation('billing');
-    const { height } = useWindowDimensions();
+    const coverWidth = useFittedCoverWidth(COVER_CONSTRAINTS);
 
     return (
-        <Box flexGrow={1} alignItems="center" justifyContent="center" gap="l" paddingTop="s">
+        <Box flexGrow={1} alignItems="center" justifyContent="center" gap="l">
             <Box style={{ transform: [{ rotate: '-4deg' }] }}>
-                <IssueCover issueNumber={12} width={height >= TALL_WINDOW_HEIGHT ? 112 : 64} />
+                <IssueCover issueNumber={12} width={coverWidth} />
             </Box>
             <Text
                 role="heading"

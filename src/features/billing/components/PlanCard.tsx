@@ -19,7 +19,7 @@ import type { Tone } from '@/theme/theme';
 
 const STATUS_TONES: Record<PlanStatus, Tone> = {
     free: 'neutral',
-    trial: 'accent',
+    trial: 'success',
     renewing: 'success',
     complimentary: 'success',
     ending: 'neutral',
@@ -60,24 +60,28 @@ export function PlanCard({ subscription }: PlanCardProps): ReactElement {
 
     return (
         <Card gap="m">
-            <Box flexDirection="row" alignItems="flex-start" gap="m">
-                <Box flex={1}>
+            <Box gap="xs">
+                <Box
+                    flexDirection="row"
+                    flexWrap="wrap"
+                    alignItems="center"
+                    justifyContent="space-between"
+                    columnGap="m"
+                >
                     <Text role="heading" variant="itemTitle">
                         {t(`planCard.titles.${displayedPlan}`)}
                     </Text>
-                    <Text variant="metadata">
-                        {t(`planCard.statuses.${status}.detail`, {
-                            date: periodEndsAt ? formatDate(periodEndsAt) : '',
-                            period: billingPeriod
-                                ? t(`periods.${billingPeriod}`).toLowerCase()
-                                : '',
-                        })}
-                    </Text>
+                    <StatusChip
+                        label={t(`planCard.statuses.${status}.label`)}
+                        tone={STATUS_TONES[status]}
+                    />
                 </Box>
-                <StatusChip
-                    label={t(`planCard.statuses.${status}.label`)}
-                    tone={STATUS_TONES[status]}
-                />
+                <Text variant="metadata">
+                    {t(`planCard.statuses.${status}.detail`, {
+                        date: periodEndsAt ? formatDate(periodEndsAt) : '',
+                        period: billingPeriod ? t(`periods.${billingPeriod}`).toLowerCase() : '',
+                    })}
+                </Text>
             </Box>
             {canSubscribe && <Text>{t('planCard.freeHint')}</Text>}
             {action && <Button {...action} isCompact />}

@@ -45,8 +45,11 @@ export function usePurchaseMutation(): PurchaseMutation {
     const queryClient = useQueryClient();
 
     return useMutation({
-        mutationFn: async (request) =>
-            completePurchase(queryClient, await sendStoreRequest(billing, request)),
+        mutationFn: async (request) => {
+            const result = await sendStoreRequest(billing, request);
+            const expectedPeriod = request.type === 'switchToAnnual' ? 'annual' : undefined;
+            return completePurchase(queryClient, result, expectedPeriod);
+        },
         meta: { isErrorHandled: true },
     });
 }

@@ -1,7 +1,7 @@
 import Copy from 'lucide-react-native/icons/copy';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform } from 'react-native';
+import { Platform, ScrollView } from 'react-native';
 
 import { Box } from '@/components/Box';
 import { Button } from '@/components/Button';
@@ -33,15 +33,18 @@ export function ClientConfiguration({
         <>
             <Text color="onSurfaceVariant">{t(`setup.clients.${client}.instruction`)}</Text>
             <Box gap="s">
-                <Box padding="m" borderRadius="input" backgroundColor="surfaceVariant">
-                    <Text
-                        selectable
-                        variant="metadata"
-                        color="onSurface"
-                        fontFamily={MONOSPACE_FONT_FAMILY}
-                    >
-                        {configuration}
-                    </Text>
+                <Box borderRadius="input" backgroundColor="surfaceVariant">
+                    <ScrollView horizontal>
+                        <Text
+                            selectable
+                            padding="m"
+                            variant="metadata"
+                            color="onSurface"
+                            fontFamily={MONOSPACE_FONT_FAMILY}
+                        >
+                            {configuration}
+                        </Text>
+                    </ScrollView>
                 </Box>
                 <Text variant="metadata">
                     {token

@@ -28,12 +28,14 @@ export function ConnectionsScreen(): ReactElement {
     const revokeSheet = useSheet<AssistantToken>();
     const [newToken, setNewToken] = useState<CreatedAssistantToken | null>(null);
 
+    function dismissNewToken(): void {
+        setNewToken(null);
+        // The last-used time tells the user whether the set-up worked.
+        void tokensQuery.refetch();
+    }
+
     const footer = newToken ? (
-        <Button
-            label={t('common:actions.done')}
-            variant="secondary"
-            onPress={() => setNewToken(null)}
-        />
+        <Button label={t('common:actions.done')} variant="secondary" onPress={dismissNewToken} />
     ) : (
         <Button
             label={t('create.open')}

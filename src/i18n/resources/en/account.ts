@@ -3,7 +3,8 @@ export const account = {
         title: 'Account',
         sections: { delivery: 'Delivery', library: 'Your library', general: 'General' },
         devices: 'Devices',
-        noDevices: 'Link your Kindle or reMarkable',
+        noDevices: 'Link your e-reader',
+        failedDevice: '{{name}} needs attention',
         connections: 'Connections',
         assistantCount_zero: 'Connect an AI assistant',
         assistantCount_one: '{{count}} assistant',
@@ -15,7 +16,7 @@ export const account = {
         title: 'Newsletter address',
         copyLabel: 'newsletter address',
         message: 'Subscribe with it or forward mail to it, and it arrives in your inbox.',
-        replaceHint: 'Getting mail you didn’t ask for?',
+        replaceHint: 'If you’re getting spam',
         replace: 'Replace address',
         confirmTitle: 'Replace your address?',
         confirmMessage:
@@ -34,7 +35,7 @@ export const account = {
     timeZone: {
         title: 'Time zone',
         search: 'Search for a city or country',
-        hint: 'Scheduled issues go out by the clock in this zone.',
+        hint: 'Your schedule follows this time zone.',
         phoneZone: 'This phone',
         noMatchTitle: 'No time zone found',
         noMatchMessage: 'Try the name of your country or of a large city near you.',
@@ -55,6 +56,7 @@ export const account = {
     deleteAccount: {
         title: 'Delete account',
         message: 'This permanently deletes {{email}} and everything in it.',
+        consequencesLabel: 'What goes',
         consequences: {
             library: {
                 title: 'Your library',

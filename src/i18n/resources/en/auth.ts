@@ -24,7 +24,7 @@ export const auth = {
     },
     codeEntry: {
         title: 'Sign in',
-        heading: 'Check your inbox',
+        heading: 'Check your e-mail',
         message: 'Enter the code we sent to {{email}}. It works for 10 minutes.',
         label: 'Six-digit code',
         paste: 'Paste code',

@@ -27,7 +27,7 @@ export const billing = {
     subscription: 'Subscription',
     restore: 'Restore purchases',
     restored: 'Your subscription is restored',
-    manage: { title: 'Manage subscription', description: 'Change or cancel in {{store}}' },
+    manage: { title: 'Manage subscription', description: 'Opens {{store}}' },
     legal: { terms: 'Terms', privacy: 'Privacy' },
     outcomes: {
         pending:
@@ -55,8 +55,11 @@ export const billing = {
             complimentary: 'Complimentary plan',
         },
         statuses: {
-            free: { label: 'Free', detail: 'Save and read as much as you like' },
-            trial: { label: 'Trial', detail: 'Ends on {{date}}, then your {{period}} plan starts' },
+            free: { label: 'Current', detail: 'Save and read as much as you like' },
+            trial: {
+                label: 'Active',
+                detail: 'Ends on {{date}}, then your {{period}} plan starts',
+            },
             renewing: { label: 'Active', detail: 'Renews on {{date}}' },
             complimentary: { label: 'Active', detail: 'On us until {{date}}' },
             ending: { label: 'Not renewing', detail: 'Ends on {{date}}' },
