@@ -34,7 +34,8 @@ export function AppProviders({ services, children }: AppProvidersProps): ReactEl
                             <AccountQueryProvider key={userId} userId={userId}>
                                 <NavigationProvider>{children}</NavigationProvider>
                             </AccountQueryProvider>
-                            <ToastHost position="bottom" />
+                            {/* At the bottom, a toast would cover the sign-in buttons. */}
+                            <ToastHost position={userId ? 'bottom' : 'top'} />
                         </AppThemeProvider>
                     </I18nextProvider>
                 </ServicesProvider>

@@ -4,9 +4,9 @@ import { setStringAsync } from 'expo-clipboard';
 import { saveLink } from '@/features/items/saveLink';
 import { useAppearanceStore } from '@/theme/appearanceStore';
 import { createAccount } from '@test/fixtures/account';
-import { pressButton } from '@test/pressButton';
 import { getCurrentRouteName, renderApp } from '@test/renderApp';
 import { createTestNetwork } from '@test/testServices';
+import { pressButton } from '@test/userActions';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn() }));
 

@@ -5,8 +5,8 @@ import { saveLink } from '@/features/items/saveLink';
 import { readStoredOperations } from '@/features/offline/operationStorage';
 import { createErrorResponse } from '@test/fakeApi';
 import { TEST_SESSION } from '@test/fixtures/account';
-import { pressButton } from '@test/pressButton';
 import { renderApp } from '@test/renderApp';
+import { pressButton } from '@test/userActions';
 
 const route = { name: 'DeleteAccount' } as const;
 

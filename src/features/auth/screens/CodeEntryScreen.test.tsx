@@ -5,8 +5,8 @@ import { RESEND_DELAY_MS } from '@/features/auth/components/ResendButton';
 import { getSession } from '@/features/auth/stores/sessionStore';
 import { createErrorResponse, createFakeApi, type FakeApi } from '@test/fakeApi';
 import { TEST_SESSION } from '@test/fixtures/account';
-import { pressButton } from '@test/pressButton';
 import { renderApp } from '@test/renderApp';
+import { pressButton } from '@test/userActions';
 
 jest.mock('expo-clipboard', () => ({ getStringAsync: jest.fn() }));
 

@@ -1,8 +1,8 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
 import { createErrorResponse, createFakeApi, type FakeApi } from '@test/fakeApi';
-import { pressButton } from '@test/pressButton';
 import { renderApp } from '@test/renderApp';
+import { pressButton } from '@test/userActions';
 
 async function submitEmail(api: FakeApi, email: string): Promise<void> {
     await renderApp({ api, session: null, route: { name: 'EmailSignIn' } });

@@ -4,8 +4,8 @@ import { getSession } from '@/features/auth/stores/sessionStore';
 import type { ProviderSignIn } from '@/services/providerSignIn/providerSignIn';
 import { createErrorResponse, createFakeApi, type FakeApi } from '@test/fakeApi';
 import { TEST_SESSION } from '@test/fixtures/account';
-import { pressButton } from '@test/pressButton';
 import { renderApp } from '@test/renderApp';
+import { pressButton } from '@test/userActions';
 
 async function renderWelcome(overrides: Partial<ProviderSignIn> = {}): Promise<FakeApi> {
     const providerSignIn: ProviderSignIn = {

@@ -19,15 +19,17 @@ import { WelcomeCovers } from '@/features/auth/components/WelcomeCovers';
 import { useSignInWithProviderMutation } from '@/features/auth/hooks/authMutations';
 import type { SignInProvider } from '@/services/providerSignIn/providerSignIn';
 import { useServices } from '@/services/ServicesProvider';
-import { LIMITED_FONT_SCALE } from '@/theme/theme';
+import { LIMITED_FONT_SCALE, useAppTheme } from '@/theme/theme';
 
-const NARROW_WINDOW_WIDTH = 370;
+/** The largest font size, relative to the window's width, that keeps the title on two lines. */
+const MAX_TITLE_SIZE_RATIO = 0.083;
 
 export function WelcomeScreen(): ReactElement {
     const { t } = useTranslation('auth');
     const navigation = useNavigation();
     const { bottom } = useScreenInsets();
-    const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
+    const { textVariants } = useAppTheme();
+    const maxTitleSize = useWindowDimensions().width * MAX_TITLE_SIZE_RATIO;
     const { providers } = useServices().providerSignIn;
     const signIn = useSignInWithProviderMutation();
 
@@ -54,7 +56,8 @@ export function WelcomeScreen(): ReactElement {
                         <WelcomeCovers />
                         <Text
                             role="heading"
-                            variant={isNarrow ? 'headline' : 'screenTitle'}
+                            variant="screenTitle"
+                            fontSize={Math.min(textVariants.screenTitle.fontSize, maxTitleSize)}
                             textAlign="center"
                             marginTop="xl"
                             maxFontSizeMultiplier={LIMITED_FONT_SCALE}

@@ -9,9 +9,9 @@ import {
     FREE_SUBSCRIPTION,
 } from '@test/fixtures/account';
 import { createBillingApi } from '@test/fixtures/billingApi';
-import { pressButton } from '@test/pressButton';
 import { renderApp } from '@test/renderApp';
 import { renderScreen } from '@test/renderScreen';
+import { pressButton } from '@test/userActions';
 
 jest.mock('expo-linking', () => ({ openURL: jest.fn() }));
 
@@ -69,7 +69,7 @@ const STATUS_CASES: StatusCase[] = [
     {
         status: 'upcoming',
         overrides: { ...EXPIRED_SUBSCRIPTION, accessStartsAt: '2027-02-02T12:00:00.000Z' },
-        expectedDetail: /first payment on February 2/,
+        expectedDetail: /first payment is on February 2/,
     },
     {
         status: 'expired',

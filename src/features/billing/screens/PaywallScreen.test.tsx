@@ -5,8 +5,8 @@ import type { Billing, PurchaseResult } from '@/services/billing/billing';
 import { createErrorResponse, type FakeApi } from '@test/fakeApi';
 import { EXPIRED_SUBSCRIPTION, FREE_SUBSCRIPTION } from '@test/fixtures/account';
 import { createBillingApi } from '@test/fixtures/billingApi';
-import { pressButton } from '@test/pressButton';
 import { getCurrentRouteName, renderApp } from '@test/renderApp';
+import { pressButton } from '@test/userActions';
 
 import {
     approvePendingPurchase,

@@ -10,8 +10,8 @@ import {
     FREE_SUBSCRIPTION,
 } from '@test/fixtures/account';
 import { createBillingApi } from '@test/fixtures/billingApi';
-import { pressButton } from '@test/pressButton';
 import { renderApp } from '@test/renderApp';
+import { pressButton } from '@test/userActions';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn() }));
 

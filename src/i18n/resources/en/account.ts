@@ -56,7 +56,7 @@ export const account = {
     deleteAccount: {
         title: 'Delete account',
         message: 'This permanently deletes {{email}} and everything in it.',
-        consequencesLabel: 'What goes',
+        consequencesLabel: 'What’s deleted',
         consequences: {
             library: {
                 title: 'Your library',

@@ -70,7 +70,7 @@ export const billing = {
             suspended: { label: 'On hold', detail: 'Paused, or waiting for a payment' },
             upcoming: {
                 label: 'Starts soon',
-                detail: 'Starts with your first payment on {{date}}',
+                detail: 'Your first payment is on {{date}}',
             },
             expired: { label: 'Expired', detail: 'Ended on {{date}}' },
         },

@@ -58,7 +58,7 @@ export const connections = {
                     'Add an MCP server with this address and header. Assistants that can’t send a header, such as ChatGPT, can’t connect.',
             },
         },
-        placeholderHint: 'Replace {{placeholder}} with a token that you created here.',
+        placeholderHint: 'Replace {{placeholder}} with your token.',
         tokenIncluded: 'Your new token is already filled in.',
         copy: 'Copy configuration',
     },
