@@ -1,5 +1,4 @@
 import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
-import Sortable from 'react-native-sortables';
 
 import { createErrorResponse, type FakeApi } from '@test/fakeApi';
 import { createKindle, createTablet } from '@test/fixtures/device';
@@ -100,7 +99,7 @@ describe('queue', () => {
         await screen.findByText('Article 0');
         const data = [...longQueue.slice(1, 25), ...longQueue.slice(0, 1)];
 
-        fireEvent(screen.UNSAFE_getByType(Sortable.Grid), 'dragEnd', {
+        fireEvent(screen.UNSAFE_getByProps({ customHandle: true }), 'dragEnd', {
             data,
             fromIndex: 0,
             toIndex: 24,

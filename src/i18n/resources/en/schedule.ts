@@ -17,7 +17,7 @@ export const schedule = {
         unsaved: 'Save to set the next issue',
         off: 'Off',
         paused: 'Paused',
-        planEnded: 'Your plan has ended, so no issue is being sent.',
+        planEnded: 'Your plan has ended.',
         renew: 'Renew',
         noDevice: 'No e-reader is linked, so issues will wait for you in the app.',
         linkDevice: 'Link one',
