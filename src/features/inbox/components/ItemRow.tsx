@@ -66,24 +66,27 @@ export const ItemRow = memo(function ItemRow({
             rightSwipe={queueCommand && createSwipeAction(queueCommand)}
             leftSwipe={createSwipeAction(archiveCommand)}
         >
-            <RowLayout
-                metadata={joinMetadata([getSourceLabel(item), savedTime])}
-                title={item.title}
-                isDimmed={item.isRead || item.status !== 'ready'}
-                snippet={item.snippet?.length ? <SearchSnippet snippet={item.snippet} /> : null}
-                statuses={listItemStatuses(item)}
-                readingTime={item.minutes > 0 ? formatMinutes(item.minutes) : undefined}
-                thumbnail={renderThumbnail(item)}
-                onPress={() => onOpen(item)}
-                onOpenMenu={() => onOpenMenu(item)}
-                accessibilityActions={commands.map(({ name }) => ({
-                    name,
-                    label: t(`commands.${name}.label`),
-                }))}
-                onAccessibilityAction={({ nativeEvent }) =>
-                    commands.find(({ name }) => name === nativeEvent.actionName)?.execute(item)
-                }
-            />
+            {(isSwiping) => (
+                <RowLayout
+                    metadata={joinMetadata([getSourceLabel(item), savedTime])}
+                    title={item.title}
+                    isDimmed={item.isRead || item.status !== 'ready'}
+                    snippet={item.snippet?.length ? <SearchSnippet snippet={item.snippet} /> : null}
+                    statuses={listItemStatuses(item)}
+                    readingTime={item.minutes > 0 ? formatMinutes(item.minutes) : undefined}
+                    thumbnail={renderThumbnail(item)}
+                    isDisabled={isSwiping}
+                    onPress={() => onOpen(item)}
+                    onOpenMenu={() => onOpenMenu(item)}
+                    accessibilityActions={commands.map(({ name }) => ({
+                        name,
+                        label: t(`commands.${name}.label`),
+                    }))}
+                    onAccessibilityAction={({ nativeEvent }) =>
+                        commands.find(({ name }) => name === nativeEvent.actionName)?.execute(item)
+                    }
+                />
+            )}
         </SwipeableRow>
     );
 }, arePropsEqual);

@@ -25,6 +25,7 @@ interface RowLayoutProps extends Pick<
     statuses: RowStatus[];
     readingTime?: string;
     thumbnail: ReactNode;
+    isDisabled?: boolean;
     onPress: () => void;
     onOpenMenu: () => void;
 }
@@ -38,6 +39,7 @@ export function RowLayout({
     statuses,
     readingTime,
     thumbnail,
+    isDisabled = false,
     onOpenMenu,
     ...touchableProps
 }: RowLayoutProps): ReactElement {
@@ -50,6 +52,7 @@ export function RowLayout({
             <Touchable
                 role="button"
                 aria-label={labelParts.filter(Boolean).join(', ')}
+                disabled={isDisabled}
                 onLongPress={() => {
                     playHaptic('impact');
                     onOpenMenu();

@@ -23,7 +23,7 @@ interface SwipeableRowProps {
     rightSwipe: SwipeAction | null;
     /** The row slides off the screen before this runs. */
     leftSwipe: SwipeAction;
-    children: ReactNode;
+    children: (isSwiping: boolean) => ReactNode;
 }
 
 function isBeyondThreshold(offset: number): boolean {
@@ -43,7 +43,6 @@ export function SwipeableRow({
     const offset = useSharedValue(0);
     const slideStyle = useAnimatedStyle(() => ({
         transform: [{ translateX: offset.get() }],
-        pointerEvents: offset.get() === 0 ? 'auto' : 'none',
     }));
     const maxOffset = rightSwipe ? width : 0;
     const onRightSwipe = rightSwipe?.onSwipe;
@@ -86,7 +85,7 @@ export function SwipeableRow({
         <GestureDetector gesture={panGesture} touchAction="pan-y">
             <View collapsable={false}>
                 {direction && action && <SwipeBackground action={action} direction={direction} />}
-                <Animated.View style={slideStyle}>{children}</Animated.View>
+                <Animated.View style={slideStyle}>{children(direction !== null)}</Animated.View>
             </View>
         </GestureDetector>
     );
