@@ -12,6 +12,7 @@ export default defineConfig(
             parserOptions: { projectService: true, tsconfigRootDir: import.meta.dirname },
         },
         rules: {
+            curly: ['error', 'multi-line'],
             eqeqeq: 'error',
             'no-nested-ternary': 'error',
             '@typescript-eslint/explicit-function-return-type': [
