@@ -40,6 +40,14 @@ export function getInlineText(inlines: Inline[]): string {
     return inlines.map(getInlineNodeText).join('');
 }
 
+/** Whether `block` is a paragraph that is bold throughout, as many authors write a heading. */
+export function isBoldParagraph(block: Block): boolean {
+    return (
+        block.type === 'paragraph' &&
+        block.children.every((inline) => inline.type === 'styled' && inline.style === 'strong')
+    );
+}
+
 /** Counts words in any script, including those written without spaces. */
 export function countWords(text: string): number {
     let wordCount = 0;

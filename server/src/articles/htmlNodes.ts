@@ -13,14 +13,26 @@ export class NestingLimitError extends Error {
     }
 }
 
+export class ElementLimitError extends Error {
+    constructor(maxElementCount: number) {
+        super(`HTML exceeds maxElementCount=${maxElementCount}`);
+    }
+}
+
 /**
- * Parses `html` as a browser without scripting does. Throws `NestingLimitError` during the parse,
- * because parsing time is quadratic in the depth.
+ * Parses `html` as a browser without scripting does. Throws `NestingLimitError` or
+ * `ElementLimitError` during the parse, because parsing time is quadratic in the depth.
  */
-export function parseHtmlNodes(html: string): HtmlNode[] {
+export function parseHtmlNodes(html: string, maxElementCount = Infinity): HtmlNode[] {
     let depth = -IMPLIED_ELEMENT_COUNT;
+    let elementCount = 0;
     const treeAdapter: typeof defaultTreeAdapter = {
         ...defaultTreeAdapter,
+        createElement: (tagName, namespace, attributes) => {
+            elementCount += 1;
+            if (elementCount > maxElementCount) throw new ElementLimitError(maxElementCount);
+            return defaultTreeAdapter.createElement(tagName, namespace, attributes);
+        },
         onItemPush: () => {
             depth += 1;
             if (depth > MAX_NESTING_DEPTH) throw new NestingLimitError();

@@ -1,4 +1,4 @@
-import { NestingLimitError } from '../articles/htmlNodes.js';
+import { ElementLimitError, NestingLimitError } from '../articles/htmlNodes.js';
 import { ExtractionError } from './extractionError.js';
 import type { ExtractionResult, ExtractionTasks } from './extractionTasks.js';
 
@@ -41,6 +41,7 @@ async function captureFailure<Value>(task: Promise<Value>): Promise<ExtractionRe
     } catch (error) {
         if (error instanceof ExtractionError) return { ok: false, cause: error.failureCause };
         if (error instanceof NestingLimitError) return { ok: false, cause: 'too_deeply_nested' };
+        if (error instanceof ElementLimitError) return { ok: false, cause: 'too_large' };
         throw error;
     }
 }

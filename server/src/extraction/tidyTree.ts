@@ -1,4 +1,4 @@
-import { getBlockText } from '../articles/articleText.js';
+import { getBlockText, isBoldParagraph } from '../articles/articleText.js';
 import type { ArticleTree, Block } from '../articles/articleTree.js';
 import { parseArticleHtml } from '../articles/parseArticleHtml.js';
 import { renderArticleHtml } from '../articles/renderArticleHtml.js';
@@ -7,9 +7,9 @@ import { renderArticleHtml } from '../articles/renderArticleHtml.js';
 const MAX_TITLE_INDEX = 5;
 const HEADING_LEVELS = [2, 3, 4] as const;
 
-/** Removes a repeated `title`, repeated images and stray rules, and starts headings at level 2. */
+/** Removes a repeated `title`, repeated images and stray rules; repairs headings and headers. */
 export function tidyTree(tree: ArticleTree, title: string | null): ArticleTree {
-    const blocks = removeRepeatedTitle(tree.blocks, title ?? '');
+    const blocks = removeRepeatedTitle(tree.blocks, title ?? '').map(markHeaderRow);
     return renumberFootnotes({ ...tree, blocks: promoteHeadings(removeRedundantBlocks(blocks)) });
 }
 
@@ -38,6 +38,16 @@ function removeRedundantBlocks(blocks: Block[]): Block[] {
         if (block.type !== 'figure' || next?.type !== 'figure') return true;
         return block.image.src !== next.image.src || block.caption.length > 0;
     });
+}
+
+/** Most editors have no header cells, so authors make the first row of a table bold. */
+function markHeaderRow(block: Block): Block {
+    if (block.type !== 'table') return block;
+    const [firstRow = [], ...otherRows] = block.rows;
+    const cellBlocks = firstRow.flatMap((cell) => cell.blocks);
+    if (cellBlocks.length === 0 || !cellBlocks.every(isBoldParagraph)) return block;
+    const headerRow = firstRow.map((cell) => ({ ...cell, isHeader: true }));
+    return { ...block, rows: [headerRow, ...otherRows] };
 }
 
 /** Parsing drops a footnote whose reference was removed with its block, and numbers the rest. */

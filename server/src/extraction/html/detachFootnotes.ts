@@ -1,11 +1,12 @@
 import { unescape } from 'node:querystring';
-import { getText, selectAll } from './dom.js';
+import { countCharacters, getText, selectAll } from './dom.js';
 
 const MARKER_PATTERN = /^[[(]?(?:(?:note )?\d{1,3}|[a-z]|[ivx]{1,5}|[*†‡§]{1,3})[\]).:]{0,2}$/i;
 const FOOTNOTE_NAME_PATTERN = /fn|ftn|edn|note/i;
 const BACK_LINK_PATTERN = /^(?:[^\p{L}]*|[a-z]|back|return|jump (?:up|back).*)$/iu;
 const NOTE_CONTAINER_SELECTOR = 'li, p, aside, dd, tr, div';
 const SIDENOTE_SELECTOR = 'span.sidenote, span.marginnote';
+const MAX_MARKER_LENGTH = 12;
 const MAX_NOTE_LENGTH = 10_000;
 
 interface Reference {
@@ -51,12 +52,8 @@ function findLinkedNotes(root: Element): Reference[] {
         // A link to an earlier reference is a note's back link.
         if (!target || referenceElements.has(target)) continue;
         const note = findNote(target);
-        if (
-            !note ||
-            note.contains(link) ||
-            selectAll(note, 'a').some((other) => referenceElements.has(other))
-        )
-            continue;
+        if (!note || note.contains(link)) continue;
+        if (selectAll(note, 'a').some((other) => referenceElements.has(other))) continue;
         referenceElements.add(link).add(link.parentElement);
         references.push({ link, target, note });
     }
@@ -77,7 +74,7 @@ function isReferenceLink(link: Element): boolean {
 function findNote(target: Element): Element | null {
     const note = isMarker(target) ? target.closest(NOTE_CONTAINER_SELECTOR) : target;
     if (!note || isMarker(note) || note.matches('h1, h2, h3, h4, h5, h6')) return null;
-    return getText(note).length <= MAX_NOTE_LENGTH ? note : null;
+    return countCharacters(note, MAX_NOTE_LENGTH) <= MAX_NOTE_LENGTH ? note : null;
 }
 
 /** An element with several targets holds several notes, so it stays in the text. */
@@ -126,6 +123,7 @@ function removeMarkers(note: Element): void {
 }
 
 function isMarker(element: Element): boolean {
+    if (countCharacters(element, MAX_MARKER_LENGTH) > MAX_MARKER_LENGTH) return false;
     const text = getText(element);
     return MARKER_PATTERN.test(text) || /^[\^↑↩\s]*$/.test(text);
 }

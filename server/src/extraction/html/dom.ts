@@ -8,6 +8,8 @@ import {
 } from '../../articles/htmlNodes.js';
 import { BLOCK_TAGS } from '../../articles/htmlTags.js';
 
+/** Bounds the time and memory of extraction. */
+export const MAX_ELEMENT_COUNT = 100_000;
 const OMITTED_TAGS = new Set(['link', 'select', 'style', 'svg', 'template', 'textarea']);
 /** Scripts that hold metadata or TeX. */
 const DATA_SCRIPT_TYPE_PATTERN = /^(?:application\/ld\+json|math\/tex)/;
@@ -20,7 +22,7 @@ const UNUSED_ATTRIBUTE_PATTERN = /^(?:data-|aria-(?!hidden|modal)|on|target|titl
  * because linkedom's own parser does not repair malformed markup as a browser does.
  */
 export function parseDocument(html: string): Document {
-    return createDocument(parseHtmlNodes(html));
+    return createDocument(parseHtmlNodes(html, MAX_ELEMENT_COUNT));
 }
 
 export function createDocument(nodes: HtmlNode[]): Document {

@@ -15,6 +15,11 @@ describe('text', () => {
     it.each([
         ['drops a heading that repeats the title', '<h1>Tide tables</h1><p>a</p>', '<p>a</p>'],
         ['starts headings at level 2', '<h3>a</h3><h5>b</h5>', '<h2>a</h2><h3>b</h3>'],
+        [
+            'reads a bold first row as the header',
+            '<table><tr><td><b>a</b><td><b>b</b><tr><td>c<td>d</table>',
+            '<table><tbody><tr><th><strong>a</strong></th><th><strong>b</strong></th></tr><tr><td>c</td><td>d</td></tr></tbody></table>',
+        ],
         ['drops the permalink of a heading', '<h2>Ebb<a href="#ebb">¶</a></h2>', '<h2>Ebb</h2>'],
         [
             'resolves links against baseUrl',

@@ -19,8 +19,9 @@ export async function extractFragment({
     baseUrl,
     title,
 }: HtmlFragment): Promise<ExtractedArticle> {
-    if (html.startsWith(ARTICLE_FORMAT_MARKER))
+    if (html.startsWith(ARTICLE_FORMAT_MARKER)) {
         return createArticle(parseSuppliedArticle(html), { title });
+    }
     const { body, documentElement } = parseDocument(html);
     const tree = await convertVisibleContent(body, parseWebUrl(baseUrl ?? '')?.href);
     const language = documentElement.getAttribute('lang');

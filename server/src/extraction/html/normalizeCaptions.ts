@@ -22,8 +22,9 @@ function wrapNearestImage(wrapper: Element | null): Element | null {
     if (!wrapper || countCharacters(wrapper, MAX_CAPTION_LENGTH) > MAX_CAPTION_LENGTH) return null;
     const [image, ...otherImages] = selectAll(wrapper, 'img');
     if (!image) return wrapNearestImage(wrapper.parentElement);
-    if (otherImages.some((other) => other.getAttribute('alt') !== image.getAttribute('alt')))
+    if (otherImages.some((other) => other.getAttribute('alt') !== image.getAttribute('alt'))) {
         return null;
+    }
     return image.closest('figure') ?? replaceElement(image, 'figure', [image.cloneNode()]);
 }
 

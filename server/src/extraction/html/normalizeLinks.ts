@@ -1,5 +1,5 @@
 import { parseWebUrl } from '../../articles/safeValues.js';
-import { getText, replaceElement, selectAll } from './dom.js';
+import { countCharacters, replaceElement, selectAll } from './dom.js';
 
 const HEADING_SELECTOR = 'h2, h3, h4, h5, h6';
 
@@ -29,28 +29,39 @@ export function resolveLinks(root: Element, baseUrl: string | undefined): void {
     const [pageUrl] = baseUrl?.split('#') ?? [];
     for (const link of selectAll(root, 'a[href]')) {
         const url = URL.parse(link.getAttribute('href') ?? '', baseUrl);
-        if (url)
+        if (url) {
             link.setAttribute(
                 'href',
                 url.href.startsWith(`${pageUrl}#`) ? url.hash || '#' : url.href,
             );
+        }
     }
 }
 
 /** Removes controls, except where a button is the label of a link, a heading or a picture. */
 export function removeButtons(root: Element): void {
     for (const button of selectAll(root, 'button')) {
-        const text = getText(button);
-        const isLabel =
-            text !== '' && text === getText(button.closest(`a[href], ${HEADING_SELECTOR}`));
-        if (isLabel || button.querySelector(HEADING_SELECTOR)) replaceElement(button, 'span');
-        else
+        if (isLabel(button)) {
+            replaceElement(button, 'span');
+        } else {
             replaceElement(
                 button,
                 'span',
                 button.closest('figure') ? selectAll(button, 'img') : [],
             );
+        }
     }
+}
+
+function isLabel(button: Element): boolean {
+    if (button.querySelector(HEADING_SELECTOR)) return true;
+    const owner = button.closest(`a[href], ${HEADING_SELECTOR}`);
+    const characterCount = countCharacters(button);
+    return (
+        owner !== null &&
+        characterCount > 0 &&
+        countCharacters(owner, characterCount) === characterCount
+    );
 }
 
 /** Replaces video players, which paper cannot show, with links. */
@@ -60,9 +71,11 @@ export function replaceVideoEmbeds(root: Element, baseUrl: string | undefined): 
         const attributeValues = [...frame.attributes].map(({ value }) => value).join(' ');
         const player = PLAYERS.find(({ pattern }) => pattern.test(attributeValues));
         const mediaId = player?.pattern.exec(attributeValues)?.[1];
-        if (player)
+        if (player) {
             replaceWithLink(frame, `${player.pageUrl}${mediaId}`, `Watch on ${player.name}`);
-        else frame.remove();
+        } else {
+            frame.remove();
+        }
     }
     for (const video of selectAll(root, 'video')) {
         const source = video.hasAttribute('src') ? video : video.querySelector('source[src]');

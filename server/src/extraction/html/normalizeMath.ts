@@ -7,8 +7,8 @@ const MATHJAX_COPY_SELECTOR =
 const TEX_SELECTOR = 'script[type^="math/tex"], img.latex[alt]';
 
 const DISPLAY_TEX_PATTERN =
-    /\$\$([^$]{1,4000})\$\$|\\\[(.{1,4000}?)\\\]|(\\begin\{(?:equation|align|gather)\*?\}.{1,4000}?\\end\{(?:equation|align|gather)\*?\})/s;
-const INLINE_TEX_PATTERN = /\\\((.{1,1000}?)\\\)/s;
+    /\$\$([^$]{1,4000})\$\$|\\\[((?:[^\\]|\\[^[\]]){1,4000})\\\]|(\\begin\{(?:equation|align|gather)\*?\}.{1,4000}?\\end\{(?:equation|align|gather)\*?\})/s;
+const INLINE_TEX_PATTERN = /\\\(((?:[^\\]|\\[^()]){1,1000})\\\)/;
 /** Pandoc's rule, which leaves prices alone: no space inside a dollar sign, no digit after. */
 const DOLLAR_TEX_PATTERN = /\$(?!\s)([^$]{1,300})(?<!\s)\$(?!\d)/;
 const TEX_PATTERN = new RegExp(

@@ -20,8 +20,9 @@ export function listHiddenElements(root: Element): Element[] {
 
 /** Rewrites the emphasis that word processors and mail editors express as inline CSS. */
 export function normalizeEmphasis(root: Element): void {
-    for (const bold of selectByStyle(root, 'b', REGULAR_STYLE_PATTERN))
+    for (const bold of selectByStyle(root, 'b', REGULAR_STYLE_PATTERN)) {
         replaceElement(bold, 'span');
+    }
     for (const span of selectByStyle(root, 'span', BOLD_STYLE_PATTERN)) wrapContent(span, 'strong');
     for (const span of selectByStyle(root, 'span', ITALIC_STYLE_PATTERN)) wrapContent(span, 'em');
 }
@@ -41,6 +42,6 @@ export function selectByStyle(root: Element, selector: string, stylePattern: Reg
 
 function wrapContent(element: Element, tagName: string): void {
     const wrapper = element.ownerDocument.createElement(tagName);
-    wrapper.append(...element.childNodes);
+    for (const child of [...element.childNodes]) wrapper.append(child);
     element.append(wrapper);
 }

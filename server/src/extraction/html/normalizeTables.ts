@@ -35,8 +35,9 @@ function unwrapRow(row: Element): Element {
     const isOneLine =
         !row.querySelector(BLOCK_CONTENT_SELECTOR) &&
         getText(row.firstElementChild).length <= MAX_ROW_LABEL_LENGTH;
-    for (const cell of [...row.children])
+    for (const cell of [...row.children]) {
         replaceElement(cell, isOneLine ? 'span' : 'div').after(' ');
+    }
     return replaceElement(row, 'div');
 }
 

@@ -1,10 +1,11 @@
 import { getBlockText, getInlineText } from '../../articles/articleText.js';
 import type { Block, Inline } from '../../articles/articleTree.js';
+import { measureLength } from './measureLength.js';
 
 const MIN_PROSE_LENGTH = 100;
 
 export function isProse(block: Block): boolean {
-    return block.type === 'paragraph' && getBlockText(block).length >= MIN_PROSE_LENGTH;
+    return block.type === 'paragraph' && measureLength(getBlockText(block)) >= MIN_PROSE_LENGTH;
 }
 
 export function measureText(blocks: Block[]): number {

@@ -1,38 +1,25 @@
-/** A label that introduces what follows an article. */
-export const CLOSING_LABEL_PATTERN = createLabelPattern([
-    /related(?: (?:articles|content|coverage|links|news|posts?|reading|resources|stories))?/,
-    /more (?:from .*|like this|.*(?:articles|posts|stories))/,
-    /(?:latest|popular|recent|recommended|similar) (?:articles|for you|posts|reads|stories)/,
-    /you (?:may|might) also.*|read next|up next|trending(?: now)?/,
-    /(?:\d+ )?comments|leave a (?:comment|reply)/,
-    /about the authors?|share(?: this.*)?|tags/,
-]);
-
-/** The whole text of a control or of a slot for an advertisement. */
+/** The whole text of a control, of a widget's title or of a slot for an advertisement. */
 export const INTERFACE_LABEL_PATTERN = createLabelPattern([
     /advert|advertisement\b.*|sponsored|(?:article|story) continues.*/,
     /(?:table of )?contents|skip to .*/,
     /(?:subscribe|sign up)(?: now)?|(?:learn|read) more/,
+    /(?:\d+ )?comments|leave a (?:comment|reply)|share(?: this.*)?|tags/,
+    /related(?: \w+)?|you (?:may|might) also.*/,
 ]);
 
-/** Part of a sentence that is about the site and not about the article's subject. */
-export const PROMOTION_PATTERN = combinePatterns([
+export const SIGN_UP_PATTERN = combinePatterns([
     /\b(?:sign up|subscribe)\b.{0,60}\b(?:our|my)\b.{0,30}\bnewsletters?\b/,
     /^(?:click here to )?(?:sign up|subscribe) (?:for|to)\b.*\b(?:newsletter|inbox)/,
-    /\b(?:contains?|use|includes?) affiliate links/,
-    /\b(?:we|I) may (?:earn|receive) an? (?:\w+ )?commission/,
-    /^follow (?:us|@\w+) on /,
 ]);
 
 /** The label before a link to another article. */
 export const CROSS_REFERENCE_PATTERN =
     /^\W*(?:related(?: \w+)?|(?:read|see) (?:also|more|next)|also (?:read|see)|read|more|don.t miss)\s*[:|]/i;
 
-/** Part of a byline, a date or a reading time, or a section label of up to three words. */
+/** Part of a byline, a date, a time or a reading time. */
 export const OPENING_LABEL_PATTERN = combinePatterns([
     /^(?:by|written by|posted|published|updated|last updated)\b/,
-    /\b20\d\d\b|\d:\d\d|\b\d+ min/,
-    /^[\w&]+(?: [\w&]+){0,2}$/,
+    /\d.{1,15}\b20\d\d\b|\b20\d\d\D\d|\d:\d\d|\b\d+ min/,
 ]);
 
 function combinePatterns(patterns: RegExp[]): RegExp {

@@ -1,47 +1,14 @@
 import iconv from 'iconv-lite';
-import { assert, describe, expect, it } from 'vitest';
+import { describe, expect, it } from 'vitest';
+import {
+    createLinks,
+    createProse,
+    extractArticle,
+    extractHtml,
+    runExtraction,
+    SENTENCE,
+} from '../../../test/samplePage.js';
 import { renderArticleHtml } from '../../articles/renderArticleHtml.js';
-import type { ExtractedArticle, ExtractionResult } from '../extractionTasks.js';
-import { extractors } from '../extractors.js';
-
-const SENTENCE =
-    'The harbour master reads the gauge at dawn, notes the height, and posts it on the door.';
-
-/** Returns `count` distinct paragraphs of 36 words. */
-function createProse(label: string, count = 6): string {
-    return Array.from(
-        { length: count },
-        (_, index) => `<p>${label} ${index}. ${SENTENCE} ${SENTENCE}</p>`,
-    ).join('');
-}
-
-function createLinks(count: number): string {
-    return `<ul>${'<li><a href="/story">Another long story from the northern coast</a></li>'.repeat(count)}</ul>`;
-}
-
-function runExtraction(
-    content: string | Uint8Array,
-    contentType: string | null = 'text/html',
-): Promise<ExtractionResult<ExtractedArticle>> {
-    return extractors.extractPage({
-        bytes: Buffer.from(content),
-        url: 'https://coastnews.example/tides',
-        contentType,
-    });
-}
-
-async function extractArticle(
-    content: string | Uint8Array,
-    contentType?: string,
-): Promise<ExtractedArticle> {
-    const result = await runExtraction(content, contentType);
-    assert(result.ok);
-    return result.value;
-}
-
-async function extractHtml(html: string): Promise<string> {
-    return renderArticleHtml((await extractArticle(html)).tree);
-}
 
 const OPENING = createProse('Opening');
 const ENDING = createProse('Ending');
@@ -236,6 +203,8 @@ describe('failures', () => {
         ['a front page', `<p>Latest</p>${createLinks(40)}`, 'no_article'],
         ['a cookie notice', `<div id="cookie-consent">${OPENING}</div>`, 'no_article'],
         ['5,000 nested elements', '<div>'.repeat(5000), 'too_deeply_nested'],
+        ['100,001 elements', '<br>'.repeat(100_001), 'too_large'],
+        ['5,000,001 characters', 'a'.repeat(5_000_001), 'too_large'],
         ['binary content', '\u0000\u0001\u0002\u0003', 'unsupported_type'],
     ])('refuses %s', async (_title, html, cause) => {
         expect(await runExtraction(html)).toEqual({ ok: false, cause });

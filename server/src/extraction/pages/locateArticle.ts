@@ -1,20 +1,23 @@
+import { getText } from '../html/dom.js';
+import { convertCallouts } from './convertCallouts.js';
 import { removeClutter } from './removeClutter.js';
 import type { GetTextShare } from './runReadability.js';
-import { scoreProse } from './scoreProse.js';
+import { measureLinkShare, scoreProse } from './scoreProse.js';
 
 const MIN_CONTAINER_SHARE = 0.9;
-/** An element with this share of the text is the article, whatever its name says. */
-const MIN_ARTICLE_SHARE = 0.4;
 /** What precedes the container is often the introduction; what follows is more often clutter. */
 const MIN_PRECEDING_SCORE = 300;
 const MIN_FOLLOWING_SCORE = 1000;
+const MIN_WIDGET_LINK_SHARE = 0.1;
+const MAX_SECTION_LINK_SHARE = 0.3;
 const TEXT_BLOCK_SELECTOR = 'p, ul, ol, table, blockquote, pre';
 
 /** Returns the elements of `body` that make up the article, in order and without clutter. */
 export function locateArticle(body: Element, getTextShare: GetTextShare): Element[] {
     const container = findContainer(body, getTextShare);
-    removeClutter(body, (element) => getTextShare(element) >= MIN_ARTICLE_SHARE);
-    removeTrailingBoxes(container, getTextShare);
+    convertCallouts(container);
+    removeClutter(body, getTextShare);
+    removeTrailingWidgets(container, getTextShare);
     return addAdjacentProse([container], container);
 }
 
@@ -28,17 +31,24 @@ function findContainer(element: Element, getTextShare: GetTextShare): Element {
         : element;
 }
 
-/** Removes the boxes without prose that follow the last of Readability's text. */
-function removeTrailingBoxes(element: Element, getTextShare: GetTextShare): void {
+/** Removes the widgets that follow the last of Readability's text. */
+function removeTrailingWidgets(element: Element, getTextShare: GetTextShare): void {
     const lastChild = [...element.children].findLast((child) => getTextShare(child) > 0);
     if (!lastChild) return;
     for (const sibling of listSiblings(lastChild, 'nextElementSibling')) {
-        const isBox =
-            sibling.matches('div, section, article') &&
-            !sibling.querySelector('blockquote, pre, table, math, figcaption');
-        if (isBox && scoreProse(sibling) < 0) sibling.remove();
+        if (isWidget(sibling)) sibling.remove();
     }
-    removeTrailingBoxes(lastChild, getTextShare);
+    removeTrailingWidgets(lastChild, getTextShare);
+}
+
+/** A widget is a box with links and without prose. */
+function isWidget(element: Element): boolean {
+    return (
+        element.matches('div, section, article') &&
+        !element.querySelector('blockquote, pre, table, math, figcaption') &&
+        scoreProse(element) < 0 &&
+        measureLinkShare(element) >= MIN_WIDGET_LINK_SHARE
+    );
 }
 
 /** Adds the parts of an article that is split among wrappers, up to the one with the headline. */
@@ -47,7 +57,10 @@ function addAdjacentProse(parts: Element[], wrapper: Element): Element[] {
     if (!parent || wrapper.matches('body, main') || wrapper.querySelector('h1')) return parts;
     const precedingParts = selectParts(wrapper, 'previousElementSibling', MIN_PRECEDING_SCORE);
     const followingParts = selectParts(wrapper, 'nextElementSibling', MIN_FOLLOWING_SCORE);
-    return addAdjacentProse([...precedingParts.reverse(), ...parts, ...followingParts], parent);
+    // One of several sections is taken whole, so that it keeps its heading.
+    const isSection = precedingParts.length + followingParts.length > 0 && getSectionType(wrapper);
+    const ownParts = isSection ? [wrapper] : parts;
+    return addAdjacentProse([...precedingParts.reverse(), ...ownParts, ...followingParts], parent);
 }
 
 type Direction = 'previousElementSibling' | 'nextElementSibling';
@@ -55,29 +68,36 @@ type Direction = 'previousElementSibling' | 'nextElementSibling';
 /** Returns the run of siblings, nearest first, with the best total score above `minScore`. */
 function selectParts(wrapper: Element, direction: Direction, minScore: number): Element[] {
     const siblings = listSiblings(wrapper, direction);
+    if (siblings.length === 0) return [];
+    const sectionType = getSectionType(wrapper);
     let best = { score: minScore, partCount: 0 };
     let score = 0;
     for (const [index, sibling] of siblings.entries()) {
-        if (sibling.matches('h1, article') || sibling.querySelector('h1, article')) break;
+        const isSection = sectionType !== null && getSectionType(sibling) === sectionType;
+        const boundarySelector = isSection ? 'h1' : 'h1, article';
+        if (sibling.matches(boundarySelector) || sibling.querySelector(boundarySelector)) break;
         score += scoreProse(sibling);
-        if (score > best.score || isSameSectionType(sibling, wrapper)) {
+        if (score > best.score || isSection) {
             best = { score: Math.max(score, best.score), partCount: index + 1 };
         }
     }
     return siblings.slice(0, best.partCount);
 }
 
-/** Sections that share a class and each start with a subheading belong to one text. */
-function isSameSectionType(sibling: Element, wrapper: Element): boolean {
-    return (
-        sibling.className === wrapper.className &&
-        [sibling, wrapper].every((section) => section.firstElementChild?.matches('h2, h3'))
-    );
+/** Returns the tag and first class of an element that starts with a subheading, else null. */
+function getSectionType(element: Element): string | null {
+    const heading = getText(element.querySelector('h2, h3'));
+    const isSection =
+        heading !== '' &&
+        getText(element).startsWith(heading) &&
+        measureLinkShare(element) <= MAX_SECTION_LINK_SHARE;
+    return isSection ? `${element.localName}.${element.className.split(' ')[0]}` : null;
 }
 
 function listSiblings(element: Element, direction: Direction): Element[] {
     const siblings: Element[] = [];
-    for (let sibling = element[direction]; sibling; sibling = sibling[direction])
+    for (let sibling = element[direction]; sibling; sibling = sibling[direction]) {
         siblings.push(sibling);
+    }
     return siblings;
 }

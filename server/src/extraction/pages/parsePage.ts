@@ -1,6 +1,10 @@
 import { parseHtmlNodes } from '../../articles/htmlNodes.js';
-import { createDocument } from '../html/dom.js';
+import { ExtractionError } from '../extractionError.js';
+import { countCharacters, createDocument, MAX_ELEMENT_COUNT } from '../html/dom.js';
 import { pruneMenus } from './pruneMenus.js';
+
+/** About a million words. */
+const MAX_CHARACTER_COUNT = 5_000_000;
 
 const COMMENT_PATTERN = /<!(?=--).*?(?:-->|$)/;
 /** A script or style element, unless it holds metadata or TeX. */
@@ -22,7 +26,11 @@ const TOKEN_PATTERN = new RegExp(
  * so omitting them early saves a third of the time of extraction. Sanitizing does not depend on this.
  */
 export function parsePage(html: string, pageUrl: URL): Document {
-    const nodes = parseHtmlNodes(html.replace(TOKEN_PATTERN, '$<startTag>'));
+    const nodes = parseHtmlNodes(html.replace(TOKEN_PATTERN, '$<startTag>'), MAX_ELEMENT_COUNT);
     pruneMenus(nodes, pageUrl.hostname);
-    return createDocument(nodes);
+    const document = createDocument(nodes);
+    if (countCharacters(document.body, MAX_CHARACTER_COUNT) > MAX_CHARACTER_COUNT) {
+        throw new ExtractionError('too_large');
+    }
+    return document;
 }

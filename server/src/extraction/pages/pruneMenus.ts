@@ -1,4 +1,5 @@
 import {
+    findElement,
     getAttribute,
     getTextContent,
     isElement,
@@ -12,7 +13,7 @@ const MIN_MENU_LINK_SHARE = 0.7;
 const MAX_LABEL_LENGTH = 60;
 const WRAPPER_TAGS = new Set(['aside', 'div', 'footer', 'header', 'nav', 'section', 'ul']);
 const MEDIA_TAGS = new Set(['amp-img', 'embed', 'hr', 'iframe', 'img', 'video']);
-const ARTICLE_TAGS = new Set(['figcaption', 'h1', 'meta', 'pre', 'script', 'th']);
+const ARTICLE_TAGS = new Set(['figcaption', 'h1', 'meta', 'pre', 'script']);
 
 /** What a subtree contains once it is pruned. */
 interface Contents {
@@ -33,19 +34,28 @@ const NO_CONTENTS: Contents = {
 
 /** Empties the wrappers that hold nothing, or little besides links to pages of `hostname`. */
 export function pruneMenus(nodes: HtmlNode[], hostname: string): void {
-    for (const node of nodes) pruneNode(node, hostname);
+    for (const node of nodes) pruneNode(node, hostname, false);
 }
 
-function pruneNode(node: HtmlNode, hostname: string): Contents {
+function pruneNode(node: HtmlNode, hostname: string, isAmongParagraphs: boolean): Contents {
     if (!isElement(node)) {
         const textLength = getTextContent(node).trim().length;
         return { ...NO_CONTENTS, textLength, hasArticleContent: textLength > MAX_LABEL_LENGTH };
+    }
+    // Links in the cells of a data table are data.
+    if (
+        node.tagName === 'table' &&
+        findElement(node.childNodes, ({ tagName }) => tagName === 'th')
+    ) {
+        return { ...NO_CONTENTS, hasArticleContent: true };
     }
     const contents = pruneChildren(node, hostname);
     if (isInternalLink(node, hostname) && contents.textLength > 0) {
         return { ...contents, linkedLength: contents.textLength, linkCount: 1 };
     }
-    if (!WRAPPER_TAGS.has(node.tagName) || !isDispensable(node, contents)) return contents;
+    if (!WRAPPER_TAGS.has(node.tagName) || !isDispensable(node, contents, isAmongParagraphs)) {
+        return contents;
+    }
     // The empty element stays, because it separates the text before it from the text after it.
     node.childNodes = [];
     node.attrs = [];
@@ -58,8 +68,9 @@ function pruneChildren({ tagName, childNodes }: HtmlElement, hostname: string): 
         hasMedia: MEDIA_TAGS.has(tagName),
         hasArticleContent: ARTICLE_TAGS.has(tagName),
     };
+    const hasParagraphs = childNodes.some(({ nodeName }) => nodeName === 'p');
     for (const child of childNodes) {
-        const contents = pruneNode(child, hostname);
+        const contents = pruneNode(child, hostname, hasParagraphs);
         total.textLength += contents.textLength;
         total.linkedLength += contents.linkedLength;
         total.linkCount += contents.linkCount;
@@ -69,7 +80,11 @@ function pruneChildren({ tagName, childNodes }: HtmlElement, hostname: string): 
     return total;
 }
 
-function isDispensable({ tagName, parentNode }: HtmlElement, contents: Contents): boolean {
+function isDispensable(
+    { tagName }: HtmlElement,
+    contents: Contents,
+    isAmongParagraphs: boolean,
+): boolean {
     if (contents.hasArticleContent) return false;
     if (tagName === 'nav') return true;
     if (contents.textLength === 0) return !contents.hasMedia;
@@ -77,7 +92,7 @@ function isDispensable({ tagName, parentNode }: HtmlElement, contents: Contents)
         contents.linkCount >= MIN_MENU_LINK_COUNT &&
         contents.linkedLength >= contents.textLength * MIN_MENU_LINK_SHARE &&
         // Links among paragraphs are judged later, together with the label above them.
-        !parentNode?.childNodes.some(({ nodeName }) => nodeName === 'p')
+        !isAmongParagraphs
     );
 }
 

@@ -3,25 +3,24 @@ import type { Block } from '../../articles/articleTree.js';
 import { endsSentence } from '../documents/textBlocks.js';
 import { isProse, measureInternalLinkShare, measureText } from './blockMeasures.js';
 import {
-    CLOSING_LABEL_PATTERN,
     CROSS_REFERENCE_PATTERN,
     INTERFACE_LABEL_PATTERN,
     OPENING_LABEL_PATTERN,
-    PROMOTION_PATTERN,
+    SIGN_UP_PATTERN,
 } from './boilerplatePatterns.js';
 
 /** A rule that would remove more than this share of the text has matched the article itself. */
 const MAX_REMOVED_SHARE = 0.35;
 const MAX_LABEL_LENGTH = 100;
 const MAX_PROMOTION_LENGTH = 300;
-const MIN_TEASER_LINK_SHARE = 0.7;
-const MAX_CLOSING_PROSE_COUNT = 3;
+const MIN_TEASER_LINK_SHARE = 0.9;
+/** A picture and a few short lines may separate a heading from its prose. */
+const MAX_HEADING_DISTANCE = 5;
 const MAX_OPENING_BLOCK_COUNT = 12;
 
 type Rule = (blocks: Block[], hostname: string) => Block[];
 
 const RULES: Rule[] = [
-    removeClosingSections,
     removeTeasers,
     removePromotions,
     removeOpeningLabels,
@@ -36,28 +35,16 @@ export function removeBoilerplate(blocks: Block[], hostname: string): Block[] {
     }, blocks);
 }
 
-/** Cuts at a heading such as "Related posts" if little prose follows it. */
-function removeClosingSections(blocks: Block[]): Block[] {
-    const proseIndexes = blocks.flatMap((block, index) => (isProse(block) ? [index] : []));
-    const minEndIndex = proseIndexes.at(-MAX_CLOSING_PROSE_COUNT - 1) ?? 0;
-    const endIndex = blocks.findIndex(
-        (block, index) =>
-            index > minEndIndex &&
-            block.type === 'heading' &&
-            CLOSING_LABEL_PATTERN.test(getLabel(block)),
-    );
-    return endIndex === -1 ? blocks : blocks.slice(0, endIndex);
-}
-
 /** Removes blocks that only link to other pages of the site, and the label above several. */
 function removeTeasers(blocks: Block[], hostname: string): Block[] {
     const isTeaser = blocks.map((block, index) => {
-        const isSubheading =
-            block.type === 'heading' && blocks.slice(index + 1, index + 3).some(isProse);
         const minLinkShare = CROSS_REFERENCE_PATTERN.test(getBlockText(block))
             ? 0
             : MIN_TEASER_LINK_SHARE;
-        return !isSubheading && measureInternalLinkShare([block], hostname) > minLinkShare;
+        return (
+            !isSubheading(blocks, index) &&
+            measureInternalLinkShare([block], hostname) > minLinkShare
+        );
     });
     return blocks.filter((block, index) => {
         const precedesTeasers =
@@ -67,12 +54,13 @@ function removeTeasers(blocks: Block[], hostname: string): Block[] {
 }
 
 function removePromotions(blocks: Block[]): Block[] {
-    return blocks.filter((block) => {
-        const label = getLabel(block);
-        if (INTERFACE_LABEL_PATTERN.test(label)) return false;
+    return blocks.filter((block, index) => {
+        if (block.type === 'heading') {
+            return isSubheading(blocks, index) || !INTERFACE_LABEL_PATTERN.test(getLabel(block));
+        }
         const text = getBlockText(block);
         if (block.type !== 'paragraph' || text.length > MAX_PROMOTION_LENGTH) return true;
-        return !CLOSING_LABEL_PATTERN.test(label) && !PROMOTION_PATTERN.test(text);
+        return !INTERFACE_LABEL_PATTERN.test(getLabel(block)) && !SIGN_UP_PATTERN.test(text);
     });
 }
 
@@ -94,6 +82,15 @@ function removeTrailingHeadings(blocks: Block[]): Block[] {
             !['heading', 'thematicBreak'].includes(block.type) && !getLabel(block).endsWith(':'),
     );
     return blocks.slice(0, lastIndex + 1);
+}
+
+/** Whether the block at `index` is a heading with prose of its own. */
+function isSubheading(blocks: Block[], index: number): boolean {
+    if (blocks[index]?.type !== 'heading') return false;
+    const nextBlock = blocks
+        .slice(index + 1, index + 1 + MAX_HEADING_DISTANCE)
+        .find((block) => block.type === 'heading' || isProse(block));
+    return nextBlock?.type === 'paragraph';
 }
 
 /** Returns the text of a short heading or paragraph that is not a sentence, else ''. */

@@ -1,52 +1,67 @@
-import { getText, replaceElement, selectAll } from '../html/dom.js';
-import { scoreProse } from './scoreProse.js';
+import { countCharacters, getText, selectAll } from '../html/dom.js';
+import type { GetTextShare } from './runReadability.js';
 
 const CLUTTER_SELECTOR = [
-    'aside, dialog, footer, form, label, nav',
+    'aside, dialog, footer, form, nav',
     'a[href*="pinterest.com/pin/create"], a[href*="/sharer"], a[href*="/intent/tweet"]',
-    'a[class*="button"], a[class*="btn"], a[role="button"]',
     '[role="navigation"], [role="complementary"], [role="contentinfo"], [role="banner"]',
-    '[role="dialog"], [role="alertdialog"], [role="menu"], [role="search"], [role="tooltip"]',
+    '[role="dialog"], [role="menu"], [role="search"], [role="tooltip"]',
     '[itemprop~="author"], [itemprop~="comment"], [itemprop^="date"]',
 ].join(', ');
 
 /** Words of a class or id that name something other than the article. */
 const CLUTTER_WORDS = [
-    'ads?|advert\\w*|adsense|sponsor\\w*|promo\\w*|outbrain|taboola|cta|disclosure|disclaimer',
-    'share\\w*|sharing|social|follow|likes?|print|feedback|toolbar',
-    'newsletter|subscri\\w+|signup|sign-up|optin|paywall|donat\\w+|login',
-    'related\\w*|recommended|recirc\\w*|trending|popular|read-more|read-next|more-stories|teasers?',
-    'comments?|disqus|respond|replies',
-    'authors?|byline|bio|dateline|date|timestamp|published|meta|metadata|tags|categories',
-    'breadcrumbs?|nav|navbar|navigation|menu|pagination|pager|toc|table-of-contents|skip',
-    'sidebar|footer|masthead|modal|popup|cookies?|consent|gdpr|editsection|noprint|credits?',
+    'ads?|advert\\w*|promo\\w*|cta|disclaimer',
+    'share\\w*|sharing|social|newsletter|subscribe|subscription|sign-?up',
+    'related\\w*|recommended|trending|comments?',
+    'authors?|byline|date|timestamp|meta|tags|credits?',
+    'breadcrumbs?|nav|navigation|menu|pagination|toc|table-of-contents',
+    'sidebar|footer|modal|popup|cookies?',
 ];
 const CLUTTER_NAME_PATTERN = new RegExp(`(?:^|-)(?:${CLUTTER_WORDS.join('|')})(?:-|$)`);
 /** Classes that describe a state or a subject, such as `has-sidebar` or `tag-cookies`. */
 const DESCRIPTIVE_NAME_PATTERN = /^(?:tag|category|topic)-|(?:^|-)(?:has|with|no|is)-|[:[]/;
-/** An id on these is derived from the text of a heading. */
-const SLUG_ID_SELECTOR = 'h1, h2, h3, h4, h5, h6, section, span, a';
-const MAX_INLINE_SHARE = 0.33;
-const PULL_QUOTE_SAMPLE_LENGTH = 40;
+/** An id on these is derived from the text of a heading or a term. */
+const SLUG_ID_SELECTOR = 'h1, h2, h3, h4, h5, h6, section, .section, dt, span, a';
+/** Elements with this share of the text are the article, whatever their tag or name says. */
+const MIN_ARTICLE_SHARE = 0.4;
+/** A paragraph this many times as long as an element in it is a sentence around that element. */
+const MIN_SENTENCE_LENGTH_RATIO = 3;
 
-/** Removes the elements whose tag, role or name marks them as clutter, unless `isArticle`. */
-export function removeClutter(root: Element, isArticle: (element: Element) => boolean): void {
-    convertCallouts(root);
+/** Removes the elements whose tag, role or name marks them as clutter. */
+export function removeClutter(root: Element, getTextShare: GetTextShare): void {
     for (const list of selectAll(root, 'ul, ol').filter(isTableOfContents)) list.remove();
-    const namedClutter = selectAll(root, '[class], [id]').filter(hasClutterName);
-    for (const element of [...selectAll(root, CLUTTER_SELECTOR), ...namedClutter]) {
-        if (!element.isConnected) continue;
-        if (!isArticle(element) && !isInsideText(element) && !isEmbeddedPost(element))
+    const groups = [
+        ...selectAll(root, CLUTTER_SELECTOR).map((element) => [element]),
+        ...groupByClutterName(root),
+    ];
+    const clutter = groups.filter(
+        (group) =>
+            group.reduce((share, element) => share + getTextShare(element), 0) < MIN_ARTICLE_SHARE,
+    );
+    for (const element of clutter.flat()) {
+        if (element.isConnected && !isInsideText(element) && !isEmbeddedPost(element)) {
             element.remove();
+        }
     }
 }
 
-function hasClutterName(element: Element): boolean {
-    const classNames = element.getAttribute('class')?.split(/\s+/) ?? [];
-    return (
-        classNames.some(isClutterName) ||
-        (isClutterName(element.id) && !element.matches(SLUG_ID_SELECTOR))
-    );
+/** Returns the classes and the id of `element` that name clutter. */
+export function listClutterNames(element: Element): string[] {
+    const names = element.getAttribute('class')?.split(/\s+/).filter(isClutterName) ?? [];
+    const hasClutterId = isClutterName(element.id) && !element.matches(SLUG_ID_SELECTOR);
+    return hasClutterId ? [...names, element.id] : names;
+}
+
+/** Elements with one name are judged together, because a site may give it to every paragraph. */
+function groupByClutterName(root: Element): Element[][] {
+    const elementsByName = new Map<string, Set<Element>>();
+    for (const element of selectAll(root, '[class], [id]')) {
+        for (const name of listClutterNames(element)) {
+            elementsByName.set(name, (elementsByName.get(name) ?? new Set<Element>()).add(element));
+        }
+    }
+    return [...elementsByName.values()].map((elements) => [...elements]);
 }
 
 function isClutterName(name: string): boolean {
@@ -60,30 +75,13 @@ function isTableOfContents(list: Element): boolean {
     return linkedText !== '' && linkedText.length >= getText(list).length;
 }
 
-/** An aside of prose between paragraphs is the author's, unless it repeats them as a pull quote. */
-function convertCallouts(root: Element): void {
-    const asides = selectAll(root, 'aside').filter(
-        (aside) =>
-            aside.previousElementSibling?.matches('p, pre, ul, ol') &&
-            !hasClutterName(aside) &&
-            scoreProse(aside) > 0,
-    );
-    if (asides.length === 0) return;
-    const pageText = getText(root);
-    for (const aside of asides) {
-        // Index 0 may be the quotation mark of a pull quote.
-        const sample = getText(aside.querySelector('p')).slice(1, PULL_QUOTE_SAMPLE_LENGTH);
-        if (pageText.split(sample, 3).length === 2) replaceElement(aside, 'blockquote');
-    }
-}
-
 /** A name or a date inside a sentence, a quotation or a table is part of it. */
 function isInsideText(element: Element): boolean {
     if (element.parentElement?.closest('table, blockquote')) return true;
-    const paragraph = element.matches('a, span, em, strong, time')
-        ? element.closest('p, li')
-        : null;
-    return getText(element).length < getText(paragraph).length * MAX_INLINE_SHARE;
+    const paragraph = element.matches('a, span, em, strong, time') && element.closest('p, li');
+    if (!paragraph) return false;
+    const minLength = countCharacters(element) * MIN_SENTENCE_LENGTH_RATIO;
+    return countCharacters(paragraph, minLength) > minLength;
 }
 
 /** A quoted social media post is content, although its wrapper is named like a share bar. */

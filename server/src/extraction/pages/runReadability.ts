@@ -1,7 +1,7 @@
 import { Readability } from '@mozilla/readability';
 import { countCharacters, createDocument, listTextNodes } from '../html/dom.js';
 
-/** Shorter text also occurs in menus, so it does not identify a position in the page. */
+/** Shorter text identifies a position only if it is unique, because it may also occur in menus. */
 const MIN_MATCH_LENGTH = 25;
 const SCORED_ATTRIBUTES = ['class', 'id', 'itemprop', 'rel', 'role', 'type'];
 const REQUIRED_TAGS = ['head', 'meta', 'body'];
@@ -26,9 +26,9 @@ export function runReadability(document: Document): {
     const keptTexts = new Set(keptNodes.map(({ data }) => data));
 
     const lengthsByElement = new Map<Element, number>();
-    for (const node of listTextNodes(document.body)) {
+    for (const node of listIdentifiableNodes(document.body)) {
+        if (!keptTexts.has(node.data)) continue;
         const { length } = node.data.trim();
-        if (length < MIN_MATCH_LENGTH || !keptTexts.has(node.data)) continue;
         for (let ancestor = node.parentElement; ancestor; ancestor = ancestor.parentElement) {
             lengthsByElement.set(ancestor, (lengthsByElement.get(ancestor) ?? 0) + length);
         }
@@ -38,6 +38,15 @@ export function runReadability(document: Document): {
         result,
         getTextShare: (element) => (lengthsByElement.get(element) ?? 0) / totalLength,
     };
+}
+
+function listIdentifiableNodes(body: Element): Text[] {
+    const nodes = listTextNodes(body);
+    const countsByText = new Map<string, number>();
+    for (const { data } of nodes) countsByText.set(data, (countsByText.get(data) ?? 0) + 1);
+    return nodes.filter(
+        ({ data }) => countsByText.get(data) === 1 || data.trim().length >= MIN_MATCH_LENGTH,
+    );
 }
 
 /** Copies only what Readability scores or reads metadata from, which is much faster to process. */

@@ -1,0 +1,109 @@
+import { describe, expect, it } from 'vitest';
+import { createProse, extractHtml, SENTENCE } from '../../../test/samplePage.js';
+
+const MARKER = 'Slack water';
+const MARKED_PROSE = createProse(MARKER, 1);
+const OPENING = createProse('Opening', 12);
+const ENDING = createProse('Ending', 2);
+
+function createJsonLd(articleBody: string): string {
+    const graph = { '@graph': [{ '@type': 'NewsArticle', articleBody }] };
+    return `<script type="application/ld+json">${JSON.stringify(graph)}</script>`;
+}
+
+describe('text that resembles clutter', () => {
+    it.each([
+        ['a sidebar of prose', `<div class="sidebar"><div>${MARKER}. ${SENTENCE}</div></div>`],
+        ['an aside below a heading', `<h2>Ebb</h2><aside>${MARKER}. ${SENTENCE}</aside>`],
+        [
+            'a section with a slug as its id',
+            `<div class="section" id="cookies">${MARKED_PROSE}</div>`,
+        ],
+        [
+            'the label of a checkbox',
+            `<ul><li><label><input type="checkbox">${MARKER}</label></li></ul>`,
+        ],
+        ['collapsed details', `<details><div style="display:none">${MARKED_PROSE}</div></details>`],
+        [
+            'a linked heading above a picture',
+            `<h2><a href="/a">${MARKER}</a></h2><img src="/a.jpg"><p>$40</p>`,
+        ],
+        [
+            'an annotated list of internal links',
+            `<ul><li><a href="/a">${MARKER} at the old pier</a> (1921)</li></ul>`,
+        ],
+        [
+            'internal links in a data table',
+            `<table><tr><th>Port</th><td>Brest</td></tr><tr><th>Tides</th><td><div>${`<a href="/a">${MARKER}</a>`.repeat(3)}</div></td></tr></table>`,
+        ],
+    ])('keeps %s', async (_title, content) => {
+        const html = await extractHtml(`<article>${OPENING}${content}${ENDING}</article>`);
+
+        expect(html).toContain(MARKER);
+    });
+
+    it.each([
+        ['a short sign-off', `<div>${MARKER}</div>`],
+        [
+            'a recipe card',
+            `<div class="card"><h3>Ingredients</h3><ul><li>${MARKER}</li></ul></div>`,
+        ],
+        ['a section about comments', `<h2>Comments</h2>${MARKED_PROSE}`],
+    ])('keeps %s at the end', async (_title, content) => {
+        expect(await extractHtml(`<article>${OPENING}${content}</article>`)).toContain(MARKER);
+    });
+
+    it('keeps a salutation at the start', async () => {
+        const content = `<p>Dear readers</p>${OPENING}`;
+
+        expect(await extractHtml(content)).toBe(content);
+    });
+
+    it('keeps paragraphs that share a class that names clutter', async () => {
+        const paragraphs = OPENING.replaceAll('<p>', '<p class="subscription-only">');
+
+        expect(await extractHtml(paragraphs + ENDING)).toBe(OPENING + ENDING);
+    });
+});
+
+describe('text in several wrappers', () => {
+    it.each(['div', 'article'])('keeps a short <%s> section beside a long one', async (tag) => {
+        const sections = [`<h2>Ebb</h2>${OPENING}`, `<h2>Flood</h2>${MARKED_PROSE}`];
+        const wrappers = sections.map(
+            (section, index) => `<${tag} class="row row-${index}"><div>${section}</div></${tag}>`,
+        );
+
+        const html = await extractHtml(`<main>${wrappers.join('')}</main>`);
+
+        expect(html).toBe(sections.join(''));
+    });
+
+    it('keeps a poem of short lines beside a paragraph of prose', async () => {
+        const lines = Array.from({ length: 40 }, (_, index) => `wave ${index} comes in grey`);
+
+        const html = await extractHtml(
+            `<div>${lines.join('<br>')}</div><div><p>${SENTENCE}</p></div>`,
+        );
+
+        expect(html).toContain(lines.join('<br/>'));
+    });
+});
+
+describe('JSON-LD articleBody', () => {
+    it.each([
+        ['HTML', OPENING],
+        ['plain text', OPENING.replaceAll('<p>', '').replaceAll('</p>', '\n\n')],
+    ])('is read as %s when the page shows no text', async (_title, articleBody) => {
+        expect(await extractHtml(`${createJsonLd(articleBody)}<div id="app"></div>`)).toBe(OPENING);
+    });
+
+    it('is read after a script with malformed JSON', async () => {
+        const scripts = `<script type="application/ld+json">{</script>${createJsonLd(OPENING)}`;
+
+        expect(await extractHtml(scripts)).toBe(OPENING);
+    });
+
+    it('is ignored when the page shows an article', async () => {
+        expect(await extractHtml(createJsonLd(createProse('Declared')) + OPENING)).toBe(OPENING);
+    });
+});
