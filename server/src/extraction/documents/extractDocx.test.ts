@@ -5,7 +5,7 @@ import { extractDocx } from './extractDocx.js';
 
 const SCHEMAS = 'http://schemas.openxmlformats.org';
 const NAMESPACES = `xmlns:w="${SCHEMAS}/wordprocessingml/2006/main" xmlns:r="${SCHEMAS}/officeDocument/2006/relationships" xmlns:v="urn:schemas-microsoft-com:vml"`;
-const STYLE_NAMES = ['Title', 'heading 1', 'heading 2', 'Quote', 'caption'];
+const STYLE_NAMES = ['Title', 'heading 1', 'heading 2', 'Quote', 'caption', 'Preformatted Text'];
 const IMAGE_BYTES = Buffer.from([1, 2, 3]);
 const IMAGE_XML =
     '<w:p><w:r><w:pict><v:shape><v:imagedata r:id="image"/></v:shape></w:pict></w:r></w:p>';
@@ -42,6 +42,9 @@ function createDocx(bodyXml: string): Uint8Array {
         'word/_rels/document.xml.rels': strToU8(
             `<Relationships xmlns="${SCHEMAS}/package/2006/relationships"><Relationship Id="image" Type="image" Target="media/a.png"/></Relationships>`,
         ),
+        'docProps/core.xml': strToU8(
+            '<cp:coreProperties><dc:creator>Ana Ruiz</dc:creator><dc:language>de-DE</dc:language></cp:coreProperties>',
+        ),
         'word/media/a.png': IMAGE_BYTES,
     });
 }
@@ -76,10 +79,22 @@ describe('extractDocx', () => {
             IMAGE_XML + createStyledParagraph('Pier', 'caption'),
             '<img src="cid:image-1" alt=""/><figcaption>Pier</figcaption>',
         ],
+        [
+            'preformatted text from LibreOffice',
+            createStyledParagraph('ebb()', 'Preformatted Text'),
+            '<pre><code>ebb()</code></pre>',
+        ],
+        ['an equation', '<w:p><m:oMath><m:r><m:t>h=2</m:t></m:r></m:oMath></w:p>', '<p>h=2</p>'],
     ])('converts %s', async (_title, bodyXml, expectedHtml) => {
         const { tree } = await extractDocx(createDocx(bodyXml));
 
         expect(renderArticleHtml(tree)).toContain(expectedHtml);
+    });
+
+    it('reads the author and the language from the document properties', async () => {
+        const article = await extractDocx(createDocx(createParagraph('Ebbe')));
+
+        expect(article).toMatchObject({ author: 'Ana Ruiz', language: 'de-DE' });
     });
 
     it('returns the bytes of an image', async () => {

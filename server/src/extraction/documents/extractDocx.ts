@@ -1,29 +1,37 @@
 import mammoth from 'mammoth';
 import { parseArticleHtml } from '../../articles/parseArticleHtml.js';
-import { createArticle } from '../createArticle.js';
+import { createArticle, type ArticleMetadata } from '../createArticle.js';
 import { ExtractionError } from '../extractionError.js';
 import type { ExtractedArticle } from '../extractionTasks.js';
 import { detachFootnotes } from '../html/detachFootnotes.js';
 import { getText, parseDocument, replaceElement, selectAll } from '../html/dom.js';
 import { normalizeCode } from '../html/normalizeCode.js';
 import { tidyTree } from '../tidyTree.js';
+import { prepareArchive } from './docxArchive.js';
 
-/** Word's headings move down one level, because level 1 is the title. */
-const STYLE_MAP = [
-    "p[style-name='Title'] => h1:fresh",
-    "p[style-name='Heading 1'] => h2:fresh",
-    "p[style-name='Heading 2'] => h3:fresh",
-    "p[style-name='Heading 3'] => h4:fresh",
-    "p[style-name='Quote'] => blockquote > p:fresh",
-    "p[style-name='Intense Quote'] => blockquote > p:fresh",
-    "p[style-name='Block Text'] => blockquote > p:fresh",
-    "p[style-name='Source Code'] => pre:separator('\\n')",
-    "p[style-name='HTML Preformatted'] => pre:separator('\\n')",
-    "p[style-name='Caption'] => figcaption:fresh",
-];
+/** The built-in styles of Word, LibreOffice and Pandoc. Level 1 is the title, so headings move down. */
+const STYLE_NAMES_BY_HTML_PATH = {
+    'h1:fresh': ['Title'],
+    'h2:fresh': ['Heading 1'],
+    'h3:fresh': ['Heading 2'],
+    'h4:fresh': ['Heading 3'],
+    'p:fresh > em': ['Subtitle'],
+    'blockquote > p:fresh': [
+        'Quote',
+        'Intense Quote',
+        'Block Text',
+        'Quotations',
+        'Block Quotation',
+    ],
+    "pre:separator('\\n')": ['Source Code', 'HTML Preformatted', 'Preformatted Text'],
+    'figcaption:fresh': ['Caption', 'Image Caption'],
+};
+const STYLE_MAP = Object.entries(STYLE_NAMES_BY_HTML_PATH).flatMap(([htmlPath, styleNames]) =>
+    styleNames.map((styleName) => `p[style-name='${styleName}'] => ${htmlPath}`),
+);
 
 export async function extractDocx(bytes: Uint8Array): Promise<ExtractedArticle> {
-    const { html, embeddedImages } = await convertToHtml(bytes);
+    const { html, metadata } = await convertToHtml(bytes);
     const { body } = parseDocument(html);
     const title = findTitle(body);
     normalizeCode(body);
@@ -31,12 +39,12 @@ export async function extractDocx(bytes: Uint8Array): Promise<ExtractedArticle> 
     const endnotesHtml = detachFootnotes(body);
     const tree = tidyTree(parseArticleHtml(body.innerHTML + endnotesHtml), title);
     if (tree.blocks.length === 0) throw new ExtractionError('no_article');
-    return createArticle(tree, { title, embeddedImages });
+    return createArticle(tree, { ...metadata, title });
 }
 
 async function convertToHtml(
     bytes: Uint8Array,
-): Promise<{ html: string; embeddedImages: Map<string, Uint8Array> }> {
+): Promise<{ html: string; metadata: ArticleMetadata }> {
     const embeddedImages = new Map<string, Uint8Array>();
     const convertImage = mammoth.images.imgElement(async (image) => {
         const imageBytes = await image.readAsBuffer();
@@ -45,9 +53,10 @@ async function convertToHtml(
         return { src };
     });
     try {
+        const { buffer, metadata } = prepareArchive(bytes);
         const options = { styleMap: STYLE_MAP, includeEmbeddedStyleMap: false, convertImage };
-        const result = await mammoth.convertToHtml({ buffer: Buffer.from(bytes) }, options);
-        return { html: result.value, embeddedImages };
+        const result = await mammoth.convertToHtml({ buffer }, options);
+        return { html: result.value, metadata: { ...metadata, embeddedImages } };
     } catch (error) {
         throw new ExtractionError('damaged', { cause: error });
     }

@@ -49,6 +49,7 @@ describe('body', () => {
         '<span class="preheader">Preview</span>',
         '<img src="https://example.org/open.gif" style="width:1px;height:1px">',
         '<a href="https://example.org/12">View in browser</a>',
+        '<a href="https://example.org/app">READ IN APP</a>',
     ])('removes %s', async (markup) => {
         expect((await extractMessage({ html: `${markup}<p>Text</p>` })).html).toBe('<p>Text</p>');
     });
@@ -134,6 +135,19 @@ describe('forwards', () => {
         [
             'Gmail HTML',
             { html: `<div>${[GMAIL_MARKER, ...HTML_HEADER_LINES].join('<br>')}</div><p>Text</p>` },
+        ],
+        [
+            'Gmail text with a wrapped sender',
+            {
+                text: [GMAIL_MARKER, ...HEADER_LINES, '', 'Text'].join('\n').replace('<', '<\n'),
+                html: `<div>${[GMAIL_MARKER, ...HTML_HEADER_LINES].join('<br>')}</div><p>Text</p>`,
+            },
+        ],
+        [
+            'a quoted message with a web link',
+            {
+                html: `Begin forwarded message:<blockquote>${HTML_HEADER_LINES.join('<br>')}<p><a href="https://example.org/12">View in browser</a></p><p>Text</p></blockquote>`,
+            },
         ],
         [
             'Apple Mail text',

@@ -8,6 +8,7 @@ import { ExtractionError } from '../extractionError.js';
 import type { ExtractedMail } from '../extractionTasks.js';
 import { tidyTree } from '../tidyTree.js';
 import { parseForward, removeForwardHeader } from './forwardedMail.js';
+import { removeMailControls } from './mailControls.js';
 import { getListId, getListPostUrl } from './mailingList.js';
 import { readMailBody } from './readMailBody.js';
 
@@ -45,15 +46,16 @@ function isMessage({ contentType, filename = '' }: Attachment): boolean {
 
 async function extractMessage(mail: ParsedMail): Promise<ExtractedMail> {
     const body = await readMailBody(mail);
-    const forward = parseForward(
-        mail.text?.trim() || getArticleText(body.tree),
-        mail.subject ?? '',
+    // A mail client may wrap the sender's line in the text part, so the HTML part is also read.
+    const forwards = [mail.text ?? '', getArticleText(body.tree)].map((text) =>
+        parseForward(text, mail.subject ?? ''),
     );
+    const forward = forwards.find((candidate) => candidate?.sender) ?? forwards[0];
     const sender = forward?.sender ?? mail.from?.value[0];
     const senderAddress = normalizeLabel(sender?.address) ?? UNKNOWN_SENDER;
     const title = forward?.subject ?? mail.subject ?? null;
     const blocks = forward ? removeForwardHeader(body.tree.blocks, forward) : body.tree.blocks;
-    const tree = tidyTree({ ...body.tree, blocks }, title);
+    const tree = tidyTree({ ...body.tree, blocks: removeMailControls(blocks) }, title);
     return {
         article: await createArticle(tree, {
             title,

@@ -54,6 +54,12 @@ describe('reflow', () => {
             '<h2>Ebb</h2><p>One.</p><h3>Range</h3><p>Two.</p><h2>Flood</h2>',
         ],
         ['a heading by font', '*Method*', '<h2>Method</h2>'],
+        [
+            'a list with drawn bullets',
+            '#list(marker: circle(radius: 1pt))[ebb][flood]',
+            '<p>ebb</p><p>flood</p>',
+        ],
+        ['a bold table row as a paragraph', '*Port #h(6em) Range*', '<p>Port Range</p>'],
         ['a bulleted list', '- Ebb\n- Flood', '<ul><li>Ebb</li><li>Flood</li></ul>'],
         [
             'the hyphen of a compound that occurs elsewhere',

@@ -1,15 +1,12 @@
 import { MIN_ARTICLE_WORD_COUNT } from '../../articles/readingTime.js';
 import { createArticle } from '../createArticle.js';
+import { omitPlaceholder } from '../documents/omitPlaceholder.js';
 import { ExtractionError } from '../extractionError.js';
 import type { ExtractedArticle } from '../extractionTasks.js';
 import { tidyTree } from '../tidyTree.js';
 import { readPdf } from './readPdf.js';
 import { reflowLines } from './reflowLines.js';
 import { removeRunningHeads } from './removeRunningHeads.js';
-
-/** What producers write in the document information when the author set nothing. */
-const PLACEHOLDER_PATTERN =
-    /^\(?(?:untitled|anonymous|unknown|user|admin)?\)?$|^Microsoft (?:Word|Office)|\.(?:docx?|dvi|html?|indd|odt|pdf|qxd|rtf|tex|txt)$/i;
 
 export async function extractPdf(bytes: Uint8Array): Promise<ExtractedArticle> {
     const { info, pages } = await readPdf(bytes);
@@ -27,8 +24,4 @@ export async function extractPdf(bytes: Uint8Array): Promise<ExtractedArticle> {
     });
     if (article.wordCount < MIN_ARTICLE_WORD_COUNT) throw new ExtractionError('no_article');
     return article;
-}
-
-function omitPlaceholder(value: string | null): string | null {
-    return value === null || PLACEHOLDER_PATTERN.test(value.trim()) ? null : value;
 }

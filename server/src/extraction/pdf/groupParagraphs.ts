@@ -7,6 +7,8 @@ const MAX_COLUMN_OFFSET_EM = 5;
 const MIN_INDENT_EM = 0.7;
 /** Ragged text can leave this much room beyond the width of the next word. */
 const MAX_RAGGED_SPACE_EM = 3;
+/** Text beside a figure still takes more than this share of its column. */
+const MAX_SHORT_LINE_SHARE = 0.35;
 /** A step between baselines that exceeds the usual one by this factor separates paragraphs. */
 const PARAGRAPH_STEP_RATIO = 1.2;
 const MAX_LINE_STEP_EM = 2.5;
@@ -74,7 +76,8 @@ function getStepEm(previous: PdfLine, line: PdfLine): number {
 
 function startsParagraph(previous: ColumnLine, line: ColumnLine, maxStepEm: number): boolean {
     if (previous.fontSize !== line.fontSize || getStepEm(previous, line) > maxStepEm) return true;
-    if (/^\p{Ll}/u.test(line.text)) return false;
+    // A browser draws bullets as shapes, so only a short line marks the end of a list item.
+    if (/^\p{Ll}/u.test(line.text)) return isShortLine(previous) && !previous.text.endsWith('-');
     const isIndented =
         line.indentEm - previous.indentEm > MIN_INDENT_EM && !startsListItem(previous.text);
     return (
@@ -83,6 +86,11 @@ function startsParagraph(previous: ColumnLine, line: ColumnLine, maxStepEm: numb
         previous.remainderEm > measureFirstWordEm(line) + MAX_RAGGED_SPACE_EM ||
         (isIndented && endsSentence(previous.text))
     );
+}
+
+function isShortLine({ left, right, fontSize, remainderEm }: ColumnLine): boolean {
+    const widthEm = (right - left) / fontSize;
+    return widthEm < (widthEm + remainderEm) * MAX_SHORT_LINE_SHARE;
 }
 
 function measureFirstWordEm({ text, left, right, fontSize }: PdfLine): number {

@@ -43,7 +43,8 @@ function readParagraphs(pages: PdfLine[][], bodySize: number): Paragraph[] {
         const isLarge =
             fontSize >= bodySize * MIN_HEADING_SIZE_RATIO && text.length <= MAX_HEADING_LENGTH;
         const hasOwnFont =
-            fontSize >= bodySize && lines.every(({ fontName }) => fontName !== bodyFont);
+            fontSize >= bodySize &&
+            lines.every(({ fontName, isRow }) => fontName !== bodyFont && !isRow);
         return { text, fontSize, isHeading: isLarge || (hasOwnFont && isHeadingText(text)) };
     });
 }
