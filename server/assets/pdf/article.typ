@@ -33,7 +33,7 @@
 }
 
 #let append-end-mark(blocks) = {
-  if blocks.len() > 0 and blocks.last().type == "paragraph" {
+  if blocks.len() > 0 and blocks.last().type in ("paragraph", "lineGroup") {
     blocks.last().children.push((type: "endMark"))
   }
   blocks
@@ -69,7 +69,7 @@
     region: article.region,
     dir: if article.direction == "rtl" { rtl } else { ltr },
   )
-  set par(justify: true, leading: 0.8em, spacing: 0.8em, first-line-indent: 1.4em)
+  set par(justify: true, leading: 0.8em, spacing: 0.8em, first-line-indent: paragraph-indent)
   // Literata's word space is narrow, so it shrinks little and the letter spacing adapts instead.
   set par(justification-limits: (
     spacing: (min: 90%, max: 170%),

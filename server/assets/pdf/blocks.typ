@@ -89,9 +89,17 @@
   block(spacing: block-spacing, stroke: bar, inset: ((side): 1.4em, y: 0.3em), body)
 }
 
-#let render-blocks(blocks) = for node in blocks {
+// Typst does not indent the first paragraph of a block by itself.
+#let render-lead-in(node, is-indented) = block(width: 100%, sticky: true, {
+  set par(first-line-indent: (amount: paragraph-indent, all: is-indented))
+  par[#render-inlines(node.children)]
+})
+
+#let render-blocks(blocks) = for (index, node) in blocks.enumerate() {
   if node.type == "paragraph" {
     par[#render-inlines(node.children)]
+  } else if node.type == "leadIn" {
+    render-lead-in(node, index > 0 and blocks.at(index - 1).type == "paragraph")
   } else if node.type == "lineGroup" {
     block(spacing: 1.3em, par[#render-inlines(node.children)])
   } else if node.type == "heading" {

@@ -12,6 +12,7 @@
 #let bottom-margin = 44pt
 #let text-height = page-height - top-margin - bottom-margin
 #let block-spacing = 15pt
+#let paragraph-indent = 1.4em
 
 #let ink = rgb("#1C1917")
 #let muted = rgb("#57514B")
@@ -25,7 +26,13 @@
   "Noto Serif Hebrew",
   "Noto Naskh Arabic",
   "Noto Serif Devanagari",
+  "Noto Serif Bengali",
+  "Noto Serif Telugu",
+  "Noto Sans Tamil",
   "Noto Sans Thai",
+  "Noto Sans Armenian",
+  "Noto Sans Georgian",
+  "Noto Sans Ethiopic",
   "Noto Emoji",
   "Libertinus Serif",
   "New Computer Modern Math",

@@ -1,6 +1,6 @@
 const DEFAULT_LANGUAGE = 'en';
 const LANGUAGE_TAG_PATTERN = /^(?!und)[a-z]{2,3}(?:-[a-z]{4})?(?:-[a-z]{2})?(?=-|$)/i;
-const DIRECTION_SAMPLE_LENGTH = 2000;
+const SCRIPT_SAMPLE_LENGTH = 2000;
 const RIGHT_TO_LEFT_PATTERN = /[\p{Script=Arabic}\p{Script=Hebrew}]/u;
 
 export interface ArticleLocale {
@@ -20,7 +20,11 @@ export function getArticleLocale(languageTag: string | null, text: string): Arti
 }
 
 export function getDirection(text: string): ArticleLocale['direction'] {
-    const letters = text.slice(0, DIRECTION_SAMPLE_LENGTH).match(/\p{Letter}/gu) ?? [];
-    const rightToLeftCount = letters.filter((letter) => RIGHT_TO_LEFT_PATTERN.test(letter)).length;
-    return rightToLeftCount > letters.length / 2 ? 'rtl' : 'ltr';
+    return isMostlyInScript(text, RIGHT_TO_LEFT_PATTERN) ? 'rtl' : 'ltr';
+}
+
+/** Whether most letters at the start of `text` match `scriptPattern`. */
+export function isMostlyInScript(text: string, scriptPattern: RegExp): boolean {
+    const letters = text.slice(0, SCRIPT_SAMPLE_LENGTH).match(/\p{Letter}/gu) ?? [];
+    return letters.filter((letter) => scriptPattern.test(letter)).length > letters.length / 2;
 }

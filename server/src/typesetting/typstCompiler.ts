@@ -1,24 +1,9 @@
-import { createRequire } from 'node:module';
-import { dirname, join } from 'node:path';
+import { join } from 'node:path';
 import { NodeCompiler, type NodeTypstDocument } from '@myriaddreamin/typst-ts-node-compiler';
 import { ASSETS_DIRECTORY } from './assetPaths.js';
+import { listFontDirectories } from './fonts.js';
 
 const TEMPLATE_DIRECTORY = join(ASSETS_DIRECTORY, 'pdf');
-const REGULAR_AND_BOLD = ['400Regular', '700Bold'];
-const TEXT_STYLES = [...REGULAR_AND_BOLD, '600SemiBold', '400Regular_Italic', '700Bold_Italic'];
-/** assets/pdf/theme.typ lists these families by name. */
-const FONT_STYLES_BY_PACKAGE = {
-    literata: TEXT_STYLES,
-    inter: TEXT_STYLES,
-    'jetbrains-mono': REGULAR_AND_BOLD,
-    'noto-emoji': ['400Regular'],
-    'noto-naskh-arabic': REGULAR_AND_BOLD,
-    'noto-sans-sc': REGULAR_AND_BOLD,
-    'noto-sans-thai': REGULAR_AND_BOLD,
-    'noto-serif-devanagari': REGULAR_AND_BOLD,
-    'noto-serif-hebrew': REGULAR_AND_BOLD,
-    'noto-serif-kr': REGULAR_AND_BOLD,
-};
 
 export interface TypstFile {
     /** The path by which the template reads the file, relative to the templates. */
@@ -55,8 +40,9 @@ function compileDocument<Output>(
     exportDocument: (document: NodeTypstDocument) => Output,
 ): Output {
     try {
-        for (const file of files)
+        for (const file of files) {
             compiler.mapShadow(join(TEMPLATE_DIRECTORY, file.path), file.bytes);
+        }
         const compilation = compiler.compile({
             mainFilePath: join(TEMPLATE_DIRECTORY, templateName),
             inputs: { data: JSON.stringify(data) },
@@ -70,12 +56,4 @@ function compileDocument<Output>(
         // Typst otherwise retains the layout of every document that it has compiled.
         compiler.evictCache(0);
     }
-}
-
-function listFontDirectories(): string[] {
-    const require = createRequire(import.meta.url);
-    return Object.entries(FONT_STYLES_BY_PACKAGE).flatMap(([packageName, styles]) => {
-        const packageDirectory = dirname(require.resolve(`@expo-google-fonts/${packageName}`));
-        return styles.map((style) => join(packageDirectory, style));
-    });
 }

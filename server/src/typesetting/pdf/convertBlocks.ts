@@ -1,8 +1,8 @@
-import { getInlineText } from '../../articles/articleText.js';
+import { getInlineText, isBoldParagraph } from '../../articles/articleText.js';
 import type { Block, Inline } from '../../articles/articleTree.js';
 import { convertInlines, convertMath, type InlineContext } from './convertInlines.js';
 import { addLineBreaks, LINE_WIDTH_EM } from './lineBreaks.js';
-import { canFloat, isShortTable } from './pageBreaks.js';
+import { canFloat, isLeadIn, isShortTable } from './pageBreaks.js';
 import type { CodeLine, PdfBlock, PdfImage } from './pdfTree.js';
 import { splitLongParagraph } from './splitLongParagraph.js';
 import { getCellWidthEm, layOutTable } from './tableLayout.js';
@@ -24,13 +24,15 @@ export function convertBlocks(blocks: Block[], context: BlockContext): PdfBlock[
     return blocks.flatMap((block) => convertBlock(block, context));
 }
 
-/** Also lets a figure amid running text float, so that it leaves no gap at the end of a page. */
+/** Also decides, from the neighbours of each block, how it behaves at the end of a page. */
 export function convertTopLevelBlocks(blocks: Block[], context: BlockContext): PdfBlock[] {
-    return blocks.flatMap((block, index) =>
-        block.type === 'figure'
-            ? convertFigure(block, context, canFloat(blocks, index))
-            : convertBlock(block, context),
-    );
+    return blocks.flatMap((block, index): PdfBlock | PdfBlock[] => {
+        if (block.type === 'figure') return convertFigure(block, context, canFloat(blocks, index));
+        if (block.type === 'paragraph' && isLeadIn(blocks, index)) {
+            return { type: 'leadIn', children: convertInlines(block.children, context) };
+        }
+        return convertBlock(block, context);
+    });
 }
 
 function convertBlock(block: Block, context: BlockContext): PdfBlock | PdfBlock[] {
@@ -74,10 +76,10 @@ function convertBlock(block: Block, context: BlockContext): PdfBlock | PdfBlock[
 function convertParagraph(inlines: Inline[], context: BlockContext): PdfBlock {
     const children = convertInlines(inlines, context);
     const text = getInlineText(inlines);
-    // Many authors write a heading as a bold paragraph; it too must stay with the text below.
-    const isBold = inlines.every((inline) => inline.type === 'styled' && inline.style === 'strong');
-    if (isBold && text.length <= MAX_BOLD_HEADING_LENGTH)
+    const isBold = isBoldParagraph({ type: 'paragraph', children: inlines });
+    if (isBold && text.length <= MAX_BOLD_HEADING_LENGTH) {
         return { type: 'heading', level: 4, children };
+    }
     return { type: text.includes('\n') ? 'lineGroup' : 'paragraph', children };
 }
 

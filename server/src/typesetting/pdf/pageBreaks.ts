@@ -1,4 +1,4 @@
-import { getBlockText } from '../../articles/articleText.js';
+import { getBlockText, isBoldParagraph } from '../../articles/articleText.js';
 import type { Block } from '../../articles/articleTree.js';
 
 const MAX_SHORT_TABLE_ROW_COUNT = 9;
@@ -7,6 +7,7 @@ const MAX_SHORT_TABLE_LENGTH = 400;
 const MAX_FLOAT_CAPTION_LENGTH = 300;
 /** About the text that a figure passes when it moves to the top or bottom of its page. */
 const FLOAT_CLEARANCE_LENGTH = 600;
+const MAX_LEAD_IN_LENGTH = 160;
 
 /** Whether `table` is certain to fit on one page, so that it can be kept whole. */
 export function isShortTable(table: Extract<Block, { type: 'table' }>): boolean {
@@ -22,6 +23,14 @@ export function canFloat(blocks: Block[], figureIndex: number): boolean {
     const figure = blocks[figureIndex];
     if (!figure || getBlockText(figure).length > MAX_FLOAT_CAPTION_LENGTH) return false;
     return hasClearance(blocks, figureIndex, -1) && hasClearance(blocks, figureIndex, 1);
+}
+
+/** Whether the block at `index` is a short paragraph that announces a list, a quote or code. */
+export function isLeadIn(blocks: Block[], index: number): boolean {
+    const [block, nextBlock] = blocks.slice(index, index + 2);
+    if (!block || !nextBlock || !isRunningText(block) || isBoldParagraph(block)) return false;
+    const text = getBlockText(block);
+    return text.endsWith(':') && text.length <= MAX_LEAD_IN_LENGTH && !isRunningText(nextBlock);
 }
 
 function hasClearance(blocks: Block[], figureIndex: number, step: 1 | -1): boolean {

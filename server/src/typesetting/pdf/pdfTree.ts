@@ -5,6 +5,8 @@ import type { TableLayout, PlacedCell } from './tableLayout.js';
 export type PdfBlock =
     /** A `lineGroup` is a paragraph with line breaks, such as a stanza. */
     | { type: 'paragraph' | 'lineGroup'; children: PdfInline[] }
+    /** A short paragraph that introduces the next block, and stays on its page. */
+    | { type: 'leadIn'; children: PdfInline[] }
     | { type: 'heading'; level: number; children: PdfInline[] }
     | { type: 'quote'; blocks: PdfBlock[] }
     | { type: 'list'; ordered: boolean; start: number; items: PdfBlock[][] }

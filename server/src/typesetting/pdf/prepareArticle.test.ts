@@ -3,9 +3,10 @@ import { describe, expect, it } from 'vitest';
 import { createIssueArticle, createIssueContent } from '../../../test/sampleIssue.js';
 import { buildArticlePdf, buildPdf, writePhoto } from '../../../test/typesetIssue.js';
 
-const MULTILINGUAL_TEXT = 'Привет Łódź 中文 한국어 مرحبا 🙂 שלום नमस्ते สวัสดี かな Ελλάδα ∑ ✓';
+const MULTILINGUAL_TEXT =
+    'Привет Łódź 中文 한국어 مرحبا 🙂 שלום नमस्ते สวัสดี かな Ελλάδα ∑ ✓ বাংলা தமிழ் తెలుగు ქართული Հայերեն አማርኛ';
 const BUNDLED_FONT_PATTERN =
-    /\+(Literata|Inter|JetBrainsMono|LibertinusSerif|NewCMMath|DejaVuSansMono|Noto(Emoji|NaskhArabic|SansSC|SansThai|SerifDevanagari|SerifHebrew|SerifKR))\b/;
+    /\+(Literata|Inter|JetBrainsMono|LibertinusSerif|NewCMMath|DejaVuSansMono|Noto(Emoji|NaskhArabic|Sans(Armenian|Ethiopic|Georgian|SC|Tamil|Thai)|Serif(Bengali|Devanagari|Hebrew|KR|Telugu)))\b/;
 /** The right edge of the running head, in points. */
 const MAX_TEXT_X = 404;
 const REFERENCE = '<a href="#note-1" role="doc-noteref">1</a>';
@@ -54,6 +55,12 @@ describe('PDF text', () => {
         });
 
         expect(pdf.pages.map(({ missingGlyphCount }) => missingGlyphCount)).toEqual([0, 0, 0, 0]);
+    });
+
+    it('prints a notice above an article in a script that no bundled font has', async () => {
+        const pdf = await buildArticlePdf({ html: '<p>ᚠᚢᚦᚨᚱᚲ</p>' });
+
+        expect(pdf.articlePages[0]?.text).toContain('alphabet can’t be printed');
     });
 
     it('uses no system font, even for a script that no bundled font has', async () => {

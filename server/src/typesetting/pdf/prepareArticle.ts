@@ -4,6 +4,7 @@ import { getArticleText } from '../../articles/articleText.js';
 import type { ArticleTree } from '../../articles/articleTree.js';
 import { parseArticleHtml } from '../../articles/parseArticleHtml.js';
 import { getArticleLocale, type ArticleLocale } from '../articleLocale.js';
+import { lacksFont } from '../fonts.js';
 import type { IssueArticle } from '../issueContent.js';
 import { formatByline } from '../issueLabels.js';
 import { listImageSources, loadImages } from '../loadImages.js';
@@ -19,6 +20,8 @@ import type { PdfBlock, PdfImage } from './pdfTree.js';
 
 const ENDNOTE_LINE_WIDTH_EM = 28;
 const MAX_RUNNING_TITLE_LENGTH = 70;
+const MISSING_FONT_NOTICE =
+    'This article’s alphabet can’t be printed in a PDF. You can read it in the Inkfold app.';
 
 export interface ArticleRequest {
     /** Unique in the issue. */
@@ -55,7 +58,7 @@ export async function prepareArticle(request: ArticleRequest): Promise<PreparedA
         return { data: { ...data, originalPdf }, files: [file] };
     }
     const readTree = form === 'plainParagraphs' ? readPlainParagraphs : parseArticleHtml;
-    const tree = readTree(article.html);
+    const tree = addMissingFontNotice(readTree(article.html));
     const images = await loadImages(listImageSources(tree), imagePathsBySrc, maxImageBytes);
     const files = images.map((image, index) => ({
         ...image,
@@ -65,6 +68,13 @@ export async function prepareArticle(request: ArticleRequest): Promise<PreparedA
         files.map(({ src, path, width, height }) => [src, { path, width, height }]),
     );
     return { data: convertArticle(request, tree, imagesBySrc), files };
+}
+
+/** The text stays below the notice, because parts of it may be in another script. */
+function addMissingFontNotice(tree: ArticleTree): ArticleTree {
+    if (!lacksFont(getArticleText(tree))) return tree;
+    const { blocks } = readPlainParagraphs(MISSING_FONT_NOTICE);
+    return { ...tree, blocks: [{ type: 'quote', blocks }, ...tree.blocks] };
 }
 
 function convertArticle(
