@@ -11,4 +11,12 @@ function findChromium(): string {
     return executablePath;
 }
 
-export const CHROMIUM_LAUNCH_OPTIONS: LaunchOptions = { executablePath: findChromium() };
+export const CHROMIUM_LAUNCH_OPTIONS: LaunchOptions = {
+    executablePath: findChromium(),
+    args: [
+        // An emulated GPU takes more CPU time than software rendering.
+        '--disable-gpu',
+        // In a process of its own, the reader's iframe ignores deviceScaleFactor.
+        '--disable-site-isolation-trials',
+    ],
+};

@@ -9,6 +9,7 @@ import { createPushControlRouter } from './fakes/pushSender.fake.js';
 import { createTabletControlRouter } from './fakes/tabletClient.fake.js';
 import { createLocalDependencies } from './localSetup.js';
 import { createMailLogRouter, logMessage } from './mailLog.js';
+import { createNewsletterSenderRouter } from './newsletterSender.js';
 import { prepareDevConfig } from './prepareDevConfig.js';
 import { startSampleSite } from './sampleSite/startSampleSite.js';
 import { seedDemoAccount } from './seedDemoAccount.js';
@@ -39,6 +40,7 @@ await runEntryPoint(async () => {
     controlRouter.use(
         '/dev',
         createMailLogRouter(sink, config),
+        createNewsletterSenderRouter(server.smtpPort),
         createStoreControlRouter(dependencies.purchaseVerifiers, server.context),
         createTabletControlRouter(dependencies.tabletClient, server.context),
         createPushControlRouter(dependencies.pushSender, server.context),

@@ -1,0 +1,64 @@
+import { createAccount } from '../../support/TestAccount';
+import { defineScenes } from '../defineScenes';
+import { createSubscriber } from '../sceneAccounts';
+import { openTab, selectOption, tapButtons, type Step } from '../steps';
+
+const openAccount = openTab('Account');
+const openPaywall = [openAccount, tapButtons('Subscribe')];
+
+function purchaseWithOutcome(outcome: string): Step[] {
+    const closeSheet: Step = (app) => app.getButton('Close').tap({ position: { x: 10, y: 10 } });
+    return [
+        tapButtons('Dev menu'),
+        selectOption(outcome),
+        closeSheet,
+        ...openPaywall,
+        tapButtons(/^Start .* free trial/),
+    ];
+}
+
+defineScenes('billing', [
+    { name: 'paywall', account: createAccount, steps: openPaywall, text: /^Start .* free trial/ },
+    {
+        name: 'paywall-expired',
+        account: () => createSubscriber('expired'),
+        steps: openPaywall,
+        text: 'Annual',
+    },
+    {
+        name: 'paywall-pending',
+        account: createAccount,
+        steps: purchaseWithOutcome('pending'),
+        text: /waiting for approval/,
+    },
+    {
+        name: 'paywall-refused',
+        account: createAccount,
+        steps: purchaseWithOutcome('refused'),
+        text: /^The store declined/,
+    },
+    { name: 'plan-free', account: createAccount, steps: [openAccount], text: 'Free plan' },
+    {
+        name: 'plan-trial',
+        account: () => createSubscriber('trial'),
+        steps: [openAccount],
+        text: 'Free trial',
+    },
+    {
+        name: 'plan-grace',
+        account: () => createSubscriber('grace'),
+        steps: [openAccount],
+        text: 'Payment due',
+    },
+    {
+        name: 'plan-expired',
+        account: () => createSubscriber('expired'),
+        steps: [openAccount],
+        text: 'Expired',
+    },
+    {
+        name: 'switch-to-annual',
+        steps: [openAccount, tapButtons('Switch to annual')],
+        text: /^Switch for/,
+    },
+]);
