@@ -17,6 +17,8 @@ export function CardSegment({ isFirst, isLast, children }: CardSegmentProps): Re
         <Card
             padding="none"
             borderTopWidth={isFirst ? 1 : 0}
+            // Equal heights prevent gaps, since FlashList can ignore a difference of one point.
+            style={{ paddingTop: isFirst ? 0 : 1 }}
             borderTopLeftRadius={topRadius}
             borderTopRightRadius={topRadius}
             borderBottomLeftRadius={bottomRadius}

@@ -40,7 +40,7 @@ it('rejects a blank address without a request', async () => {
 it.each([
     ['feed_not_found', 'We couldn’t find a feed at that address.'],
     ['already_followed', 'You already follow this feed.'],
-    ['file_too_large', 'This feed is too large. The limit is 20 MB.'],
+    ['feed_too_large', 'That feed is too large. The limit is 20 MB.'],
 ] as const)('shows code=%s beside the unchanged address', async (code, expectedMessage) => {
     const api = createSourceApi();
     api.setHandler('post', '/sources', () => createErrorResponse(422, code));

@@ -3,7 +3,6 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useIsOnline } from '@/api/connectivity';
-import { ApiError } from '@/api/errors';
 import { getErrorMessage } from '@/api/getErrorMessage';
 import { Button } from '@/components/Button';
 import { LinkField } from '@/features/items/components/LinkField';
@@ -23,8 +22,7 @@ export function FollowFeedForm({ onFollowed }: FollowFeedFormProps): ReactElemen
     const [errorMessage, setErrorMessage] = useState<string | null>(null);
 
     function showError(error: Error): void {
-        const isTooLarge = error instanceof ApiError && error.code === 'file_too_large';
-        setErrorMessage(isTooLarge ? t('failureDetails.too_large') : getErrorMessage(error));
+        setErrorMessage(getErrorMessage(error));
     }
 
     function finishForm(): void {

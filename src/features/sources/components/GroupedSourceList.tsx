@@ -17,6 +17,7 @@ import {
     createSourceListEntries,
     type SourceListEntry,
 } from '@/features/sources/sourceListEntries';
+import { getStatusText } from '@/features/sources/sourceText';
 import { useAppTheme } from '@/theme/theme';
 
 const MIN_SEARCHABLE_SOURCE_COUNT = 20;
@@ -75,6 +76,7 @@ export function GroupedSourceList({
                     <CardSegment isFirst={entry.isFirst} isLast={entry.isLast}>
                         <SourceRow
                             source={entry.source}
+                            statusText={getStatusText(entry.source)}
                             isEditing={isEditing}
                             onOpenMenu={onOpenSourceMenu}
                         />

@@ -13,13 +13,11 @@ import {
 interface RemoveSourceSheetProps extends SheetProps {
     source: Source;
     kind: RemovalKind;
-    onRemoved?: () => void;
 }
 
 export function RemoveSourceSheet({
     source: { id, title },
     kind,
-    onRemoved,
     ...sheetProps
 }: RemoveSourceSheetProps): ReactElement {
     const { t } = useTranslation('sources');
@@ -28,7 +26,6 @@ export function RemoveSourceSheet({
     function finishRemoval(): void {
         sheetProps.onClose();
         showToast({ message: t(`removal.${kind}.success`, { title }), tone: 'success' });
-        onRemoved?.();
     }
 
     return (

@@ -15,11 +15,10 @@ import { useSourceActions } from '@/features/sources/hooks/useSourceActions';
 
 interface SourceMenuProps extends SheetProps {
     source: Source;
-    onRemoved?: () => void;
 }
 
 /** A source's menu and the sheets that it opens. Key it by the source's id, as it holds a draft. */
-export function SourceMenu({ source, onRemoved, ...sheetProps }: SourceMenuProps): ReactElement {
+export function SourceMenu({ source, ...sheetProps }: SourceMenuProps): ReactElement {
     const { t } = useTranslation('sources');
     const renameMutation = useRenameSourceMutation(source.id);
     const moveSheet = useSheet();
@@ -52,7 +51,6 @@ export function SourceMenu({ source, onRemoved, ...sheetProps }: SourceMenuProps
                     {...removeSheet.props}
                     source={source}
                     kind={removeSheet.value}
-                    onRemoved={onRemoved}
                 />
             )}
         </>

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Source } from '@/api/generated/schema';
@@ -19,6 +19,11 @@ export function SourceMenuButton({ sourceId }: SourceMenuButtonProps): ReactElem
     const navigation = useNavigation();
     const source = useSource(sourceId);
     const menu = useSheet<Source>();
+    const isRemoved = menu.value !== undefined && source === undefined;
+
+    useEffect(() => {
+        if (isRemoved && navigation.isFocused()) navigation.goBack();
+    }, [isRemoved, navigation]);
 
     return (
         <>
@@ -29,9 +34,7 @@ export function SourceMenuButton({ sourceId }: SourceMenuButtonProps): ReactElem
                     onPress={() => menu.open(source)}
                 />
             )}
-            {menu.value && (
-                <SourceMenu {...menu.props} source={menu.value} onRemoved={navigation.goBack} />
-            )}
+            {menu.value && <SourceMenu {...menu.props} source={menu.value} />}
         </>
     );
 }

@@ -13,11 +13,13 @@ import type { RowContentProps } from '@/components/RowContent';
 import { StatusChip } from '@/components/StatusChip';
 import { MuteButton } from '@/features/sources/components/MuteButton';
 import { RetryChip } from '@/features/sources/components/RetryChip';
-import { getInitial, getStatusText } from '@/features/sources/sourceText';
+import { getInitial } from '@/features/sources/sourceText';
 import { joinMetadata } from '@/i18n/formatters';
 
 interface SourceRowProps {
     source: Source;
+    /** A prop, so that this memoized row updates as the relative time advances. */
+    statusText: string;
     /** In edit mode, a press opens the menu instead of the source's items. */
     isEditing: boolean;
     onOpenMenu: (source: Source) => void;
@@ -25,6 +27,7 @@ interface SourceRowProps {
 
 export const SourceRow = memo(function SourceRow({
     source,
+    statusText,
     isEditing,
     onOpenMenu,
 }: SourceRowProps): ReactElement {
@@ -34,7 +37,7 @@ export const SourceRow = memo(function SourceRow({
     const menuLabel = t('sourceMenu.open', { title });
     const content: RowContentProps = {
         title,
-        subtitle: getStatusText(source),
+        subtitle: statusText,
         tile: source.kind === 'newsletter' ? Mail : (getInitial(title) ?? Rss),
         titleColor: source.muted ? 'onSurfaceVariant' : 'onSurface',
         subtitleColor: isFlagged ? 'error' : 'onSurfaceVariant',
@@ -67,7 +70,7 @@ export const SourceRow = memo(function SourceRow({
             }
             accessibilityLabel={joinMetadata([
                 title,
-                content.subtitle,
+                statusText,
                 unreadCount > 0 && t('status.unreadCount', { count: unreadCount }),
             ])}
             accessibilityActions={[{ name: 'longpress', label: menuLabel }]}
