@@ -8,6 +8,7 @@ import { CHROMIUM_LAUNCH_OPTIONS } from './chromium';
 import { TIME_ZONE } from './TestAccount';
 
 const ROOT_DIRECTORY = path.join(__dirname, '../..');
+const BUNDLE_DIRECTORY = `dist/${INSTANCE_NAME}`;
 const STARTUP_TIMEOUT_MS = 900_000;
 
 // Metro caches modules in TMPDIR with EXPO_PUBLIC_API_PORT inlined, so each port has its own cache.
@@ -43,11 +44,8 @@ export const baseConfig = defineConfig({
         },
         {
             name: 'app',
-            command: [
-                `npx expo export dev --platform web --output-dir dist/${INSTANCE_NAME}`,
-                `npx expo serve dev/dist/${INSTANCE_NAME} --port ${APP_PORT}`,
-            ].join(' && '),
-            cwd: ROOT_DIRECTORY,
+            command: `npx expo export --platform web --output-dir ${BUNDLE_DIRECTORY} && npx expo serve ${BUNDLE_DIRECTORY} --port ${APP_PORT}`,
+            cwd: path.join(ROOT_DIRECTORY, 'dev'),
             env: {
                 EXPO_OFFLINE: '1',
                 EXPO_NO_TELEMETRY: '1',
