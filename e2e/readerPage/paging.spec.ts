@@ -107,3 +107,14 @@ test('opens the footnote of the current article when two articles use one number
 
     await expect(page.getByRole('dialog')).toHaveText('Second note.');
 });
+
+test('scrolls wide code on a swipe instead of turning the page', async ({ page }) => {
+    const code = `<pre><code>${`${'const tide = 1; '.repeat(10)}\n`.repeat(80)}</code></pre>`;
+    await openIssue(page, [code], FIRST_ARTICLE_INDEX + 1);
+    const block = page.locator('pre');
+
+    await dragFinger(page, -150, 0);
+
+    await expect(block).not.toHaveJSProperty('scrollLeft', 0);
+    await expect(block).toBeInViewport({ ratio: 1 });
+});

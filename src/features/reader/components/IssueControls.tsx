@@ -39,7 +39,9 @@ export function IssueControls({ bridge, issueNumber }: IssueControlsProps): Reac
     const entry = findCurrentEntry(outline, position);
     const isAfterArticleTitle =
         entry?.level === ARTICLE_OUTLINE_LEVEL && position > entry.blockIndex;
-    const runningHead = isAfterArticleTitle ? entry.title : t('issue.title', { issueNumber });
+    const isLastPage = pagination && pagination.pageIndex === pagination.pageCount - 1;
+    const runningHead =
+        isAfterArticleTitle && !isLastPage ? entry.title : t('issue.title', { issueNumber });
 
     return (
         <>

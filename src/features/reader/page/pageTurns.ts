@@ -40,7 +40,7 @@ function getTapZoneStep({ clientX, clientY }: MouseEvent): number {
 }
 
 function isInWideScroller(target: EventTarget | null): boolean {
-    const scroller = target instanceof Element ? target.closest('.scroller') : null;
+    const scroller = target instanceof Element ? target.closest('pre, .scroller') : null;
     return scroller !== null && scroller.scrollWidth > scroller.clientWidth;
 }
 

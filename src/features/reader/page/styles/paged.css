@@ -50,14 +50,9 @@
     --max-height: calc(var(--page-height) * 0.75);
 }
 
-/* A scroll container cannot continue on the next page, so code wraps and a long table scrolls. */
-.paged pre {
-    overflow: visible;
-    white-space: pre-wrap;
-    box-decoration-break: clone;
-}
-
-.paged .scroller {
+/* A scroll container cannot continue on the next page, so a long one scrolls vertically too. */
+.paged :is(pre, .scroller) {
+    break-inside: avoid;
     max-height: var(--page-height);
 }
 
