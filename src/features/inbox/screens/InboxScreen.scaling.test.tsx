@@ -19,6 +19,8 @@ const ROW_HEIGHT = 100;
 const MAX_MOUNTED_ROW_COUNT = 20;
 
 const swipedItem = createItem({ title: 'Tides' });
+// The app prefetches a whole page of unread items, and here one page holds every item.
+const readItems = createItems(ITEM_COUNT - 1).map((item) => ({ ...item, isRead: true }));
 
 /** Returns one title for each render of a row after its first. */
 function listRerenderedTitles(): string[] {
@@ -29,7 +31,7 @@ function listRerenderedTitles(): string[] {
 beforeEach(async () => {
     jest.mocked(ItemThumbnail).mockClear();
     await renderApp({
-        api: createItemApi([swipedItem, ...createItems(ITEM_COUNT - 1)], ITEM_COUNT),
+        api: createItemApi([swipedItem, ...readItems], ITEM_COUNT),
     });
     await findRow('Article 5');
 });
