@@ -61,7 +61,8 @@ export const inbox = {
         unreachable: { label: 'Site unreachable', message: 'The site isn’t answering right now.' },
         too_large: {
             label: 'Too large',
-            message: 'This is larger than Inkfold can read. The limit is 20 MB.',
+            message:
+                'This is larger than Inkfold can read. The limit is 20 MB, or about a million words.',
         },
         too_many_redirects: {
             label: 'Broken link',
