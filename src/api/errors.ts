@@ -32,6 +32,10 @@ export class ConnectionError extends Error {
     }
 }
 
+export function hasErrorCode(error: unknown, code: ErrorCode): boolean {
+    return error instanceof ApiError && error.code === code;
+}
+
 /** Returns true if repeating the same request may succeed. */
 export function isTransientError(error: unknown): boolean {
     if (error instanceof ApiError) return error.status >= HTTP_STATUS.internalServerError;

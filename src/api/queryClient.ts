@@ -1,6 +1,6 @@
 import { MutationCache, QueryClient } from '@tanstack/react-query';
 
-import { ApiError, HTTP_STATUS, isTransientError } from '@/api/errors';
+import { hasErrorCode, isTransientError } from '@/api/errors';
 import { getErrorMessage } from '@/api/getErrorMessage';
 import { showToast } from '@/components/toast/showToast';
 
@@ -38,7 +38,6 @@ export function createQueryClient(): QueryClient {
 }
 
 function showErrorToast(error: Error): void {
-    const hasOpenedPaywall =
-        error instanceof ApiError && error.status === HTTP_STATUS.paymentRequired;
+    const hasOpenedPaywall = hasErrorCode(error, 'subscription_required');
     if (!hasOpenedPaywall) showToast({ message: getErrorMessage(error), tone: 'error' });
 }

@@ -52,10 +52,12 @@ export function formatTime(date: DateInput, timeZone?: string): string {
 export function formatRelativeTime(date: DateInput): string {
     const elapsedMs = Date.now() - new Date(date).getTime();
     if (elapsedMs < MINUTE_MS) return i18n.t('time.justNow');
-    if (elapsedMs < HOUR_MS)
+    if (elapsedMs < HOUR_MS) {
         return i18n.t('time.minutesAgo', { count: Math.floor(elapsedMs / MINUTE_MS) });
-    if (elapsedMs < DAY_MS)
+    }
+    if (elapsedMs < DAY_MS) {
         return i18n.t('time.hoursAgo', { count: Math.floor(elapsedMs / HOUR_MS) });
+    }
 
     const dayCount = countCalendarDaysSince(date);
     if (dayCount <= 1) return i18n.t('time.yesterday');

@@ -1,6 +1,5 @@
-import { openURL } from 'expo-linking';
-
 import type { Store } from '@/api/generated/schema';
+import { openUrl } from '@/navigation/openUrl';
 
 const MANAGEMENT_URLS: Record<Store, string> = {
     apple: 'https://apps.apple.com/account/subscriptions',
@@ -9,5 +8,5 @@ const MANAGEMENT_URLS: Record<Store, string> = {
 
 /** Opens the store that bills the subscription, which may not be the store of this phone. */
 export function openStoreSubscriptions(store: Store): void {
-    void openURL(MANAGEMENT_URLS[store]);
+    void openUrl(MANAGEMENT_URLS[store]);
 }

@@ -1,26 +1,16 @@
 import type { QueryClient } from '@tanstack/react-query';
 
 import type { ItemCounts, ItemDetail, Queue, SearchResult } from '@/api/generated/schema';
+import { queryKeys } from '@/api/queryKeys';
 import type { ItemListParams } from '@/features/items/itemFilters';
 import { updatePages, type ItemListData } from '@/features/items/itemPages';
 import { adjustItemCounts, updateItems, type ChangedItems } from '@/features/items/pendingChanges';
 import { updateQueue } from '@/features/items/queueOrder';
 import type { Operation } from '@/features/offline/operations';
 
-export const itemKeys = {
-    all: ['items'],
-    lists: ['items', 'list'],
-    listPolls: ['items', 'listPoll'],
-    details: ['items', 'detail'],
-    searches: ['items', 'search'],
-    queue: ['items', 'queue'],
-    counts: ['items', 'counts'],
-    newestUnread: ['items', 'newestUnread'],
-} as const;
-
 /** Refetches items after the server has changed them, for example by building an issue. */
 export function invalidateItems(queryClient: QueryClient): Promise<void> {
-    return queryClient.invalidateQueries({ queryKey: itemKeys.all });
+    return queryClient.invalidateQueries({ queryKey: queryKeys.items.all });
 }
 
 /** Unlike `setQueriesData`, it leaves a stale query stale: the rest of its data is no newer. */
@@ -34,30 +24,31 @@ function patchQueries<Data>(
         if (!data || !state) continue;
         const updatedAt = state.dataUpdatedAt;
         queryClient.setQueryData(queryKey, patchData(data, queryKey), { updatedAt });
-        if (state.isInvalidated)
+        if (state.isInvalidated) {
             void queryClient.invalidateQueries({ queryKey, exact: true, refetchType: 'none' });
+        }
     }
 }
 
 /** Writes the server's version of items to every loaded query, without a refetch. */
 export function writeChangedItems(queryClient: QueryClient, changedItems: ChangedItems): void {
-    patchQueries<ItemListData>(queryClient, itemKeys.lists, (data, queryKey) => ({
+    patchQueries<ItemListData>(queryClient, queryKeys.items.lists, (data, queryKey) => ({
         ...data,
         pages: updatePages(data.pages, changedItems, queryKey.at(-1) as ItemListParams),
     }));
-    patchQueries<Queue>(queryClient, itemKeys.queue, ({ items }) => ({
+    patchQueries<Queue>(queryClient, queryKeys.items.queue, ({ items }) => ({
         items: updateQueue(items, changedItems),
     }));
-    patchQueries<SearchResult[]>(queryClient, itemKeys.searches, (results) =>
+    patchQueries<SearchResult[]>(queryClient, queryKeys.items.searches, (results) =>
         updateItems(results, changedItems),
     );
-    patchQueries<ItemDetail>(queryClient, itemKeys.details, (item) =>
+    patchQueries<ItemDetail>(queryClient, queryKeys.items.details, (item) =>
         updateItems([item], changedItems).at(0),
     );
 }
 
 export function writeUnreadCount(queryClient: QueryClient, operation: Operation): void {
-    patchQueries<ItemCounts>(queryClient, itemKeys.counts, (counts) =>
+    patchQueries<ItemCounts>(queryClient, queryKeys.items.counts, (counts) =>
         adjustItemCounts(counts, [operation]),
     );
 }

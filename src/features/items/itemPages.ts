@@ -44,8 +44,9 @@ export function updatePages(
     return pages.map((page, index) => {
         const addedItems = addedItemsByPage[index] ?? [];
         const keptItems = page.items.filter(({ id }) => !changedItems.has(id));
-        if (addedItems.length > 0)
+        if (addedItems.length > 0) {
             return { ...page, items: [...keptItems, ...addedItems].sort(compareNewestFirst) };
+        }
         return keptItems.length < page.items.length ? { ...page, items: keptItems } : page;
     });
 }

@@ -1,10 +1,9 @@
-import { Linking } from 'react-native';
-
 import { shareRemoteFile } from '@/api/fileRequests';
 import type { Item } from '@/api/generated/schema';
 import { getErrorMessage } from '@/api/getErrorMessage';
 import { showToast } from '@/components/toast/showToast';
 import { FILE_TYPES } from '@/features/items/fileFormats';
+import { openUrl } from '@/navigation/openUrl';
 import type { Services } from '@/services/services';
 
 const RESERVED_FILE_NAME_PATTERN = /[/\\:*?"<>|%#]/g;
@@ -19,7 +18,7 @@ export function hasOriginal(item: Item): boolean {
 export async function openOriginal(services: Services, item: Item): Promise<void> {
     try {
         if (item.url) {
-            await Linking.openURL(item.url);
+            await openUrl(item.url);
         } else if (item.fileFormat) {
             const { extension, mimeType } = FILE_TYPES[item.fileFormat];
             const fileName = createFileName(item.title) + extension;

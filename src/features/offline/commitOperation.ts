@@ -1,21 +1,19 @@
 import type { QueryClient, QueryKey } from '@tanstack/react-query';
 
 import type { Item } from '@/api/generated/schema';
-import { issueKeys } from '@/features/issues/issueKeys';
-import { itemKeys, writeChangedItems, writeUnreadCount } from '@/features/items/itemCache';
+import { queryKeys } from '@/api/queryKeys';
+import { writeChangedItems, writeUnreadCount } from '@/features/items/itemCache';
 import { updateItemFiles } from '@/features/items/itemFiles';
 import type { ChangedItems } from '@/features/items/pendingChanges';
 import type { Operation } from '@/features/offline/operations';
-import { sourcesQueryOptions } from '@/features/sources/hooks/sourceQueries';
 import type { FileCache } from '@/services/fileCache/fileCache';
 
-const HIGHLIGHTS_KEY = ['highlights'];
 /** The queries that the server derives from items. */
 const DERIVED_QUERY_KEYS = [
-    itemKeys.counts,
-    itemKeys.newestUnread,
-    issueKeys.preview,
-    sourcesQueryOptions.queryKey,
+    queryKeys.items.counts,
+    queryKeys.items.newestUnread,
+    queryKeys.issues.preview,
+    queryKeys.sources,
 ];
 
 interface Caches {
@@ -29,18 +27,20 @@ export async function commitOperation(
     operation: Operation,
     serverItems: Item[],
 ): Promise<void> {
-    if (operation.type === 'saveHighlight')
+    if (operation.type === 'saveHighlight') {
         return refetchHighlights(queryClient, operation.highlight.itemId);
-    if (operation.type === 'deleteHighlight')
+    }
+    if (operation.type === 'deleteHighlight') {
         return refetchHighlights(queryClient, operation.itemId);
+    }
 
     const changedItems: ChangedItems = new Map(serverItems.map((item) => [item.id, item]));
     if ('item' in operation && serverItems.length === 0) changedItems.set(operation.item.id, null);
     await updateItemFiles(fileCache, changedItems);
 
-    await waitForFetches(queryClient, itemKeys.all);
+    await waitForFetches(queryClient, queryKeys.items.all);
     // A next-page request that started meanwhile ends by restoring the pages it started with.
-    await waitForFetches(queryClient, itemKeys.lists);
+    await waitForFetches(queryClient, queryKeys.items.lists);
     writeChangedItems(queryClient, changedItems);
     writeUnreadCount(queryClient, operation);
     for (const queryKey of listOutdatedQueryKeys(operation)) {
@@ -50,16 +50,16 @@ export async function commitOperation(
 
 function listOutdatedQueryKeys(operation: Operation): QueryKey[] {
     if (operation.type === 'updateProgress' && !operation.changes.isRead) return [];
-    if (operation.type === 'deleteItem') return [...DERIVED_QUERY_KEYS, HIGHLIGHTS_KEY];
+    if (operation.type === 'deleteItem') return [...DERIVED_QUERY_KEYS, queryKeys.highlights.all];
     return DERIVED_QUERY_KEYS;
 }
 
 async function refetchHighlights(queryClient: QueryClient, itemId: string): Promise<void> {
-    await waitForFetches(queryClient, HIGHLIGHTS_KEY);
-    await queryClient.invalidateQueries({ queryKey: HIGHLIGHTS_KEY });
+    await waitForFetches(queryClient, queryKeys.highlights.all);
+    await queryClient.invalidateQueries({ queryKey: queryKeys.highlights.all });
     // The article may be closed now and opened next without a connection.
     await queryClient.refetchQueries({
-        queryKey: HIGHLIGHTS_KEY,
+        queryKey: queryKeys.highlights.all,
         type: 'inactive',
         predicate: ({ queryKey }) => queryKey.includes(itemId),
     });

@@ -1,5 +1,5 @@
 import { getApi, unwrapResponse } from '@/api/client';
-import { ApiError } from '@/api/errors';
+import { hasErrorCode } from '@/api/errors';
 import type { Item } from '@/api/generated/schema';
 import { getTargetKey, type Operation } from '@/features/offline/operations';
 
@@ -9,8 +9,7 @@ export async function sendOperation(operation: Operation): Promise<Item[]> {
         return await callEndpoint(operation);
     } catch (error) {
         // A new link has no target that could be missing, so its 404 is a server fault.
-        const isNotFound = error instanceof ApiError && error.code === 'not_found';
-        if (isNotFound && operation.type !== 'saveLink') return [];
+        if (hasErrorCode(error, 'not_found') && operation.type !== 'saveLink') return [];
         throw error;
     }
 }

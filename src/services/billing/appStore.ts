@@ -21,8 +21,9 @@ async function createPlan(
 ): Promise<Plan> {
     const productId = PRODUCT_IDS[billingPeriod];
     const product = products.find(({ id }) => id === productId);
-    if (product?.platform !== 'ios' || product.type !== 'subs' || !product.price)
+    if (product?.platform !== 'ios' || product.type !== 'subs' || !product.price) {
         throw new Error(`The App Store has no subscription with productId=${productId}`);
+    }
 
     const { price, displayPrice, subscriptionGroupIdIOS: groupId, subscriptionOffers } = product;
     const introductoryOffer = subscriptionOffers?.find(({ type }) => type === 'introductory');

@@ -29,10 +29,11 @@ function selectOffers(offers: SubscriptionOffer[], billingPeriod: BillingPeriod)
     const baseOffer = planOffers.find(
         (offer) => offer.pricingPhasesAndroid?.pricingPhaseList.length === 1,
     );
-    if (!baseOffer)
+    if (!baseOffer) {
         throw new Error(
             `Google Play has no basePlanId=${billingPeriod} in productId=${PRODUCT_ID}`,
         );
+    }
     return { baseOffer, trialOffer: planOffers.find(getTrialDuration) };
 }
 

@@ -17,8 +17,9 @@ async function signInWithApple(nonce: string): Promise<AppleCredential | null> {
             requestedScopes: [AppleAuthenticationScope.EMAIL],
             nonce,
         });
-        if (!identityToken || !authorizationCode)
+        if (!identityToken || !authorizationCode) {
             throw new Error('The Apple credential lacks identityToken or authorizationCode');
+        }
         return { identityToken, authorizationCode };
     } catch (error) {
         if (v.is(appleCancellationSchema, error)) return null;
@@ -38,8 +39,9 @@ async function signInWithGoogle(): Promise<GoogleCredential | null> {
     // The app has its own session. Keeping Google's would skip the account chooser next time.
     await GoogleSignin.signOut();
     const { idToken } = response.data;
-    if (!idToken)
+    if (!idToken) {
         throw new Error('Google returned no idToken; check EXPO_PUBLIC_GOOGLE_WEB_CLIENT_ID');
+    }
     return { identityToken: idToken };
 }
 

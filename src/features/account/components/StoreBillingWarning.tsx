@@ -21,8 +21,9 @@ export function StoreBillingWarning({ subscription }: StoreBillingWarningProps):
     const { store, willRenew, isSuspended } = subscription;
     const canChargeAgain = willRenew || isSuspended;
 
-    if (!store || !canChargeAgain)
+    if (!store || !canChargeAgain) {
         return <Notice icon={Info} message={t('deleteAccount.noBillingMessage')} />;
+    }
 
     return (
         <Card gap="m" backgroundColor="accentContainer" borderColor="transparent">

@@ -7,9 +7,10 @@ import {
 
 import { getApi, unwrapResponse } from '@/api/client';
 import type { Account } from '@/api/generated/schema';
+import { queryKeys } from '@/api/queryKeys';
 
 export const accountQueryOptions = queryOptions({
-    queryKey: ['account'],
+    queryKey: queryKeys.account,
     queryFn: ({ signal }) => unwrapResponse(getApi().GET('/account', { signal })),
 });
 

@@ -36,7 +36,7 @@ export function ResendButton({
     }, []);
 
     const seconds = Math.round(remainingMs / SECOND_MS);
-    if (!hasCountdown || seconds === 0)
+    if (!hasCountdown || seconds === 0) {
         return (
             <Button
                 label={t('codeEntry.resend')}
@@ -46,6 +46,7 @@ export function ResendButton({
                 onPress={onPress}
             />
         );
+    }
 
     return (
         <Box minHeight={sizes.touchTarget} justifyContent="center">

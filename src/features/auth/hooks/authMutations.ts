@@ -46,8 +46,9 @@ export function useSignInWithProviderMutation(): UseMutationResult<
                 ? signInWithApple(providerSignIn)
                 : signInWithGoogle(providerSignIn),
         onSuccess: (result) => {
-            if (result?.status === 'signed_in')
+            if (result?.status === 'signed_in') {
                 startSession({ token: result.token, userId: result.userId });
+            }
         },
         meta: { isErrorHandled: true },
     });

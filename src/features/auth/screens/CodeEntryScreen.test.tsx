@@ -25,8 +25,9 @@ async function renderCodeEntry(): Promise<FakeApi> {
 
 /** `userEvent.type` would blur the field after a successful sign-in has unmounted it. */
 function typeCode(code: string): void {
-    for (let length = 1; length <= code.length; length++)
+    for (let length = 1; length <= code.length; length++) {
         fireEvent.changeText(screen.getByLabelText('Six-digit code'), code.slice(0, length));
+    }
 }
 
 it('submits once, after the sixth digit', async () => {

@@ -3,7 +3,7 @@ import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ApiError, isTransientError } from '@/api/errors';
+import { hasErrorCode, isTransientError } from '@/api/errors';
 import { getErrorMessage } from '@/api/getErrorMessage';
 import { Box } from '@/components/Box';
 import { Button } from '@/components/Button';
@@ -20,8 +20,7 @@ import { CODE_LENGTH, findCode } from '@/features/auth/signInCode';
 import type { RootScreenProps } from '@/navigation/routes';
 
 function requiresNewCode(error: Error | null): boolean {
-    if (!(error instanceof ApiError)) return false;
-    return error.code === 'expired_code' || error.code === 'too_many_code_attempts';
+    return hasErrorCode(error, 'expired_code') || hasErrorCode(error, 'too_many_code_attempts');
 }
 
 export function CodeEntryScreen({ route }: RootScreenProps<'CodeEntry'>): ReactElement {

@@ -2,7 +2,7 @@ import Mail from 'lucide-react-native/icons/mail';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ApiError } from '@/api/errors';
+import { hasErrorCode } from '@/api/errors';
 import { getErrorMessage } from '@/api/getErrorMessage';
 import { Button } from '@/components/Button';
 import { ScrollBody } from '@/components/screen/ScrollBody';
@@ -36,7 +36,7 @@ export function EmailSignInScreen({
 
     function describeError(error: Error): string {
         // The address is the request's only field.
-        const isEmailInvalid = error instanceof ApiError && error.code === 'invalid_request';
+        const isEmailInvalid = hasErrorCode(error, 'invalid_request');
         return isEmailInvalid ? t('emailSignIn.invalidEmail') : getErrorMessage(error);
     }
 

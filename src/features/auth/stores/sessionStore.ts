@@ -37,8 +37,9 @@ export function endSession(): void {
 /** Calls `listener` when an account stops being signed in. Returns a function that unsubscribes. */
 export function onSessionEnd(listener: (endedSession: Session) => void): () => void {
     return useSessionStore.subscribe(({ session }, { session: previousSession }) => {
-        if (previousSession && previousSession.userId !== session?.userId)
+        if (previousSession && previousSession.userId !== session?.userId) {
             listener(previousSession);
+        }
     });
 }
 

@@ -1,9 +1,9 @@
-import { openURL } from 'expo-linking';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Box } from '@/components/Box';
 import { InlineAction } from '@/components/InlineAction';
+import { openUrl } from '@/navigation/openUrl';
 import { useServices } from '@/services/ServicesProvider';
 
 const DOCUMENTS = ['terms', 'privacy'] as const;
@@ -27,7 +27,7 @@ export function LegalLinks({ children }: PropsWithChildren): ReactElement {
                     key={document}
                     label={t(`legal.${document}`)}
                     color="onSurfaceVariant"
-                    onPress={() => openURL(legalUrls[document])}
+                    onPress={() => openUrl(legalUrls[document])}
                 />
             ))}
         </Box>

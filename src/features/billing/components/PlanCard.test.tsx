@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { openURL } from 'expo-linking';
+import { Linking } from 'react-native';
 
 import type { Subscription } from '@/api/generated/schema';
 import { PlanCard } from '@/features/billing/components/PlanCard';
@@ -12,8 +12,6 @@ import { createBillingApi } from '@test/fixtures/billingApi';
 import { renderApp } from '@test/renderApp';
 import { renderScreen } from '@test/renderScreen';
 import { pressButton } from '@test/userActions';
-
-jest.mock('expo-linking', () => ({ openURL: jest.fn() }));
 
 const ANNUAL_SUBSCRIPTION = createSubscription({ plan: 'annual', billingPeriod: 'annual' });
 
@@ -96,7 +94,9 @@ it('opens the store that bills the subscription', async () => {
 
     await pressButton('Update payment method');
 
-    expect(openURL).toHaveBeenCalledWith('https://play.google.com/store/account/subscriptions');
+    expect(Linking.openURL).toHaveBeenCalledWith(
+        'https://play.google.com/store/account/subscriptions',
+    );
 });
 
 describe('switch to annual', () => {

@@ -47,12 +47,15 @@ export function PlanCard({ subscription }: PlanCardProps): ReactElement {
         if (!store || status === 'upcoming') return null;
 
         const openStore = (): void => openStoreSubscriptions(store);
-        if (status === 'grace')
+        if (status === 'grace') {
             return { label: t('planCard.actions.updatePayment'), onPress: openStore };
-        if (status === 'ending' || status === 'suspended')
+        }
+        if (status === 'ending' || status === 'suspended') {
             return { label: t('planCard.actions.resume'), onPress: openStore };
-        if (billingPeriod === 'monthly')
+        }
+        if (billingPeriod === 'monthly') {
             return { label: t('planCard.actions.switchToAnnual'), onPress: switchSheet.open };
+        }
         return null;
     }
 

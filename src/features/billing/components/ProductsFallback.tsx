@@ -14,8 +14,9 @@ interface ProductsFallbackProps {
 export function ProductsFallback({ query }: ProductsFallbackProps): ReactElement {
     const { t } = useTranslation(['billing', 'common']);
 
-    if (!query.error)
+    if (!query.error) {
         return <QueryFallback query={query} skeleton={<RowGroupSkeleton rowCount={2} />} />;
+    }
 
     return (
         <Notice

@@ -28,9 +28,11 @@ export function SubscriptionRows({ store }: SubscriptionRowsProps): ReactElement
             { type: 'restore' },
             {
                 onSuccess: (outcome) => {
-                    if (outcome === 'entitled')
+                    if (outcome === 'entitled') {
                         showToast({ message: t('restored'), tone: 'success' });
-                    else showToast({ message: t(`outcomes.${outcome}`) });
+                    } else {
+                        showToast({ message: t(`outcomes.${outcome}`) });
+                    }
                 },
                 onError: (error) => showToast({ message: getErrorMessage(error), tone: 'error' }),
             },

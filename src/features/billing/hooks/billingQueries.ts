@@ -6,6 +6,7 @@ import {
     type UseQueryResult,
 } from '@tanstack/react-query';
 
+import { queryKeys } from '@/api/queryKeys';
 import { completePurchase, type PurchaseOutcome } from '@/features/billing/completePurchase';
 import type { Billing, Plan, Products, PurchaseResult } from '@/services/billing/billing';
 import { useServices } from '@/services/ServicesProvider';
@@ -19,7 +20,7 @@ export function useProductsQuery(): UseQueryResult<Products> {
     const { billing } = useServices();
 
     return useQuery({
-        queryKey: ['products'],
+        queryKey: queryKeys.products,
         queryFn: () => billing.getProducts(),
         networkMode: 'always',
         // Prices and trial eligibility belong to the store account, which can change at any time.

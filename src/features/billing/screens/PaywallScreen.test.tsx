@@ -1,5 +1,5 @@
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
-import { openURL } from 'expo-linking';
+import { Linking } from 'react-native';
 
 import type { Billing, PurchaseResult } from '@/services/billing/billing';
 import { createErrorResponse, type FakeApi } from '@test/fakeApi';
@@ -13,8 +13,6 @@ import {
     createFakeBilling,
     setNextPurchaseOutcome,
 } from '../../../../dev/billing.fake';
-
-jest.mock('expo-linking', () => ({ openURL: jest.fn() }));
 
 const TRIAL_LABEL = 'Start 14-day free trial';
 
@@ -77,7 +75,7 @@ describe('offer', () => {
 
         await pressButton(label);
 
-        expect(openURL).toHaveBeenLastCalledWith(expectedUrl);
+        expect(Linking.openURL).toHaveBeenLastCalledWith(expectedUrl);
     });
 });
 

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ApiError } from '@/api/errors';
+import { hasErrorCode } from '@/api/errors';
 import type { CreatedAssistantToken } from '@/api/generated/schema';
 import { getErrorMessage } from '@/api/getErrorMessage';
 import { Button } from '@/components/Button';
@@ -36,7 +36,7 @@ export function CreateTokenForm({ onCreated, onClose }: CreateTokenFormProps): R
             onClose();
         } catch (error) {
             // After this code, Paywall has opened behind the sheet.
-            if (error instanceof ApiError && error.code === 'subscription_required') onClose();
+            if (hasErrorCode(error, 'subscription_required')) onClose();
             else setErrorMessage(getErrorMessage(error));
         }
     }

@@ -22,7 +22,7 @@ export function TokenRows({ tokens, onRevoke }: TokenRowsProps): ReactElement {
     const { t } = useTranslation('connections');
     const { data: account } = useAccountQuery();
 
-    if (tokens.length === 0)
+    if (tokens.length === 0) {
         return (
             <MessageCard
                 icon={Sparkles}
@@ -30,6 +30,7 @@ export function TokenRows({ tokens, onRevoke }: TokenRowsProps): ReactElement {
                 message={t('connections.introMessage')}
             />
         );
+    }
 
     return (
         <>

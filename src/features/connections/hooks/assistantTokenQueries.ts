@@ -9,9 +9,10 @@ import {
 
 import { getApi, unwrapResponse } from '@/api/client';
 import type { AssistantTokenList, CreatedAssistantToken } from '@/api/generated/schema';
+import { queryKeys } from '@/api/queryKeys';
 
 const tokensQueryOptions = queryOptions({
-    queryKey: ['assistantTokens'],
+    queryKey: queryKeys.assistantTokens,
     queryFn: ({ signal }) => unwrapResponse(getApi().GET('/assistant-tokens', { signal })),
 });
 

@@ -1,12 +1,10 @@
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Linking } from 'react-native';
 
 import { Icon } from '@/components/Icon';
 import { Row } from '@/components/Row';
 import { RowGroup } from '@/components/RowGroup';
-import { showToast } from '@/components/toast/showToast';
+import { openUrl } from '@/navigation/openUrl';
 
 interface InstructionListProps {
     label: string;
@@ -17,16 +15,8 @@ interface InstructionListProps {
 
 /** Numbered steps that the user follows outside the app. */
 export function InstructionList({ label, steps, url }: InstructionListProps): ReactElement {
-    const { t } = useTranslation('devices');
-
-    function openWebPage(pageUrl: string): void {
-        Linking.openURL(pageUrl).catch(() =>
-            showToast({ message: t('devices.openPageFailed', { url: pageUrl }), tone: 'error' }),
-        );
-    }
-
     const linkProps = url && {
-        onPress: () => openWebPage(url),
+        onPress: () => openUrl(url),
         trailing: <Icon icon={ExternalLink} size={18} />,
     };
 

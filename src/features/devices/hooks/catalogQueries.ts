@@ -8,12 +8,11 @@ import {
 
 import { getApi, unwrapResponse } from '@/api/client';
 import type { Catalog, CatalogLogin } from '@/api/generated/schema';
-
-const CATALOG_QUERY_KEY = ['catalog'];
+import { queryKeys } from '@/api/queryKeys';
 
 export function useCatalogQuery(): UseQueryResult<Catalog> {
     return useQuery({
-        queryKey: CATALOG_QUERY_KEY,
+        queryKey: queryKeys.catalog,
         queryFn: ({ signal }) => unwrapResponse(getApi().GET('/catalog', { signal })),
     });
 }
@@ -25,7 +24,7 @@ export function useCreateCatalogPasswordMutation(): UseMutationResult<CatalogLog
     return useMutation({
         mutationFn: () => unwrapResponse(getApi().POST('/catalog/credential')),
         gcTime: 0,
-        onSuccess: () => void queryClient.invalidateQueries({ queryKey: CATALOG_QUERY_KEY }),
+        onSuccess: () => void queryClient.invalidateQueries({ queryKey: queryKeys.catalog }),
     });
 }
 
@@ -34,6 +33,6 @@ export function useRevokeCatalogPasswordMutation(): UseMutationResult<unknown, E
 
     return useMutation({
         mutationFn: () => unwrapResponse(getApi().DELETE('/catalog/credential')),
-        onSuccess: () => queryClient.invalidateQueries({ queryKey: CATALOG_QUERY_KEY }),
+        onSuccess: () => queryClient.invalidateQueries({ queryKey: queryKeys.catalog }),
     });
 }

@@ -1,5 +1,4 @@
 import {
-    queryOptions,
     useMutation,
     useQuery,
     useQueryClient,
@@ -10,21 +9,19 @@ import {
 
 import { getApi, unwrapResponse } from '@/api/client';
 import type { Device, DeviceList, operations } from '@/api/generated/schema';
-import { issueKeys } from '@/features/issues/issueKeys';
+import { queryKeys } from '@/api/queryKeys';
 
 type LinkDeviceBody = operations['linkDevice']['requestBody']['content']['application/json'];
 
-const devicesQueryOptions = queryOptions({
-    queryKey: ['devices'],
-    queryFn: ({ signal }) => unwrapResponse(getApi().GET('/devices', { signal })),
-});
-
 export function useDevicesQuery(): UseQueryResult<DeviceList> {
-    return useQuery(devicesQueryOptions);
+    return useQuery({
+        queryKey: queryKeys.devices,
+        queryFn: ({ signal }) => unwrapResponse(getApi().GET('/devices', { signal })),
+    });
 }
 
 export function invalidateDevices(queryClient: QueryClient): Promise<void> {
-    return queryClient.invalidateQueries({ queryKey: devicesQueryOptions.queryKey });
+    return queryClient.invalidateQueries({ queryKey: queryKeys.devices });
 }
 
 /** Links a device, which replaces the previous one of its kind. The caller shows the error. */
@@ -36,7 +33,7 @@ export function useLinkDeviceMutation(): UseMutationResult<Device, Error, LinkDe
         meta: { isErrorHandled: true },
         onSuccess: () => {
             // The server retries the pending deliveries to this kind of device at once.
-            void queryClient.invalidateQueries({ queryKey: issueKeys.history });
+            void queryClient.invalidateQueries({ queryKey: queryKeys.issues.history });
             return invalidateDevices(queryClient);
         },
     });

@@ -48,7 +48,7 @@ export function LinkCatalogScreen(): ReactElement {
     }
 
     function renderCatalog({ url }: Catalog): ReactElement {
-        if (!username)
+        if (!username) {
             return (
                 <EmptyState
                     icon={LibraryBig}
@@ -56,6 +56,7 @@ export function LinkCatalogScreen(): ReactElement {
                     message={t('linkCatalog.message')}
                 />
             );
+        }
 
         return (
             <>

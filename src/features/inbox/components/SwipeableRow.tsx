@@ -60,10 +60,12 @@ export function SwipeableRow({
             const nextOffset = Math.min(translationX, maxOffset);
             offset.set(nextOffset);
 
-            if (Math.sign(nextOffset) !== Math.sign(previousOffset))
+            if (Math.sign(nextOffset) !== Math.sign(previousOffset)) {
                 scheduleOnRN(setDirection, nextOffset > 0 ? 'right' : 'left');
-            if (isBeyondThreshold(nextOffset) !== isBeyondThreshold(previousOffset))
+            }
+            if (isBeyondThreshold(nextOffset) !== isBeyondThreshold(previousOffset)) {
                 scheduleOnRN(playHaptic, 'impact');
+            }
         })
         .onEnd((_event, isReleased) => {
             const isTriggered = isReleased && isBeyondThreshold(offset.get());

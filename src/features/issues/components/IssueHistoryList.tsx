@@ -32,8 +32,9 @@ export function IssueHistoryList({ query, onOpenMenu }: IssueHistoryListProps): 
     }
 
     function renderNextPageStatus(): ReactElement {
-        if (!isOnline)
+        if (!isOnline) {
             return <Notice icon={CloudOff} message={t('issueHistory.nextPageOffline')} />;
+        }
         if (!query.isFetchNextPageError) return <IssueCardSkeleton />;
 
         const retryAction = { label: t('common:actions.retry'), onPress: loadNextPage };

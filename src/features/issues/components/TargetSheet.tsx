@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ApiError, HTTP_STATUS } from '@/api/errors';
+import { hasErrorCode } from '@/api/errors';
 import type { DeliveryTarget, IssuePreview } from '@/api/generated/schema';
 import { getErrorMessage } from '@/api/getErrorMessage';
 import { playHaptic } from '@/components/haptics';
@@ -41,8 +41,7 @@ export function TargetSheet({ isOpen, onClose }: SheetProps): ReactElement {
                 openScreen('IssueHistory');
             },
             onError: (error) => {
-                if (!(error instanceof ApiError) || error.status !== HTTP_STATUS.paymentRequired)
-                    return;
+                if (!hasErrorCode(error, 'subscription_required')) return;
                 // The API client has opened Paywall, which the sheet would cover.
                 createMutation.reset();
                 onClose();

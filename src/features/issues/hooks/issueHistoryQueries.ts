@@ -10,14 +10,14 @@ import { useEffect, useRef } from 'react';
 
 import { getApi, unwrapResponse } from '@/api/client';
 import type { Delivery, Issue, IssuePage } from '@/api/generated/schema';
+import { queryKeys } from '@/api/queryKeys';
 import { invalidateDevices } from '@/features/devices/hooks/deviceQueries';
-import { issueKeys } from '@/features/issues/issueKeys';
 import { invalidateItems } from '@/features/items/itemCache';
 import { IDLE_POLL_INTERVAL_MS, PROCESSING_POLL_INTERVAL_MS } from '@/features/items/itemPolling';
 import { invalidateSources } from '@/features/sources/hooks/sourceQueries';
 
 const issueHistoryQueryOptions = infiniteQueryOptions({
-    queryKey: issueKeys.history,
+    queryKey: queryKeys.issues.history,
     queryFn: ({ pageParam: cursor, signal }) =>
         unwrapResponse(getApi().GET('/issues', { params: { query: { cursor } }, signal })),
     initialPageParam: undefined as string | undefined,
@@ -63,7 +63,7 @@ export function useIssueHistoryQuery(): UseInfiniteQueryResult<Issue[]> {
 export function invalidateIssueOutcomes(queryClient: QueryClient): void {
     void invalidateItems(queryClient);
     void invalidateDevices(queryClient);
-    void queryClient.invalidateQueries({ queryKey: issueKeys.preview });
+    void queryClient.invalidateQueries({ queryKey: queryKeys.issues.preview });
     void invalidateSources(queryClient);
 }
 

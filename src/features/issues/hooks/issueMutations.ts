@@ -3,11 +3,11 @@ import { useMutation, useQueryClient, type UseMutationResult } from '@tanstack/r
 import { getApi, unwrapResponse } from '@/api/client';
 import { shareRemoteFile } from '@/api/fileRequests';
 import type { DeliveryTarget, DeviceKind, Issue, ReturnedItems } from '@/api/generated/schema';
+import { queryKeys } from '@/api/queryKeys';
 import {
     invalidateIssueOutcomes,
     prefetchIssueHistory,
 } from '@/features/issues/hooks/issueHistoryQueries';
-import { issueKeys } from '@/features/issues/issueKeys';
 import { waitForQueueSync } from '@/features/issues/queueSync';
 import { useServices } from '@/services/ServicesProvider';
 
@@ -54,7 +54,7 @@ export function useResendIssueMutation(): UseMutationResult<Issue, Error, Resend
                 }),
             ),
         onSettled: async () => {
-            await queryClient.invalidateQueries({ queryKey: issueKeys.history });
+            await queryClient.invalidateQueries({ queryKey: queryKeys.issues.history });
             invalidateIssueOutcomes(queryClient);
         },
     });

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { Item } from '@/api/generated/schema';
+import { queryKeys } from '@/api/queryKeys';
 import { Box } from '@/components/Box';
 import { CoverArt } from '@/components/CoverArt';
 import { getSourceLabel } from '@/features/items/itemText';
@@ -22,7 +23,7 @@ export function ItemThumbnail({ item }: ItemThumbnailProps): ReactElement {
     const { fileCache } = useServices();
     const imageId = item.thumbnailImageId;
     const { data: uri, isError } = useQuery({
-        queryKey: ['images', imageId],
+        queryKey: [...queryKeys.images, imageId],
         queryFn: imageId ? () => loadImageUri(fileCache, imageId) : skipToken,
         networkMode: 'always',
         refetchOnReconnect: true,

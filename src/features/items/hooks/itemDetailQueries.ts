@@ -1,12 +1,12 @@
 import { useQuery, type QueryClient } from '@tanstack/react-query';
 
-import { ApiError } from '@/api/errors';
+import { hasErrorCode } from '@/api/errors';
 import type { Item, ItemDetail } from '@/api/generated/schema';
+import { queryKeys } from '@/api/queryKeys';
 import {
     useOptimisticQuery,
     type OptimisticQuery,
 } from '@/features/items/hooks/useOptimisticQuery';
-import { itemKeys } from '@/features/items/itemCache';
 import { downloadItem, readCachedItem } from '@/features/items/itemFiles';
 import { listPageItems, type ItemListData } from '@/features/items/itemPages';
 import { PROCESSING_POLL_INTERVAL_MS } from '@/features/items/itemPolling';
@@ -17,7 +17,7 @@ import { useServices } from '@/services/ServicesProvider';
 /** A mounted list is polled, so it has a newer reading position than the item's file. */
 function findListedItem(queryClient: QueryClient, itemId: string): Item | undefined {
     return queryClient
-        .getQueriesData<ItemListData>({ queryKey: itemKeys.lists, type: 'active' })
+        .getQueriesData<ItemListData>({ queryKey: queryKeys.items.lists, type: 'active' })
         .flatMap(([, data]) => listPageItems(data?.pages ?? []))
         .find(({ id }) => id === itemId);
 }
@@ -32,12 +32,13 @@ export function useItemQuery(itemId: string): OptimisticQuery<ItemDetail> {
     const { fileCache } = useServices();
 
     const query = useQuery({
-        queryKey: [...itemKeys.details, itemId],
+        queryKey: [...queryKeys.items.details, itemId],
         queryFn: async ({ client, queryKey, signal }) => {
             const cachedItem =
                 !client.getQueryData(queryKey) && (await readCachedItem(fileCache, itemId));
-            if (cachedItem)
+            if (cachedItem) {
                 client.setQueryData(queryKey, { ...cachedItem, ...findListedItem(client, itemId) });
+            }
             return downloadItem(fileCache, itemId, signal);
         },
         refetchInterval: ({ state }) =>
@@ -49,7 +50,7 @@ export function useItemQuery(itemId: string): OptimisticQuery<ItemDetail> {
     });
 
     // A link that redirects to an item the user already has is deleted while it is processing.
-    const isDeleted = query.error instanceof ApiError && query.error.code === 'not_found';
+    const isDeleted = hasErrorCode(query.error, 'not_found');
     const optimisticQuery = useOptimisticQuery(query, applyToItem);
     return isDeleted ? { ...optimisticQuery, data: undefined } : optimisticQuery;
 }

@@ -11,11 +11,12 @@ import { useCallback } from 'react';
 
 import { getApi, unwrapResponse } from '@/api/client';
 import type { Item } from '@/api/generated/schema';
+import { queryKeys } from '@/api/queryKeys';
 import {
     useOptimisticQuery,
     type OptimisticQuery,
 } from '@/features/items/hooks/useOptimisticQuery';
-import { invalidateItems, itemKeys } from '@/features/items/itemCache';
+import { invalidateItems } from '@/features/items/itemCache';
 import type { ItemListParams } from '@/features/items/itemFilters';
 import {
     createLoadedPage,
@@ -36,7 +37,7 @@ export interface ItemListQuery extends OptimisticQuery<Item[]> {
 }
 
 function getListKey(params: ItemListParams): QueryKey {
-    return [...itemKeys.lists, params];
+    return [...queryKeys.items.lists, params];
 }
 
 async function fetchPage(
@@ -52,7 +53,7 @@ async function fetchPage(
 
 /** The first page of unread items, which is the newest 50. */
 export const newestUnreadQueryOptions = queryOptions({
-    queryKey: itemKeys.newestUnread,
+    queryKey: queryKeys.items.newestUnread,
     queryFn: ({ signal }) => fetchPage({ filter: 'unread' }, null, signal),
     refetchInterval: ({ state }) => getPollIntervalMs(state.data?.items),
     meta: { isPersisted: false },
@@ -81,14 +82,14 @@ async function pollList(
         });
     }
 
-    void queryClient.invalidateQueries({ queryKey: itemKeys.counts });
+    void queryClient.invalidateQueries({ queryKey: queryKeys.items.counts });
     return null;
 }
 
 /** A `refetchInterval` on the list itself would request every loaded page. */
 function useListPolling(params: ItemListParams, items: Item[] | undefined): void {
     useQuery({
-        queryKey: [...itemKeys.listPolls, params],
+        queryKey: [...queryKeys.items.listPolls, params],
         queryFn: ({ client, signal }) => pollList(client, params, signal),
         enabled: useIsFocused(),
         refetchInterval: getPollIntervalMs(items),

@@ -2,18 +2,18 @@ import { keepPreviousData, useQuery } from '@tanstack/react-query';
 
 import { getApi, unwrapResponse } from '@/api/client';
 import type { SearchResult } from '@/api/generated/schema';
+import { queryKeys } from '@/api/queryKeys';
 import {
     useOptimisticQuery,
     type OptimisticQuery,
 } from '@/features/items/hooks/useOptimisticQuery';
-import { itemKeys } from '@/features/items/itemCache';
 import { applyOperations } from '@/features/items/pendingChanges';
 
 const GC_TIME_MS = 60_000;
 
 export function useSearchQuery(searchText: string): OptimisticQuery<SearchResult[]> {
     const query = useQuery({
-        queryKey: [...itemKeys.searches, searchText],
+        queryKey: [...queryKeys.items.searches, searchText],
         queryFn: async ({ signal }): Promise<SearchResult[]> => {
             const params = { query: { q: searchText } };
             return (await unwrapResponse(getApi().GET('/search', { params, signal }))).items;

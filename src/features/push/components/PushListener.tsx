@@ -1,8 +1,8 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
+import { queryKeys } from '@/api/queryKeys';
 import { invalidateIssueOutcomes } from '@/features/issues/hooks/issueHistoryQueries';
-import { issueKeys } from '@/features/issues/issueKeys';
 import { usePushRegistration } from '@/features/push/hooks/pushQueries';
 import { invalidateSchedule } from '@/features/schedule/hooks/scheduleQueries';
 import { navigationRef } from '@/navigation/navigationRef';
@@ -20,11 +20,12 @@ export function PushListener(): null {
     useEffect(
         () =>
             push.onMessage(({ kind, isPressed }) => {
-                void queryClient.invalidateQueries({ queryKey: issueKeys.history });
+                void queryClient.invalidateQueries({ queryKey: queryKeys.issues.history });
                 void invalidateSchedule(queryClient);
                 invalidateIssueOutcomes(queryClient);
-                if (isPressed)
+                if (isPressed) {
                     navigationRef.navigate(ROUTE_NAME_BY_KIND[kind], undefined, { pop: true });
+                }
             }),
         [push, queryClient],
     );

@@ -8,17 +8,17 @@ import {
 
 import { getApi, unwrapResponse } from '@/api/client';
 import type { PushToken } from '@/api/generated/schema';
+import { queryKeys } from '@/api/queryKeys';
 import type { PushPermission } from '@/services/push/push';
 import { useServices } from '@/services/ServicesProvider';
 
-const PERMISSION_QUERY_KEY = ['push', 'permission'];
 const REGISTRATION_STALE_TIME_MS = 24 * 60 * 60_000;
 
 export function usePushPermissionQuery(): UseQueryResult<PushPermission> {
     const { push } = useServices();
 
     return useQuery({
-        queryKey: PERMISSION_QUERY_KEY,
+        queryKey: queryKeys.push.permission,
         queryFn: () => push.getPermission(),
         // The user can change it in the system settings whenever the app is in the background.
         staleTime: 0,
@@ -36,7 +36,7 @@ export function usePushRegistration(): void {
     const { data: permission } = usePushPermissionQuery();
 
     useQuery({
-        queryKey: ['push', 'registration'],
+        queryKey: queryKeys.push.registration,
         queryFn: async ({ signal }) => {
             const token = await push.register();
             if (token) await unwrapResponse(getApi().PUT('/push-token', { body: token, signal }));
@@ -55,6 +55,7 @@ export function useEnablePushMutation(): UseMutationResult<PushToken | null, Err
 
     return useMutation({
         mutationFn: () => push.register(),
-        onSettled: () => void queryClient.invalidateQueries({ queryKey: PERMISSION_QUERY_KEY }),
+        onSettled: () =>
+            void queryClient.invalidateQueries({ queryKey: queryKeys.push.permission }),
     });
 }

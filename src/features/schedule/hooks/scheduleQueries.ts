@@ -10,11 +10,12 @@ import {
 
 import { getApi, unwrapResponse } from '@/api/client';
 import type { Schedule, ScheduleSettings } from '@/api/generated/schema';
+import { queryKeys } from '@/api/queryKeys';
 
 const POLL_INTERVAL_MS = 30_000;
 
 const scheduleQueryOptions = queryOptions({
-    queryKey: ['schedule'],
+    queryKey: queryKeys.schedule,
     queryFn: ({ signal }) => unwrapResponse(getApi().GET('/schedule', { signal })),
     // A run changes `nextRunAt` and `lastRun`.
     refetchInterval: ({ state }) => (state.data?.enabled ? POLL_INTERVAL_MS : false),
@@ -25,7 +26,7 @@ export function useScheduleQuery(): UseQueryResult<Schedule> {
 }
 
 export function invalidateSchedule(queryClient: QueryClient): Promise<void> {
-    return queryClient.invalidateQueries({ queryKey: scheduleQueryOptions.queryKey });
+    return queryClient.invalidateQueries({ queryKey: queryKeys.schedule });
 }
 
 export function useSaveScheduleMutation(): UseMutationResult<Schedule, Error, ScheduleSettings> {

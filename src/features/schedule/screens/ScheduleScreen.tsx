@@ -48,10 +48,13 @@ export function ScheduleScreen(): ReactElement {
     function submitDraft(draft: ScheduleDraft): void {
         const saveDraft = (): void => saveMutation.mutate(draft, { onSuccess: confirmSave });
 
-        if (isWeekdayMissing(draft))
+        if (isWeekdayMissing(draft)) {
             showToast({ message: t('when.weekdayRequired'), tone: 'error' });
-        else if (draft.enabled) requireSubscription(saveDraft);
-        else saveDraft();
+        } else if (draft.enabled) {
+            requireSubscription(saveDraft);
+        } else {
+            saveDraft();
+        }
     }
 
     function renderForm(savedSchedule: Schedule): ReactElement {

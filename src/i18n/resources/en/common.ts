@@ -16,6 +16,7 @@ export const common = {
     tabs: { inbox: 'Inbox', sources: 'Sources', issue: 'Issue', account: 'Account' },
     appearance: { system: 'System', paper: 'Paper', dark: 'Dark' },
     clipboard: { copyValue: 'Copy {{label}}', copied: 'Copied' },
+    openUrlFailed: 'No app on this phone can open {{url}}',
     loading: {
         label: 'Loading',
         slow: 'This is taking longer than usual.',

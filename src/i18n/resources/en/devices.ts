@@ -4,7 +4,6 @@ export const devices = {
         emptyTitle: 'Where do you read?',
         emptyMessage: 'Link your e-reader once, and every issue finds its way there.',
         link: 'Link an e-reader',
-        openPageFailed: 'Couldn’t open your browser. Go to {{url}}',
     },
     kinds: {
         mailin: {

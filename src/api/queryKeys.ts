@@ -1,0 +1,36 @@
+/** Every query key or key prefix. Invalidating a prefix invalidates each query under it. */
+export const queryKeys = {
+    account: ['account'],
+    assistantTokens: ['assistantTokens'],
+    cachedItems: ['cachedItems'],
+    catalog: ['catalog'],
+    devices: ['devices'],
+    folders: ['folders'],
+    fontFaces: ['fontFaces'],
+    highlights: {
+        all: ['highlights'],
+        articles: ['highlights', 'articles'],
+        byItem: ['highlights', 'item'],
+    },
+    images: ['images'],
+    imports: { list: ['imports', 'list'], details: ['imports', 'detail'] },
+    issues: {
+        preview: ['issues', 'preview'],
+        history: ['issues', 'history'],
+        contents: ['issues', 'content'],
+    },
+    items: {
+        all: ['items'],
+        lists: ['items', 'list'],
+        listPolls: ['items', 'listPoll'],
+        details: ['items', 'detail'],
+        searches: ['items', 'search'],
+        queue: ['items', 'queue'],
+        counts: ['items', 'counts'],
+        newestUnread: ['items', 'newestUnread'],
+    },
+    products: ['products'],
+    push: { permission: ['push', 'permission'], registration: ['push', 'registration'] },
+    schedule: ['schedule'],
+    sources: ['sources'],
+} as const;

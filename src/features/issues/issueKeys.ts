@@ -1,4 +1,0 @@
-export const issueKeys = {
-    preview: ['issues', 'preview'],
-    history: ['issues', 'history'],
-} as const;
