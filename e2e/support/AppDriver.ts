@@ -6,7 +6,7 @@ import {
     type Page,
 } from '@playwright/test';
 
-import { APP_URL } from './addresses';
+import { API_URL, APP_URL } from './addresses';
 import type { TestAccount } from './TestAccount';
 
 /** The key under which dev/secureStorage.fake.ts keeps the session. */
@@ -41,19 +41,14 @@ export class AppDriver {
         await expect(this.getButton('Dev menu')).toBeVisible();
     }
 
+    /** Unlike `context.setOffline`, this lets the app restart, as an installed app can. */
     async enableAirplaneMode(): Promise<void> {
-        const context = this.page.context();
-        // An installed app loads its own code and fonts without a network.
-        await context.route(`${APP_URL}/**`, async (route) =>
-            route.fulfill({ response: await route.fetch() }),
-        );
-        await context.setOffline(true);
-        // Chromium sends neither `offline` nor `online` on a host that has only loopback.
+        await this.page.route(`${API_URL}/**`, (route) => route.abort('internetdisconnected'));
         await this.page.evaluate(() => window.dispatchEvent(new Event('offline')));
     }
 
     async disableAirplaneMode(): Promise<void> {
-        await this.page.context().setOffline(false);
+        await this.page.unroute(`${API_URL}/**`);
         await this.page.evaluate(() => window.dispatchEvent(new Event('online')));
     }
 
