@@ -18,7 +18,7 @@ test('takes a new reader from sign-up to an issue on their Kindle', async ({ app
         await app.tapButton('Continue with e-mail');
         await app.getField('E-mail address').fill(email);
         await app.tapButton('Send code');
-        await expect(app.getText('Check your inbox')).toBeVisible();
+        await expect(app.getText('Check your e-mail')).toBeVisible();
         await app.getField('Six-digit code').fill(await readSignInCode(email));
         await expect(app.getText('Three steps to your first issue')).toBeVisible();
     });

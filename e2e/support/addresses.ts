@@ -1,4 +1,4 @@
-const { E2E_PORT } = process.env;
+const E2E_PORT = process.env.E2E_PORT;
 
 /** E2E_PORT selects another database and other ports: that one, the next two and the 25th after. */
 export const API_PORT = Number(E2E_PORT ?? 4900);

@@ -31,7 +31,7 @@ defineScenes('auth', [
         steps: [openEmailForm, fillField('E-mail address', 'maren@'), submitEmail],
         text: /doesn’t look like/,
     },
-    { name: 'code', account: null, steps: requestCode, text: 'Check your inbox' },
+    { name: 'code', account: null, steps: requestCode, text: 'Check your e-mail' },
     {
         name: 'code-wrong',
         account: null,
