@@ -42,8 +42,9 @@ export function ArticleReader({ item, html, highlightId }: ArticleReaderProps): 
     useLocationSaving(bridge, ({ position, progress, hasMoved }) => {
         // An article that fits on the screen is finished without any scrolling.
         const isNewlyFinished = progress === 1 && item.readProgress < 1 && !highlightId;
-        if (hasMoved || isNewlyFinished)
+        if (hasMoved || isNewlyFinished) {
             saveReadProgress(item, { readPosition: position, readProgress: progress });
+        }
     });
     usePageEvent(bridge, 'actionPressed', ({ action }) => {
         if (action === 'openOriginal') return void openOriginal(services, item);

@@ -4,16 +4,15 @@ import ExternalLink from 'lucide-react-native/icons/external-link';
 import Mail from 'lucide-react-native/icons/mail';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Linking } from 'react-native';
 
 import { copyText } from '@/components/copyText';
 import { ActionSheet } from '@/components/sheets/ActionSheet';
 import { useSheet } from '@/components/sheets/useSheet';
-import { showToast } from '@/components/toast/showToast';
 import { saveLink } from '@/features/items/saveLink';
 import { usePageEvent } from '@/features/reader/bridge/bridgeHooks';
 import type { PageBridge } from '@/features/reader/bridge/pageBridge';
 import type { PageEventOf } from '@/features/reader/bridge/pageEvents';
+import { openUrl } from '@/navigation/openUrl';
 
 interface LinkSheetProps {
     bridge: PageBridge;
@@ -29,9 +28,7 @@ export function LinkSheet({ bridge }: LinkSheetProps): ReactElement | null {
     const { url, text } = sheet.value;
 
     function openLink(): void {
-        Linking.openURL(url).catch(() =>
-            showToast({ message: t('link.openFailed'), tone: 'error' }),
-        );
+        void openUrl(url);
     }
 
     const actions = url.startsWith('mailto:')

@@ -69,7 +69,7 @@ describe('controls', () => {
 
         await page.sendEvent({ type: 'controlsRequested', isVisible: false });
 
-        expect(screen.queryByRole('button', { name: 'Listen' })).toBeNull();
+        expect(screen.queryByRole('button', { name: 'Listen' })).not.toBeOnTheScreen();
     });
 
     it('shows hidden controls on a background press', async () => {

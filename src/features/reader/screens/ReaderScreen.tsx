@@ -2,7 +2,7 @@ import FileX from 'lucide-react-native/icons/file-x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ApiError } from '@/api/errors';
+import { hasErrorCode } from '@/api/errors';
 import { EmptyState } from '@/components/states/EmptyState';
 import { QueryFallback } from '@/components/states/QueryFallback';
 import { useItemQuery } from '@/features/items/hooks/itemDetailQueries';
@@ -28,7 +28,7 @@ export function ReaderScreen({ route, navigation }: RootScreenProps<'Reader'>): 
 
     return (
         <ReaderFallback>
-            {error instanceof ApiError && error.code === 'not_found' ? (
+            {hasErrorCode(error, 'not_found') ? (
                 <EmptyState
                     icon={FileX}
                     tone="neutral"

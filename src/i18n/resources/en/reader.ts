@@ -41,7 +41,6 @@ export const reader = {
         open: 'Open in browser',
         writeEmail: 'Write an e-mail',
         copy: 'Copy link',
-        openFailed: 'No app on this phone can open that link.',
     },
     issue: {
         title: 'Issue {{issueNumber}}',
