@@ -22,10 +22,8 @@ export function normalizeContent(content: IssueContent): IssueContent {
 export function truncateText(text: string, maxLength: number): string {
     const codePoints = [...text];
     if (codePoints.length <= maxLength) return text;
-    return `${codePoints
-        .slice(0, maxLength - 1)
-        .join('')
-        .trimEnd()}…`;
+    const prefix = codePoints.slice(0, maxLength - 1).join('');
+    return `${prefix.trimEnd()}…`;
 }
 
 function normalizeLine(text: string, maxLength: number): string {

@@ -9,7 +9,7 @@ import { normalizeCode } from '../html/normalizeCode.js';
 import { tidyTree } from '../tidyTree.js';
 import { prepareArchive } from './docxArchive.js';
 
-/** The built-in styles of Word, LibreOffice and Pandoc. Level 1 is the title, so headings move down. */
+/** The styles of Word, LibreOffice and Pandoc. Level 1 is the title, so headings move down. */
 const STYLE_NAMES_BY_HTML_PATH = {
     'h1:fresh': ['Title'],
     'h2:fresh': ['Heading 1'],

@@ -24,12 +24,8 @@ function parseBlocks(text: string): Block[] {
     const lines = text.split('\n').map((line) => (isBlank(line) ? '' : line.trimEnd()));
     const wrapColumns = measureWrapColumns(lines);
     const blocks: Block[] = [];
-    for (const passage of lines
-        .join('\n')
-        .trim()
-        .split(/\n{2,}/)) {
-        appendPassage(blocks, passage, wrapColumns);
-    }
+    const trimmedText = lines.join('\n').trim();
+    for (const passage of trimmedText.split(/\n{2,}/)) appendPassage(blocks, passage, wrapColumns);
     return blocks;
 }
 

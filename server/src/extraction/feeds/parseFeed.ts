@@ -1,8 +1,10 @@
 import { isUtf8 } from 'node:buffer';
 import { decodeBuffer } from 'encoding-sniffer';
 import * as feedsmith from 'feedsmith';
+import { countOccurrences } from '../countOccurrences.js';
 import { normalizeLabel } from '../createArticle.js';
 import type { FetchedPage } from '../extractionTasks.js';
+import { parseCharset } from '../parseCharset.js';
 import { createEntry, resolveBaseUrl, resolveLink } from './createEntry.js';
 import { convertToPlainText } from './feedText.js';
 import { listFeedLinks } from './listFeedLinks.js';
@@ -13,9 +15,8 @@ const ROOT_TAG_PATTERN = /<(\w+)/;
 
 /** The document's own declaration outranks the header, which is often a web server's default. */
 function decodeFeed({ bytes, contentType }: FetchedPage): string {
-    const headerCharset = /charset=["']?([\w:.-]+)/i.exec(contentType ?? '')?.[1];
     return decodeBuffer(Buffer.from(bytes), {
-        defaultEncoding: isUtf8(bytes) ? 'utf-8' : headerCharset,
+        defaultEncoding: isUtf8(bytes) ? 'utf-8' : parseCharset(contentType),
     });
 }
 
@@ -33,8 +34,7 @@ function parseAnyFormat(text: string): feedsmith.AnyFeed | null {
 /** A page that several entries link to, such as a changelog, is the full text of none of them. */
 function keepBodiesOfSharedPages(entries: FeedEntry[]): FeedEntry[] {
     const pageUrls = entries.map(({ url }) => url?.split('#')[0]);
-    const entryCounts = new Map<string | undefined, number>();
-    for (const pageUrl of pageUrls) entryCounts.set(pageUrl, (entryCounts.get(pageUrl) ?? 0) + 1);
+    const entryCounts = countOccurrences(pageUrls);
     return entries.map((entry, index) => ({
         ...entry,
         isSummary: entry.isSummary && entryCounts.get(pageUrls[index]) === 1,

@@ -5,6 +5,7 @@ import { extractDocument } from '../documents/extractDocument.js';
 import { hasPdfSignature, isBinaryText } from '../documents/signatures.js';
 import { ExtractionError } from '../extractionError.js';
 import type { ExtractedArticle, FetchedPage } from '../extractionTasks.js';
+import { parseCharset } from '../parseCharset.js';
 import { extractHtmlPage } from './extractHtmlPage.js';
 
 const PLAIN_TEXT_TYPE_PATTERN = /^text\/(?:plain|markdown)/i;
@@ -29,7 +30,7 @@ async function extractByType(page: FetchedPage): Promise<ExtractedArticle> {
 }
 
 function decodeHtml(bytes: Uint8Array, contentType: string): string {
-    const charset = /charset=["']?([\w:.-]+)/i.exec(contentType)?.[1];
+    const charset = parseCharset(contentType);
     return decodeBuffer(Buffer.from(bytes), {
         transportLayerEncodingLabel: charset,
         defaultEncoding: isUtf8(bytes) ? 'utf-8' : 'windows-1252',

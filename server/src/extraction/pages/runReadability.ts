@@ -1,4 +1,5 @@
 import { Readability } from '@mozilla/readability';
+import { countOccurrences } from '../countOccurrences.js';
 import { countCharacters, createDocument, listTextNodes } from '../html/dom.js';
 
 /** Shorter text identifies a position only if it is unique, because it may also occur in menus. */
@@ -42,8 +43,7 @@ export function runReadability(document: Document): {
 
 function listIdentifiableNodes(body: Element): Text[] {
     const nodes = listTextNodes(body);
-    const countsByText = new Map<string, number>();
-    for (const { data } of nodes) countsByText.set(data, (countsByText.get(data) ?? 0) + 1);
+    const countsByText = countOccurrences(nodes.map(({ data }) => data));
     return nodes.filter(
         ({ data }) => countsByText.get(data) === 1 || data.trim().length >= MIN_MATCH_LENGTH,
     );

@@ -1,3 +1,4 @@
+import { countOccurrences } from '../countOccurrences.js';
 import type { PdfLine } from './buildLines.js';
 import type { PdfPage } from './readPdf.js';
 
@@ -12,10 +13,7 @@ const PAGE_NUMBER_PATTERN =
 
 /** Returns the lines of each page without page numbers, headers and footers. */
 export function removeRunningHeads(pages: PdfPage[]): PdfLine[][] {
-    const countsByKey = new Map<string, number>();
-    for (const key of pages.flatMap(listMarginLines).map(getRepetitionKey)) {
-        countsByKey.set(key, (countsByKey.get(key) ?? 0) + 1);
-    }
+    const countsByKey = countOccurrences(pages.flatMap(listMarginLines).map(getRepetitionKey));
     return pages.map((page) => {
         const candidates = listMarginLines(page).filter(
             (line) =>

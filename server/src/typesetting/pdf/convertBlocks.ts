@@ -76,6 +76,7 @@ function convertBlock(block: Block, context: BlockContext): PdfBlock | PdfBlock[
 function convertParagraph(inlines: Inline[], context: BlockContext): PdfBlock {
     const children = convertInlines(inlines, context);
     const text = getInlineText(inlines);
+    // Like a heading, a bold line must stay with the text below it.
     const isBold = isBoldParagraph({ type: 'paragraph', children: inlines });
     if (isBold && text.length <= MAX_BOLD_HEADING_LENGTH) {
         return { type: 'heading', level: 4, children };

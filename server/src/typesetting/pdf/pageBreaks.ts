@@ -25,7 +25,7 @@ export function canFloat(blocks: Block[], figureIndex: number): boolean {
     return hasClearance(blocks, figureIndex, -1) && hasClearance(blocks, figureIndex, 1);
 }
 
-/** Whether the block at `index` is a short paragraph that announces a list, a quote or code. */
+/** Whether the block at `index` is a short paragraph that announces a block such as a list. */
 export function isLeadIn(blocks: Block[], index: number): boolean {
     const [block, nextBlock] = blocks.slice(index, index + 2);
     if (!block || !nextBlock || !isRunningText(block) || isBoldParagraph(block)) return false;
