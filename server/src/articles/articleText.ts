@@ -3,6 +3,7 @@ import type { ArticleTree, Block, Inline } from './articleTree.js';
 const wordSegmenter = new Intl.Segmenter('en', { granularity: 'word' });
 /** Iterating `Intl.Segmenter` takes quadratic time in Node 20, so it receives short tokens. */
 const TOKEN_PATTERN = /[^\s。，、]{1,256}/gu;
+const WORD_CHARACTER_PATTERN = /[\p{L}\p{N}]/u;
 /** One Latin or Cyrillic word with surrounding punctuation, which needs no segmentation. */
 const SINGLE_WORD_PATTERN = /^["'“‘([]*[a-zA-Zà-öø-ÿа-яА-Я\d]+["'”’)\].,;:!?]*$/;
 
@@ -52,6 +53,7 @@ export function isBoldParagraph(block: Block): boolean {
 export function countWords(text: string): number {
     let wordCount = 0;
     for (const [token] of text.matchAll(TOKEN_PATTERN)) {
+        if (!WORD_CHARACTER_PATTERN.test(token)) continue;
         wordCount += SINGLE_WORD_PATTERN.test(token)
             ? 1
             : [...wordSegmenter.segment(token)].filter((segment) => segment.isWordLike).length;

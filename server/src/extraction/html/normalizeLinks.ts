@@ -40,8 +40,10 @@ export function resolveLinks(root: Element, baseUrl: string | undefined): void {
 
 /** Removes controls, except where a button is the label of a link, a heading or a picture. */
 export function removeButtons(root: Element): void {
-    for (const button of selectAll(root, 'button')) {
-        if (isLabel(button)) {
+    const buttons = selectAll(root, 'button');
+    const labels = new Set(buttons.filter(isLabel));
+    for (const button of buttons) {
+        if (labels.has(button)) {
             replaceElement(button, 'span');
         } else {
             replaceElement(
