@@ -15,6 +15,16 @@ const VARIANTS = [
     { ...SMALL_PHONE, colorScheme: 'light' },
 ] as const;
 
+async function emulateVariant(
+    page: Page,
+    { viewport, insets, colorScheme }: (typeof VARIANTS)[number],
+): Promise<void> {
+    const devTools = await page.context().newCDPSession(page);
+    await page.setViewportSize(viewport);
+    await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets });
+    await page.emulateMedia({ colorScheme });
+}
+
 /** Resolves when the images have loaded and the DOM is unchanged for `STABLE_FRAME_COUNT` frames. */
 async function waitUntilStable(frame: Frame): Promise<void> {
     await frame.evaluate(async (requiredFrameCount) => {
@@ -32,14 +42,16 @@ async function waitUntilStable(frame: Frame): Promise<void> {
     }, STABLE_FRAME_COUNT);
 }
 
+/** Call it before the app starts, since a toast keeps the position at which it appeared. */
+export async function emulateFirstVariant(page: Page): Promise<void> {
+    await emulateVariant(page, VARIANTS[0]);
+}
+
 /** Writes `<name>.<width>.<color_scheme>.png` for each phone and colour scheme. */
 export async function captureVariants(page: Page, name: string): Promise<void> {
-    const devTools = await page.context().newCDPSession(page);
-
-    for (const { viewport, insets, colorScheme } of VARIANTS) {
-        await page.setViewportSize(viewport);
-        await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets });
-        await page.emulateMedia({ colorScheme });
+    for (const variant of VARIANTS) {
+        const { viewport, colorScheme } = variant;
+        await emulateVariant(page, variant);
         for (const frame of page.frames()) await waitUntilStable(frame);
         await page.screenshot({
             path: path.join(OUTPUT_DIRECTORY, `${name}.${viewport.width}.${colorScheme}.png`),

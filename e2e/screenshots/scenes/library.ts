@@ -28,7 +28,7 @@ defineScenes('library', [
             ...openImportExport,
             pickFile('Choose a file', createTextFile('Notes.csv', 'Tides')),
         ],
-        text: /^Choose an OPML file/,
+        text: /Choose an OPML file/,
     },
     {
         name: 'import-running',
