@@ -26,7 +26,7 @@ async function emulateVariant(
 }
 
 /** Resolves when the images have loaded and the DOM is unchanged for `STABLE_FRAME_COUNT` frames. */
-async function waitUntilStable(frame: Frame): Promise<void> {
+export async function waitUntilStable(frame: Frame): Promise<void> {
     await frame.evaluate(async (requiredFrameCount) => {
         let frameCount = 0;
         const observer = new MutationObserver(() => (frameCount = 0));

@@ -2,7 +2,7 @@ import { expect, type Page, type Request } from '@playwright/test';
 
 import { test } from '../support/fixtures';
 import type { TestAccount } from '../support/TestAccount';
-import { captureVariants, emulateFirstVariant } from './captureVariants';
+import { captureVariants, emulateFirstVariant, waitUntilStable } from './captureVariants';
 import { signInToDemoAccount } from './sceneAccounts';
 import { enableAirplaneMode, failRequests, stallRequests, type Step } from './steps';
 
@@ -40,6 +40,17 @@ function trackPendingRequests(page: Page): Set<Request> {
     return requests;
 }
 
+/** A response can render rows that request images, so requests are counted after rendering. */
+async function waitUntilLoaded(page: Page, pendingRequests: Set<Request>): Promise<void> {
+    await expect
+        .poll(async () => {
+            const previousCount = pendingRequests.size;
+            await waitUntilStable(page.mainFrame());
+            return previousCount + pendingRequests.size;
+        })
+        .toBe(0);
+}
+
 /** Registers one Playwright test per scene, titled `<feature>-<name>`. */
 export function defineScenes(feature: string, scenes: Scene[]): void {
     for (const { account = signInToDemoAccount, steps = [], ...scene } of scenes) {
@@ -54,7 +65,7 @@ export function defineScenes(feature: string, scenes: Scene[]): void {
 
             for (const runStep of steps) await runStep(app);
             if (scene.text) await expect(app.getText(scene.text).first()).toBeVisible();
-            if (!scene.isTransient) await expect.poll(() => pendingRequests.size).toBe(0);
+            if (!scene.isTransient) await waitUntilLoaded(page, pendingRequests);
 
             await captureVariants(page, title);
         });
