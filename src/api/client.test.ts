@@ -1,6 +1,12 @@
 import { onlineManager } from '@tanstack/react-query';
 
-import { configureApi, getApi, REQUEST_TIMEOUT_MS, unwrapResponse } from '@/api/client';
+import {
+    BODY_TIMEOUT_MS,
+    configureApi,
+    getApi,
+    REQUEST_TIMEOUT_MS,
+    unwrapResponse,
+} from '@/api/client';
 import { HEALTH_CHECK_INTERVAL_MS, monitorConnectivity } from '@/api/connectivity';
 import { ConnectionError } from '@/api/errors';
 import type { Account } from '@/api/generated/schema';
@@ -59,6 +65,38 @@ it('throws ConnectionError after REQUEST_TIMEOUT_MS without a response', async (
     await jest.advanceTimersByTimeAsync(REQUEST_TIMEOUT_MS);
 
     expect(await outcome).toBeInstanceOf(ConnectionError);
+});
+
+it('throws ConnectionError after BODY_TIMEOUT_MS without the end of the body', async () => {
+    api.setHandler('get', '/account', () => new Response(new ReadableStream()));
+
+    const outcome = fetchAccount().catch((error: unknown) => error);
+    await jest.advanceTimersByTimeAsync(BODY_TIMEOUT_MS);
+
+    expect(await outcome).toBeInstanceOf(ConnectionError);
+});
+
+it('throws ConnectionError when the body is interrupted', async () => {
+    const body = new ReadableStream({ pull: () => Promise.reject(new Error('ECONNRESET')) });
+    api.setHandler('get', '/account', () => new Response(body));
+
+    await expect(fetchAccount()).rejects.toBeInstanceOf(ConnectionError);
+});
+
+it.each([502, 503, 504])('goes offline when a proxy answers with status %i', async (status) => {
+    api.setHandler('get', '/account', () => new Response('<h1>Gateway</h1>', { status }));
+
+    await expect(fetchAccount()).rejects.toBeInstanceOf(ConnectionError);
+
+    expect(onlineManager.isOnline()).toBe(false);
+});
+
+it('stays online when the API itself answers with status 502', async () => {
+    api.setHandler('get', '/account', () => createErrorResponse(502, 'store_unavailable'));
+
+    await expect(fetchAccount()).rejects.toMatchObject({ code: 'store_unavailable' });
+
+    expect(onlineManager.isOnline()).toBe(true);
 });
 
 it('stays online when the caller aborts a request', async () => {

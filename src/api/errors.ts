@@ -26,10 +26,6 @@ export class ApiError extends Error {
 /** The server did not answer: there is no network, it is unreachable, or the request timed out. */
 export class ConnectionError extends Error {
     override readonly name = 'ConnectionError';
-
-    constructor(url: string, cause?: unknown) {
-        super(`No response from url=${url}`, { cause });
-    }
 }
 
 export function hasErrorCode(error: unknown, code: ErrorCode): boolean {

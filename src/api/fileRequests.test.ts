@@ -38,9 +38,9 @@ it("rejects with the server's error code", async () => {
 });
 
 it('rejects with the status of an error page that is not JSON', async () => {
-    const download = shareResponse(new Response('<h1>Bad Gateway</h1>', { status: 502 }));
+    const download = shareResponse(new Response('<h1>Forbidden</h1>', { status: 403 }));
 
-    await expect(download).rejects.toMatchObject({ status: 502, code: undefined });
+    await expect(download).rejects.toMatchObject({ status: 403, code: undefined });
 });
 
 it('ends the session on status 401', async () => {

@@ -50,7 +50,7 @@ async function* readChunks({ body, url }: Response): SharedFile['chunks'] {
             yield chunk.value;
         }
     } catch (error) {
-        throw new ConnectionError(url, error);
+        throw new ConnectionError(`Incomplete response body from url=${url}`, { cause: error });
     } finally {
         // Stops the download after a write error. It rejects if the stream has already failed.
         reader.cancel().catch(() => undefined);

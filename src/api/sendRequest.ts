@@ -8,11 +8,6 @@ interface RequestTarget {
     signal?: AbortSignal;
 }
 
-export function getAuthorizationHeaders(): Record<string, string> {
-    const session = getSession();
-    return session ? { Authorization: `Bearer ${session.token}` } : {};
-}
-
 /**
  * Applies the rules that JSON requests and uploads share: no response means offline, 401 ends the
  * session and 402 opens Paywall.
@@ -21,14 +16,17 @@ export async function sendRequest<Result extends { status: number }>(
     { url, signal }: RequestTarget,
     transport: (authorizationHeaders: Record<string, string>) => Promise<Result>,
 ): Promise<Result> {
-    if (!hasNetworkConnection()) throw new ConnectionError(url);
+    if (!hasNetworkConnection()) throw new ConnectionError(`No network for url=${url}`);
 
     const session = getSession();
-    const response = await transport(getAuthorizationHeaders()).catch((error: unknown) => {
+    const headers: Record<string, string> = session
+        ? { Authorization: `Bearer ${session.token}` }
+        : {};
+    const response = await transport(headers).catch((error: unknown) => {
         // Cancellation by the caller says nothing about the server.
         if (signal?.aborted) throw error;
         setServerReachable(false);
-        throw new ConnectionError(url, error);
+        throw new ConnectionError(`No response from url=${url}`, { cause: error });
     });
     setServerReachable(true);
 
