@@ -5,11 +5,10 @@ import type { HtmlViewProps } from '@/services/htmlView/htmlView';
 import { useEmbeddedFonts } from '@/services/htmlView/useEmbeddedFonts';
 
 import { insertBridgeScript } from './htmlViewBridge';
+import { readBase64 } from './readBase64';
 
 async function readAssetBase64(asset: number): Promise<string> {
-    const response = await fetch(Asset.fromModule(asset).uri);
-    const bytes = new Uint8Array(await response.arrayBuffer());
-    return btoa(Array.from(bytes, (byte) => String.fromCharCode(byte)).join(''));
+    return readBase64(await fetch(Asset.fromModule(asset).uri));
 }
 
 /** A sandboxed iframe in place of the web view. */

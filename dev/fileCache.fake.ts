@@ -2,6 +2,8 @@ import { clear, createStore, del, entries, get, set } from 'idb-keyval';
 
 import type { FileCache } from '@/services/fileCache/fileCache';
 
+import { readBase64 } from './readBase64';
+
 /** Keeps files in IndexedDB, so that they survive a page reload. */
 export function createFakeFileCache(): FileCache {
     const store = createStore('inkfold', 'fileCache');
@@ -16,7 +18,6 @@ export function createFakeFileCache(): FileCache {
 
     return {
         readText: (key) => readFile(key, (file) => file.text()),
-        readBytes: (key) => readFile(key, readBytes),
         readBase64: (key) => readFile(key, readBase64),
         getUri: (key) => readFile(key, (file) => URL.createObjectURL(file)),
         writeFile: (key, content) => set(key, new File([content], key), store),
@@ -31,13 +32,4 @@ export function createFakeFileCache(): FileCache {
             }));
         },
     };
-}
-
-async function readBytes(file: File): Promise<Uint8Array<ArrayBuffer>> {
-    return new Uint8Array(await file.arrayBuffer());
-}
-
-async function readBase64(file: File): Promise<string> {
-    const characters = Array.from(await readBytes(file), (byte) => String.fromCharCode(byte));
-    return btoa(characters.join(''));
 }

@@ -1,6 +1,7 @@
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { getApi } from '@/api/client';
+import { showToast } from '@/components/toast/showToast';
 import { endSession, SESSION_STORAGE_KEY } from '@/features/auth/stores/sessionStore';
 import { getCurrentRouteName, renderApp } from '@test/renderApp';
 import { createTestNetwork } from '@test/testServices';
@@ -54,4 +55,13 @@ it('deletes cached files at sign-out', async () => {
     await act(async () => endSession());
 
     expect(await services.fileCache.listFiles()).toEqual([]);
+});
+
+it('hides the visible toast at sign-out', async () => {
+    await renderApp();
+    act(() => showToast({ message: 'Archived' }));
+
+    await act(async () => endSession());
+
+    expect(screen.queryByRole('alert')).not.toBeOnTheScreen();
 });

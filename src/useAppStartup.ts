@@ -7,6 +7,8 @@ import { AppState } from 'react-native';
 import { configureApi } from '@/api/client';
 import { monitorConnectivity } from '@/api/connectivity';
 import { deletePersistedQueries } from '@/api/queryPersistence';
+import { hideToast } from '@/components/toast/showToast';
+import { resumeSignOut } from '@/features/auth/signOut';
 import { onSessionEnd, persistSession, restoreSession } from '@/features/auth/stores/sessionStore';
 import type { Services } from '@/services/services';
 import { useAppearanceStore } from '@/theme/appearanceStore';
@@ -37,16 +39,19 @@ export function useAppStartup(services: Services): boolean {
     return isReady;
 }
 
-function connectServices({ apiUrl, network, secureStorage, fileCache }: Services): () => void {
+function connectServices(services: Services): () => void {
+    const { apiUrl, network, secureStorage, fileCache } = services;
     configureApi(apiUrl);
 
     const cleanupFunctions = [
         monitorConnectivity(network, apiUrl),
         monitorAppFocus(),
         persistSession(secureStorage),
+        resumeSignOut(services),
         onSessionEnd(({ userId }) => {
-            void deletePersistedQueries(userId);
-            void fileCache.deleteAllFiles();
+            // A toast's Undo action would otherwise run as the next account.
+            hideToast();
+            void Promise.allSettled([deletePersistedQueries(userId), fileCache.deleteAllFiles()]);
         }),
     ];
 

@@ -9,7 +9,7 @@ import { createFakeSecureStorage } from '../dev/secureStorage.fake';
 import { createFakeShareIntent } from '../dev/shareIntent.fake';
 import { createFakeSpeech } from '../dev/speech.fake';
 
-interface TestNetwork extends Network {
+export interface TestNetwork extends Network {
     setConnected(isConnected: boolean): void;
 }
 
@@ -57,7 +57,6 @@ function createMemoryFileCache(): FileCache {
 
     return {
         readText: async (key) => files.get(key)?.content.toString() ?? null,
-        readBytes: async (key) => files.get(key)?.content ?? null,
         readBase64: async (key) => files.get(key)?.content.toString('base64') ?? null,
         getUri: async (key) => (files.has(key) ? `file:///cache/${key}` : null),
         async writeFile(key, content) {

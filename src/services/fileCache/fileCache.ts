@@ -10,7 +10,6 @@ export interface CachedFile {
  */
 export interface FileCache {
     readText(key: string): Promise<string | null>;
-    readBytes(key: string): Promise<Uint8Array<ArrayBuffer> | null>;
     readBase64(key: string): Promise<string | null>;
     /** Returns a URI that an image component can display. */
     getUri(key: string): Promise<string | null>;

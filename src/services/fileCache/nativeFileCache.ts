@@ -16,7 +16,6 @@ function findFile(key: string): File | null {
 
 export const nativeFileCache: FileCache = {
     readText: async (key) => findFile(key)?.text() ?? null,
-    readBytes: async (key) => findFile(key)?.bytes() ?? null,
     readBase64: async (key) => findFile(key)?.base64() ?? null,
     getUri: async (key) => findFile(key)?.uri ?? null,
     writeFile: async (key, content) => new File(openDirectory(), key).write(content),

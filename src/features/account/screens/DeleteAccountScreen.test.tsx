@@ -15,7 +15,7 @@ async function confirmDeletion(): Promise<void> {
     await pressButton('Delete forever');
 }
 
-it('says that a renewing subscription is cancelled in its store', async () => {
+it('states that a renewing subscription is cancelled in its store', async () => {
     await renderApp({ route });
 
     expect(await screen.findByText(/Cancel it in the App Store/)).toBeOnTheScreen();

@@ -3,11 +3,10 @@ import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { getApi, unwrapResponse } from '@/api/client';
 import type { ProviderSignIn as ProviderSignInResult, Session } from '@/api/generated/schema';
 import { getPhoneTimeZone } from '@/features/account/phoneTimeZone';
-import { endSession, startSession } from '@/features/auth/stores/sessionStore';
+import { signOut } from '@/features/auth/signOut';
+import { startSession } from '@/features/auth/stores/sessionStore';
 import type { ProviderSignIn, SignInProvider } from '@/services/providerSignIn/providerSignIn';
 import { useServices } from '@/services/ServicesProvider';
-
-const SIGN_OUT_TIMEOUT_MS = 3_000;
 
 interface CodeVerification {
     email: string;
@@ -73,12 +72,8 @@ export function useVerifyCodeMutation(): UseMutationResult<Session, Error, CodeV
     });
 }
 
-/** Signs out on this phone whether or not the server answers. */
-export function useSignOutMutation(): UseMutationResult<unknown, Error, void> {
-    return useMutation({
-        mutationFn: () =>
-            getApi().DELETE('/auth/session', { signal: AbortSignal.timeout(SIGN_OUT_TIMEOUT_MS) }),
-        onSettled: () => endSession(),
-        meta: { isErrorHandled: true },
-    });
+export function useSignOutMutation(): UseMutationResult<void, Error, void> {
+    const services = useServices();
+
+    return useMutation({ mutationFn: () => signOut(services) });
 }

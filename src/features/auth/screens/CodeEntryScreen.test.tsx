@@ -74,7 +74,7 @@ it('retries the same code after a connection error', async () => {
 it('offers a new code only after RESEND_DELAY_MS', async () => {
     jest.useFakeTimers();
     await renderCodeEntry();
-    expect(screen.queryByRole('button', { name: 'Send a new code' })).toBeNull();
+    expect(screen.queryByRole('button', { name: 'Send a new code' })).not.toBeOnTheScreen();
 
     await act(() => jest.advanceTimersByTimeAsync(RESEND_DELAY_MS));
 

@@ -51,7 +51,7 @@ it('sends an Apple credential that is bound to the nonce of the server', async (
 it('hides the button of an unsupported provider', async () => {
     await renderWelcome({ providers: ['google'] });
 
-    expect(screen.queryByRole('button', { name: 'Continue with Apple' })).toBeNull();
+    expect(screen.queryByRole('button', { name: 'Continue with Apple' })).not.toBeOnTheScreen();
 });
 
 it('shows no error after the provider dialog is cancelled', async () => {
@@ -60,7 +60,7 @@ it('shows no error after the provider dialog is cancelled', async () => {
     await pressButton('Continue with Google');
     await screen.findByRole('button', { name: 'Continue with Google', disabled: false });
 
-    expect(screen.queryByRole('alert')).toBeNull();
+    expect(screen.queryByRole('alert')).not.toBeOnTheScreen();
     expect(api.getRequests('post', '/auth/google')).toEqual([]);
 });
 
