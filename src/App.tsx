@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 
 import { AppProviders } from '@/AppProviders';
+import { ErrorBoundary } from '@/ErrorBoundary';
 import { useSession } from '@/features/auth/stores/sessionStore';
 import { ShareReceiver } from '@/features/share/components/ShareReceiver';
 import { SignedInStack } from '@/navigation/SignedInStack';
@@ -18,7 +19,7 @@ export function App({ services, children }: AppProps): ReactElement {
 
     return (
         <AppProviders services={services}>
-            {session ? <SignedInStack /> : <SignedOutStack />}
+            <ErrorBoundary>{session ? <SignedInStack /> : <SignedOutStack />}</ErrorBoundary>
             <ShareReceiver />
             {children}
         </AppProviders>
