@@ -6,7 +6,6 @@ import { FILE_TYPES } from '@/features/items/fileFormats';
 import { openUrl } from '@/navigation/openUrl';
 import type { Services } from '@/services/services';
 
-const RESERVED_FILE_NAME_PATTERN = /[/\\:*?"<>|%#]/g;
 /** File systems allow 255 bytes, and a character takes up to 4. */
 const MAX_FILE_NAME_LENGTH = 60;
 
@@ -21,15 +20,10 @@ export async function openOriginal(services: Services, item: Item): Promise<void
             await openUrl(item.url);
         } else if (item.fileFormat) {
             const { extension, mimeType } = FILE_TYPES[item.fileFormat];
-            const fileName = createFileName(item.title) + extension;
+            const fileName = [...item.title].slice(0, MAX_FILE_NAME_LENGTH).join('') + extension;
             await shareRemoteFile(services, `/items/${item.id}/original`, { fileName, mimeType });
         }
     } catch (error) {
         showToast({ message: getErrorMessage(error), tone: 'error' });
     }
-}
-
-function createFileName(title: string): string {
-    const characters = [...title.replace(RESERVED_FILE_NAME_PATTERN, '_')];
-    return characters.slice(0, MAX_FILE_NAME_LENGTH).join('');
 }

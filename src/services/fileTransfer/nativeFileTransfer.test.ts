@@ -36,10 +36,13 @@ it('shares a file that holds every chunk in order', async () => {
     expect(listSharedFiles()[0]?.textSync()).toBe('first second');
 });
 
-it('replaces the reserved characters in fileName', async () => {
-    await shareParts(['text'], 'AC/DC: Live?.txt');
+it.each([
+    ['AC/DC: Live?.txt', 'AC-DC- Live-.txt'],
+    ['Report [final] x^2.pdf', 'Report -final- x-2.pdf'],
+])('replaces the reserved characters in fileName=%j', async (fileName, expectedName) => {
+    await shareParts(['text'], fileName);
 
-    expect(listSharedFiles()[0]?.name).toBe('AC-DC- Live-.txt');
+    expect(listSharedFiles()[0]?.name).toBe(expectedName);
 });
 
 it('keeps the files of concurrent transfers separate', async () => {

@@ -5,7 +5,8 @@ import { shareAsync } from 'expo-sharing';
 
 import type { FileTransfer } from '@/services/fileTransfer/fileTransfer';
 
-const RESERVED_FILE_NAME_CHARACTERS = /[\\/:*?"<>|]/g;
+/** expo-file-system leaves `[`, `]` and `^` unescaped, and Android's URI parser rejects them. */
+const RESERVED_FILE_NAME_CHARACTERS = /[\\/:*?"<>|[\]^]/g;
 
 let hasDeletedOldTransfers = false;
 
