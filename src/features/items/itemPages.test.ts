@@ -59,7 +59,7 @@ describe('updatePages', () => {
 describe('mergeFreshPage', () => {
     const loadedPages = [createPage([9, 8]), createPage([7, 6])];
 
-    it('adds an arrival and keeps the item that it pushed off the first page', () => {
+    it('adds a new item and keeps the one that it displaces from the first page', () => {
         const pages = mergeFreshPage(loadedPages, 0, createPage([10, 9]), ALL);
 
         expect(listIds(pages)).toEqual([10, 9, 8, 7, 6]);

@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitForElementToBeRemoved } from '@testing-library/react-native';
 import type { ReactElement } from 'react';
 
 import { Text } from '@/components/Text';
@@ -61,6 +61,20 @@ describe('useItemQuery', () => {
         await act(() => jest.advanceTimersByTimeAsync(PROCESSING_POLL_INTERVAL_MS));
 
         expect(await screen.findByText(ARTICLE_HTML)).toBeOnTheScreen();
+    });
+
+    it('stops polling a processing item after status 404', async () => {
+        jest.useFakeTimers();
+        const api = createItemApi([{ ...item, status: 'processing' }]);
+        await renderScreen(<ItemProbe />, { api });
+        await screen.findByText('inbox');
+        api.items = [];
+        await waitForElementToBeRemoved(() => screen.getByText('inbox'));
+        const requestCount = api.getRequests('get', '/items/{id}').length;
+
+        await act(() => jest.advanceTimersByTimeAsync(3 * PROCESSING_POLL_INTERVAL_MS));
+
+        expect(api.getRequests('get', '/items/{id}')).toHaveLength(requestCount);
     });
 
     it('applies a pending change', async () => {

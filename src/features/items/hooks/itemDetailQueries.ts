@@ -27,6 +27,11 @@ function applyToItem(item: ItemDetail, operations: Operation[]): ItemDetail {
     return applyOperations([item], operations)[0] ?? item;
 }
 
+/** A link that redirects to an item the user already has is deleted while it is processing. */
+function isDeleted(queryError: Error | null): boolean {
+    return hasErrorCode(queryError, 'not_found');
+}
+
 /** Returns the item with its text: from the file cache at once, then from the server. */
 export function useItemQuery(itemId: string): OptimisticQuery<ItemDetail> {
     const { fileCache } = useServices();
@@ -42,15 +47,15 @@ export function useItemQuery(itemId: string): OptimisticQuery<ItemDetail> {
             return downloadItem(fileCache, itemId, signal);
         },
         refetchInterval: ({ state }) =>
-            state.data?.status === 'processing' && PROCESSING_POLL_INTERVAL_MS,
+            state.data?.status === 'processing' &&
+            !isDeleted(state.error) &&
+            PROCESSING_POLL_INTERVAL_MS,
         networkMode: 'always',
         refetchOnReconnect: true,
         gcTime: 0,
         meta: { isPersisted: false },
     });
 
-    // A link that redirects to an item the user already has is deleted while it is processing.
-    const isDeleted = hasErrorCode(query.error, 'not_found');
     const optimisticQuery = useOptimisticQuery(query, applyToItem);
-    return isDeleted ? { ...optimisticQuery, data: undefined } : optimisticQuery;
+    return isDeleted(query.error) ? { ...optimisticQuery, data: undefined } : optimisticQuery;
 }
