@@ -15,7 +15,7 @@ it('shows the next run and the queued minutes against maxMinutes', async () => {
     );
 });
 
-it('promises no run when the subscription has expired', async () => {
+it('shows no run time when the subscription has expired', async () => {
     await renderScreen(<NextIssueCard />, {
         api: createIssueApi({ queuedItems, isEntitled: false }),
     });

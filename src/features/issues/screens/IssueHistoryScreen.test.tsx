@@ -73,7 +73,7 @@ it('loads the next page at the end of the list', async () => {
     expect(await screen.findByText('Issue 11')).toBeOnTheScreen();
 });
 
-it('leads from a revoked link to LinkTablet', async () => {
+it('navigates from a revoked link to LinkTablet', async () => {
     await renderHistory({
         issues: [undeliveredIssue],
         devices: [createTablet({ status: 'error' })],

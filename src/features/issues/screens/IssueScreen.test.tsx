@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 
+import { queueItem } from '@/features/items/itemActions';
 import { createErrorResponse, type FakeApi } from '@test/fakeApi';
 import { createKindle, createTablet } from '@test/fixtures/device';
 import { createIssuePreview } from '@test/fixtures/issue';
@@ -50,7 +51,7 @@ describe('queue', () => {
         expect(await screen.findByText('3 articles · 30 min')).toBeOnTheScreen();
     });
 
-    it('leads from an empty queue to Inbox', async () => {
+    it('navigates from an empty queue to Inbox', async () => {
         await renderIssueTab({ queuedItems: [] });
 
         await pressButton('Choose articles');
@@ -108,6 +109,17 @@ describe('queue', () => {
         expect(await waitForQueueRequest(api)).toEqual({
             itemIds: [...data.map(({ id }) => id), 'item-25'],
         });
+    });
+
+    it('lists an item that is queued offline in the contents', async () => {
+        const network = createTestNetwork();
+        await renderApp({ api: createIssueApi(), services: { network }, route: { name: 'Issue' } });
+        const contentsCard = await screen.findByRole('button', { name: 'Preview Issue 12' });
+        act(() => network.setConnected(false));
+
+        await act(async () => queueItem(createItem({ sourceTitle: 'Outland' })));
+
+        expect(contentsCard).toHaveTextContent(/Outland/);
     });
 
     it('gives the reason for each omitted item in the preview', async () => {
