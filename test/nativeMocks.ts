@@ -32,12 +32,14 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
 
 // Animations finish at once; a repeating one would keep fake timers running forever.
 jest.mock('react-native-reanimated', () => {
-    const { withRepeat, withSpring, withTiming } = jest.requireActual(
+    const { useScrollViewOffset, withRepeat, withSpring, withTiming } = jest.requireActual(
         'react-native-reanimated/mock',
     );
     return {
         __esModule: true,
         ...jest.requireActual('react-native-reanimated'),
+        // The real hook needs a native scroll view.
+        useScrollViewOffset,
         withRepeat,
         withSpring,
         withTiming,
