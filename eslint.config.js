@@ -20,6 +20,7 @@ module.exports = defineConfig(
         extends: [typescriptEslint.configs.strict],
         settings: { 'import/resolver': { typescript: true }, 'import/ignore': ['node_modules'] },
         rules: {
+            curly: ['error', 'multi-line'],
             eqeqeq: 'error',
             'no-nested-ternary': 'error',
             'import/no-cycle': ['error', { ignoreExternal: true }],
@@ -46,10 +47,22 @@ module.exports = defineConfig(
         ignores: ['**/*.test.*'],
         rules: {
             'import/no-default-export': 'error',
+            'no-restricted-syntax': [
+                'error',
+                {
+                    selector: 'Property[key.name="queryKey"] > ArrayExpression > Literal',
+                    message: 'Take the key from @/api/queryKeys.',
+                },
+            ],
             '@typescript-eslint/no-restricted-imports': [
                 'error',
                 { paths: restrictedPaths, patterns: ['**/dev/**', '@test/*'] },
             ],
         },
+    },
+    {
+        // Playwright requires `async ({}, use)` for a fixture without dependencies.
+        files: ['e2e/**'],
+        rules: { 'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }] },
     },
 );

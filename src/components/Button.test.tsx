@@ -1,13 +1,12 @@
-import { screen, userEvent } from '@testing-library/react-native';
-
 import { Button } from '@/components/Button';
 import { renderScreen } from '@test/renderScreen';
+import { pressButton } from '@test/userActions';
 
 it('calls onPress without the press event', async () => {
     const onPress = jest.fn();
     await renderScreen(<Button label="Save" onPress={onPress} />);
 
-    await userEvent.press(screen.getByRole('button', { name: 'Save' }));
+    await pressButton('Save');
 
     expect(onPress).toHaveBeenCalledWith();
 });
@@ -16,7 +15,7 @@ it.each([{ isLoading: true }, { isDisabled: true }])('ignores a press with %o', 
     const onPress = jest.fn();
     await renderScreen(<Button label="Save" onPress={onPress} {...props} />);
 
-    await userEvent.press(screen.getByRole('button', { name: 'Save' }));
+    await pressButton('Save');
 
     expect(onPress).not.toHaveBeenCalled();
 });

@@ -1,4 +1,4 @@
-import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 
@@ -8,6 +8,7 @@ import { ConfirmSheet } from '@/components/sheets/ConfirmSheet';
 import { useSheet } from '@/components/sheets/useSheet';
 import { showToast } from '@/components/toast/showToast';
 import { renderScreen } from '@test/renderScreen';
+import { pressButton } from '@test/userActions';
 
 function DeletionFlow(): ReactElement {
     const menu = useSheet();
@@ -35,10 +36,6 @@ function DeletionFlow(): ReactElement {
             />
         </>
     );
-}
-
-async function pressButton(name: string): Promise<void> {
-    await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 async function expectSheetToClose(title: string): Promise<void> {

@@ -9,6 +9,7 @@ import { createErrorResponse, createFakeApi, waitUntilAborted } from '@test/fake
 import { createAccount } from '@test/fixtures/account';
 import { renderScreen } from '@test/renderScreen';
 import { createTestNetwork } from '@test/testServices';
+import { pressButton } from '@test/userActions';
 
 const account = createAccount();
 
@@ -33,7 +34,7 @@ it('replaces a slow request when Retry is pressed', async () => {
     await act(() => jest.advanceTimersByTimeAsync(SLOW_REQUEST_MS));
     api.setHandler('get', '/account', () => account);
 
-    await userEvent.press(screen.getByRole('button', { name: 'Retry' }));
+    await pressButton('Retry');
 
     expect(await screen.findByText(account.email)).toBeOnTheScreen();
 });

@@ -61,4 +61,10 @@ describe('trimFileCache', () => {
 
         expect(await fileCache.listFiles()).toMatchObject([{ key: 'middle' }, { key: 'newest' }]);
     });
+
+    it('resolves when the directory is unreadable', async () => {
+        fileCache.listFiles = () => Promise.reject(new Error('Permission denied'));
+
+        await expect(trimFileCache(fileCache)).resolves.toBeUndefined();
+    });
 });

@@ -50,17 +50,19 @@ export async function loadCachedJson<Value>(
     return value;
 }
 
-/** Deletes the least recently written files that exceed the limits. */
+/** Deletes the least recently written files that exceed the limits. It never rejects. */
 export async function trimFileCache(
     fileCache: FileCache,
     { maxSizeBytes, maxFileCount } = CACHE_LIMITS,
 ): Promise<void> {
-    const files = await fileCache.listFiles();
+    const files = await fileCache.listFiles().catch(() => []);
     files.sort((first, second) => second.modifiedAtMs - first.modifiedAtMs);
 
     let totalSizeBytes = 0;
     for (const [index, { key, sizeBytes }] of files.entries()) {
         totalSizeBytes += sizeBytes;
-        if (totalSizeBytes > maxSizeBytes || index >= maxFileCount) await fileCache.deleteFile(key);
+        if (totalSizeBytes > maxSizeBytes || index >= maxFileCount) {
+            await fileCache.deleteFile(key).catch(() => undefined);
+        }
     }
 }

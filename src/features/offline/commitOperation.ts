@@ -59,9 +59,8 @@ async function refetchHighlights(queryClient: QueryClient, itemId: string): Prom
     await queryClient.invalidateQueries({ queryKey: queryKeys.highlights.all });
     // The article may be closed now and opened next without a connection.
     await queryClient.refetchQueries({
-        queryKey: queryKeys.highlights.all,
+        queryKey: [...queryKeys.highlights.byItem, itemId],
         type: 'inactive',
-        predicate: ({ queryKey }) => queryKey.includes(itemId),
     });
 }
 

@@ -122,7 +122,7 @@ describe('failures', () => {
         expect(getPendingOperations()).toMatchObject([{ ...save, status: 'failed' }]);
     });
 
-    it('holds back only the operations on the target of a failed one', async () => {
+    it('blocks only the operations on the target of a failed one', async () => {
         api.setHandler('patch', '/items/{id}', () => createErrorResponse(500, 'internal_error'));
         await Promise.all([archive, restore, save].map(enqueueOperation));
 
@@ -132,7 +132,7 @@ describe('failures', () => {
         expect(getRequestBodies(api, 'patch', '/items/{id}')).toEqual([{ state: 'archived' }]);
     });
 
-    it('passes an operation after three unanswered attempts', async () => {
+    it('marks an operation failed after three attempts without a response', async () => {
         api.setHandler('patch', '/items/{id}', () => Promise.reject(new Error('Connection reset')));
         await Promise.all([archive, save].map(enqueueOperation));
 

@@ -1,6 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
+import { queryKeys } from '@/api/queryKeys';
 import { createFontFace, insertFontFaces } from '@/services/htmlView/fontFaces';
 import type { HtmlFont } from '@/services/htmlView/htmlView';
 
@@ -21,7 +22,7 @@ export function useEmbeddedFonts(
     readAssetBase64: AssetReader,
 ): string | undefined {
     const { data: fontFaces } = useQuery({
-        queryKey: ['fontFaces', fonts],
+        queryKey: [...queryKeys.fontFaces, fonts],
         queryFn: () => loadFontFaces(fonts, readAssetBase64),
         networkMode: 'always',
         staleTime: 'static',

@@ -53,7 +53,7 @@ describe('offer', () => {
         await renderPaywall(createBillingApi({ ...EXPIRED_SUBSCRIPTION, isSuspended: true }));
 
         expect(await screen.findByRole('button', { name: 'Manage subscription' })).toBeEnabled();
-        expect(screen.queryByRole('button', { name: 'Subscribe' })).toBeNull();
+        expect(screen.queryByRole('button', { name: 'Subscribe' })).not.toBeOnTheScreen();
     });
 
     it('loads the prices again on Retry', async () => {

@@ -89,7 +89,7 @@ describe('creation', () => {
 
         await pressButton('Done');
 
-        expect(screen.queryByText(SECRET)).toBeNull();
+        expect(screen.queryByText(SECRET)).not.toBeOnTheScreen();
     });
 
     it('refuses a blank name', async () => {
@@ -108,7 +108,7 @@ describe('revocation', () => {
         await pressButton('Revoke Laptop');
         await pressButton('Revoke access');
 
-        await waitFor(() => expect(screen.queryByText('Laptop')).toBeNull());
+        await waitFor(() => expect(screen.queryByText('Laptop')).not.toBeOnTheScreen());
         expect(api.getRequests('delete', '/assistant-tokens/{id}')).toMatchObject([
             { params: { id: TOKEN.id } },
         ]);
@@ -143,7 +143,7 @@ describe('subscription gate', () => {
         await pressButton('Start 14-day free trial');
         await screen.findByRole('heading', { name: 'Connections' });
 
-        expect(screen.queryByRole('button', { name: 'Create token' })).toBeNull();
+        expect(screen.queryByRole('button', { name: 'Create token' })).not.toBeOnTheScreen();
     });
 
     it('replaces the sheet with Paywall when the server answers 402', async () => {
@@ -158,6 +158,6 @@ describe('subscription gate', () => {
         await createToken('Laptop');
 
         expect(await screen.findByRole('button', { name: 'Subscribe' })).toBeOnTheScreen();
-        await waitFor(() => expect(screen.queryByLabelText('Name')).toBeNull());
+        await waitFor(() => expect(screen.queryByLabelText('Name')).not.toBeOnTheScreen());
     });
 });

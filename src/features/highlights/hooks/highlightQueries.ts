@@ -6,6 +6,7 @@ import {
 } from '@tanstack/react-query';
 
 import { getApi, unwrapResponse } from '@/api/client';
+import { queryKeys } from '@/api/queryKeys';
 import {
     applyHighlightOperations,
     listPendingItemIds,
@@ -22,7 +23,7 @@ export interface HighlightedArticlesQuery extends Omit<ItemListQuery, 'data'> {
 }
 
 const articlesQueryOptions = infiniteQueryOptions({
-    queryKey: ['highlights', 'articles'],
+    queryKey: queryKeys.highlights.articles,
     queryFn: ({ pageParam: cursor, signal }) =>
         unwrapResponse(
             getApi().GET('/highlights/articles', {
@@ -38,7 +39,7 @@ const articlesQueryOptions = infiniteQueryOptions({
 export function useItemHighlights(itemId: string): LocalHighlight[] {
     const queryClient = useQueryClient();
     const { data } = useQuery({
-        queryKey: ['highlights', 'item', itemId],
+        queryKey: [...queryKeys.highlights.byItem, itemId],
         queryFn: ({ signal }) =>
             unwrapResponse(getApi().GET('/highlights', { params: { query: { itemId } }, signal })),
     });
@@ -56,7 +57,7 @@ export function useItemHighlights(itemId: string): LocalHighlight[] {
 function useCachedArticles(itemIds: string[]): ArticleHighlights[] {
     const { fileCache } = useServices();
     const { data: items = [] } = useQuery({
-        queryKey: ['cachedItems', itemIds],
+        queryKey: [...queryKeys.cachedItems, itemIds],
         queryFn: () => Promise.all(itemIds.map((itemId) => readCachedItem(fileCache, itemId))),
         networkMode: 'always',
         gcTime: 0,

@@ -7,6 +7,7 @@ import { createItem } from '@test/fixtures/item';
 import { createItemApi, type ItemApi } from '@test/fixtures/itemApi';
 import { findRow } from '@test/itemRows';
 import { renderApp } from '@test/renderApp';
+import { pressButton } from '@test/userActions';
 
 jest.mock('expo-clipboard', () => ({ getStringAsync: jest.fn() }));
 
@@ -16,19 +17,19 @@ let fileTransfer: jest.Mocked<FileTransfer>;
 beforeEach(async () => {
     api = createItemApi();
     fileTransfer = jest.mocked((await renderApp({ api })).services.fileTransfer);
-    await userEvent.press(await screen.findByRole('button', { name: 'Add' }));
+    await pressButton('Add');
 });
 
 async function submitLink(text: string): Promise<void> {
     await userEvent.paste(screen.getByLabelText('Web address'), text);
-    await userEvent.press(screen.getByRole('button', { name: 'Save link' }));
+    await pressButton('Save link');
 }
 
 async function pickFile(overrides: Partial<PickedDocument> = {}): Promise<void> {
     const document = { uri: 'file:///picked', name: 'Tides.PDF', sizeBytes: 100, ...overrides };
     fileTransfer.pickDocument.mockResolvedValue(document);
     await userEvent.press(screen.getByRole('radio', { name: 'File' }));
-    await userEvent.press(screen.getByRole('button', { name: 'Choose a file' }));
+    await pressButton('Choose a file');
 }
 
 describe('link', () => {
@@ -49,7 +50,7 @@ describe('link', () => {
     it('pastes only the link of the clipboard text', async () => {
         jest.mocked(getStringAsync).mockResolvedValue('Headline\nhttps://example.org/a');
 
-        await userEvent.press(screen.getByRole('button', { name: 'Paste' }));
+        await pressButton('Paste');
 
         expect(await screen.findByDisplayValue('https://example.org/a')).toBeOnTheScreen();
     });
@@ -57,8 +58,8 @@ describe('link', () => {
     it('keeps the draft when the sheet is closed and opened', async () => {
         await userEvent.paste(screen.getByLabelText('Web address'), 'example.o');
 
-        await userEvent.press(screen.getByRole('button', { name: 'Close' }));
-        await userEvent.press(screen.getByRole('button', { name: 'Add' }));
+        await pressButton('Close');
+        await pressButton('Add');
 
         expect(await screen.findByDisplayValue('example.o')).toBeOnTheScreen();
     });
@@ -103,7 +104,7 @@ describe('file', () => {
         );
         await pickFile();
 
-        await userEvent.press(await screen.findByRole('button', { name: 'Cancel upload' }));
+        await pressButton('Cancel upload');
 
         expect(await screen.findByRole('button', { name: 'Choose a file' })).toBeEnabled();
         expect(screen.queryByRole('alert')).not.toBeOnTheScreen();

@@ -11,14 +11,15 @@ import { createItem } from '@test/fixtures/item';
 import { createItemApi, type ItemApi } from '@test/fixtures/itemApi';
 import { findRow, hasRow } from '@test/itemRows';
 import { renderApp } from '@test/renderApp';
-import { createTestNetwork } from '@test/testServices';
+import { createTestNetwork, type TestNetwork } from '@test/testServices';
+import { pressButton } from '@test/userActions';
 
 const URL_A = 'https://example.org/a';
 const URL_B = 'https://example.org/b';
 const item = createItem({ title: 'Tides' });
 
 let api: ItemApi;
-let network: ReturnType<typeof createTestNetwork>;
+let network: TestNetwork;
 
 beforeEach(async () => {
     api = createItemApi([item, createItem({ title: 'Maps' })]);
@@ -77,7 +78,7 @@ describe('with a failing server', () => {
         await userEvent.press(await findRow('example.org/a', 'Couldn’t save'));
         api.setHandler('post', '/items', ({ body }) => api.saveLink(body));
 
-        await userEvent.press(await screen.findByRole('button', { name: 'Retry' }));
+        await pressButton('Retry');
 
         expect(await findRow(URL_A, 'Unread')).toBeOnTheScreen();
     });
@@ -85,9 +86,9 @@ describe('with a failing server', () => {
     it('reverts a failed change that the user discards', async () => {
         api.setHandler('patch', '/items/{id}', () => createErrorResponse(500, 'internal_error'));
         await act(async () => archiveItem(item));
-        await userEvent.press(await screen.findByRole('button', { name: 'Review' }));
+        await pressButton('Review');
 
-        await userEvent.press(await screen.findByRole('button', { name: 'Discard changes' }));
+        await pressButton('Discard changes');
 
         expect(await findRow('Tides')).toBeOnTheScreen();
     });

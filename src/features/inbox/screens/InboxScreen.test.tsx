@@ -7,6 +7,7 @@ import { createItem } from '@test/fixtures/item';
 import { createItemApi, createItems, getRequestBodies, type ItemApi } from '@test/fixtures/itemApi';
 import { findRow, hasRow, swipeRow } from '@test/itemRows';
 import { getCurrentRouteName, renderApp } from '@test/renderApp';
+import { pressButton } from '@test/userActions';
 
 const item = createItem({ title: 'Tides' });
 
@@ -15,10 +16,6 @@ async function renderInbox(listedItem = item): Promise<ItemApi> {
     await renderApp({ api });
     await findRow('Tides');
     return api;
-}
-
-async function pressButton(name: string): Promise<void> {
-    await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 describe('list', () => {
@@ -55,7 +52,7 @@ describe('list', () => {
         expect(await findRow('Tides', 'Unread')).toBeOnTheScreen();
     });
 
-    it('shows an arrival without requesting the second page again', async () => {
+    it('shows a new item without requesting the second page again', async () => {
         jest.useFakeTimers();
         const api = createItemApi(createItems(4), 2);
         await renderApp({ api });

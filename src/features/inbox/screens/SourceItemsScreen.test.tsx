@@ -1,9 +1,8 @@
-import { screen, userEvent } from '@testing-library/react-native';
-
 import { createItem } from '@test/fixtures/item';
 import { createItemApi } from '@test/fixtures/itemApi';
 import { findRow, hasRow } from '@test/itemRows';
 import { renderApp } from '@test/renderApp';
+import { pressButton } from '@test/userActions';
 
 const sourceId = 'source-1';
 const route = { name: 'SourceItems', params: { sourceId, title: 'Field Notes' } } as const;
@@ -21,11 +20,11 @@ describe('SourceItemsScreen', () => {
         expect(hasRow('Maps')).toBe(false);
     });
 
-    it('leads from the empty state to the archived items', async () => {
+    it('navigates from the empty state to the archived items', async () => {
         const api = createItemApi([createItem({ title: 'Tides', sourceId, state: 'archived' })]);
         await renderApp({ api, route });
 
-        await userEvent.press(await screen.findByRole('button', { name: 'Show archived' }));
+        await pressButton('Show archived');
 
         expect(await findRow('Tides', 'Archived')).toBeOnTheScreen();
     });

@@ -8,6 +8,7 @@ import { useEffect } from 'react';
 
 import { getApi, unwrapResponse } from '@/api/client';
 import type { Import, ImportList } from '@/api/generated/schema';
+import { queryKeys } from '@/api/queryKeys';
 import { invalidateItems } from '@/features/items/itemCache';
 import { isRunning } from '@/features/library/importProgress';
 import { invalidateFolders } from '@/features/sources/hooks/folderQueries';
@@ -15,10 +16,9 @@ import { invalidateSources } from '@/features/sources/hooks/sourceQueries';
 
 const DETAIL_POLL_INTERVAL_MS = 700;
 const LIST_POLL_INTERVAL_MS = 2_000;
-const LIST_KEY = ['imports', 'list'];
 
 function getDetailKey(importId: string): string[] {
-    return ['imports', 'detail', importId];
+    return [...queryKeys.imports.details, importId];
 }
 
 /** Polls while the import runs. */
@@ -37,7 +37,7 @@ export function useImportQuery(id: string): UseQueryResult<Import> {
 /** Polls while any of the imports runs. */
 export function useRecentImportsQuery(): UseQueryResult<ImportList> {
     const query = useQuery({
-        queryKey: LIST_KEY,
+        queryKey: queryKeys.imports.list,
         queryFn: ({ signal }) => unwrapResponse(getApi().GET('/imports', { signal })),
         refetchInterval: ({ state }) =>
             state.data?.imports.some(isRunning) && LIST_POLL_INTERVAL_MS,
@@ -49,7 +49,7 @@ export function useRecentImportsQuery(): UseQueryResult<ImportList> {
 
 export function cacheStartedImport(queryClient: QueryClient, startedImport: Import): void {
     queryClient.setQueryData(getDetailKey(startedImport.id), startedImport);
-    void queryClient.invalidateQueries({ queryKey: LIST_KEY });
+    void queryClient.invalidateQueries({ queryKey: queryKeys.imports.list });
 }
 
 /** Refetches what an import adds, once it completes or its observer unmounts. */
@@ -62,7 +62,7 @@ function useInvalidationAfterImport(isImportRunning: boolean): void {
             void invalidateSources(queryClient);
             void invalidateFolders(queryClient);
             void invalidateItems(queryClient);
-            void queryClient.invalidateQueries({ queryKey: LIST_KEY });
+            void queryClient.invalidateQueries({ queryKey: queryKeys.imports.list });
         };
     }, [isImportRunning, queryClient]);
 }

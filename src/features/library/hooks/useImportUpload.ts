@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
 
-import { ApiError } from '@/api/errors';
+import { hasErrorCode } from '@/api/errors';
 import type { Import } from '@/api/generated/schema';
 import { getErrorMessage } from '@/api/getErrorMessage';
 import { useDocumentUpload, type DocumentUpload } from '@/api/useDocumentUpload';
@@ -21,7 +21,7 @@ function validateDocument({ sizeBytes }: PickedDocument): string | null {
 
 /** The default text of `file_too_large` names the limit of a document upload. */
 function describeError(error: unknown): string {
-    const isTooLarge = error instanceof ApiError && error.code === 'file_too_large';
+    const isTooLarge = hasErrorCode(error, 'file_too_large');
     return isTooLarge ? i18n.t('library:upload.tooLarge') : getErrorMessage(error);
 }
 

@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 
-const RATES = [0.75, 1, 1.25, 1.5, 2] as const;
+const SPEECH_RATES = [0.75, 1, 1.25, 1.5, 2] as const;
 
 export const useSpeechRateStore = create<{ rate: number }>()(
     persist(() => ({ rate: 1 }), {
@@ -13,6 +13,6 @@ export const useSpeechRateStore = create<{ rate: number }>()(
 
 export function selectNextRate(): void {
     useSpeechRateStore.setState(({ rate }) => ({
-        rate: RATES.find((value) => value > rate) ?? RATES[0],
+        rate: SPEECH_RATES.find((value) => value > rate) ?? SPEECH_RATES[0],
     }));
 }

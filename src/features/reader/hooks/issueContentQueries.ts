@@ -2,6 +2,7 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { getApi, unwrapResponse } from '@/api/client';
 import type { IssueContent } from '@/api/generated/schema';
+import { queryKeys } from '@/api/queryKeys';
 import { loadCachedJson } from '@/features/offline/cachedFiles';
 import { useServices } from '@/services/ServicesProvider';
 
@@ -11,7 +12,7 @@ export function useIssueContentQuery(issueId: string): UseQueryResult<IssueConte
     const params = { path: { id: issueId } };
 
     return useQuery({
-        queryKey: ['issueContent', issueId],
+        queryKey: [...queryKeys.issues.contents, issueId],
         queryFn: ({ signal }) =>
             loadCachedJson(fileCache, `issue-${issueId}.json`, () =>
                 unwrapResponse(getApi().GET('/issues/{id}/content', { params, signal })),

@@ -18,8 +18,9 @@ export function applyAppearance(appearance: PageAppearance): void {
         bottomInset: `${insets.bottom}px`,
     };
 
-    for (const [name, value] of Object.entries(properties))
+    for (const [name, value] of Object.entries(properties)) {
         root.style.setProperty(`--${name}`, value);
+    }
     root.classList.toggle('dark', isDark);
     root.classList.toggle('sans', typeface === 'sans');
     currentInsets = insets;

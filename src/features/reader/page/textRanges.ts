@@ -5,10 +5,12 @@ import { getPlainText } from './plainText';
 function clipRange(range: Range, block: HTMLElement): Range {
     const clippedRange = new Range();
     clippedRange.selectNodeContents(block);
-    if (block.contains(range.startContainer))
+    if (block.contains(range.startContainer)) {
         clippedRange.setStart(range.startContainer, range.startOffset);
-    if (block.contains(range.endContainer))
+    }
+    if (block.contains(range.endContainer)) {
         clippedRange.setEnd(range.endContainer, range.endOffset);
+    }
     return clippedRange;
 }
 

@@ -1,4 +1,4 @@
-import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { endSession, startSession } from '@/features/auth/stores/sessionStore';
 import { TEST_SESSION } from '@test/fixtures/account';
@@ -6,6 +6,7 @@ import { createItemApi, getRequestBodies, type ItemApi } from '@test/fixtures/it
 import { findRow } from '@test/itemRows';
 import { renderApp } from '@test/renderApp';
 import { createTestNetwork } from '@test/testServices';
+import { pressButton } from '@test/userActions';
 
 import { simulateShare } from '../../../../dev/shareIntent.fake';
 
@@ -68,7 +69,7 @@ describe('ShareReceiver', () => {
         await renderApp({ api, services: { network } });
         await shareText(url);
 
-        await userEvent.press(await screen.findByRole('button', { name: 'Queue' }));
+        await pressButton('Queue');
         act(() => network.setConnected(true));
 
         await findRow(url, 'Queued');

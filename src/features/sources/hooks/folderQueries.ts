@@ -10,10 +10,12 @@ import {
 
 import { getApi, unwrapResponse } from '@/api/client';
 import type { Folder, FolderList } from '@/api/generated/schema';
+import { queryKeys } from '@/api/queryKeys';
+import { invalidateSchedule } from '@/features/schedule/hooks/scheduleQueries';
 import { invalidateSources } from '@/features/sources/hooks/sourceQueries';
 
 export const foldersQueryOptions = queryOptions({
-    queryKey: ['folders'],
+    queryKey: queryKeys.folders,
     queryFn: ({ signal }) => unwrapResponse(getApi().GET('/folders', { signal })),
 });
 
@@ -22,7 +24,7 @@ export function useFoldersQuery(): UseQueryResult<FolderList> {
 }
 
 export function invalidateFolders(queryClient: QueryClient): Promise<void> {
-    return queryClient.invalidateQueries({ queryKey: foldersQueryOptions.queryKey });
+    return queryClient.invalidateQueries({ queryKey: queryKeys.folders });
 }
 
 /** Shows a confirmed change at once. The invalidation replaces any older request in flight. */
@@ -73,7 +75,7 @@ export function useDeleteFolderMutation(id: string): UseMutationResult<unknown, 
                 folders.filter((folder) => folder.id !== id),
             );
             void invalidateSources(queryClient);
-            void queryClient.invalidateQueries({ queryKey: ['schedule'] });
+            void invalidateSchedule(queryClient);
         },
     });
 }

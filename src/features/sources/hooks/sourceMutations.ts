@@ -2,13 +2,13 @@ import { useMutation, useQueryClient, type UseMutationResult } from '@tanstack/r
 
 import { getApi, unwrapResponse } from '@/api/client';
 import type { Source, SourceChanges } from '@/api/generated/schema';
+import { queryKeys } from '@/api/queryKeys';
 import { showToast } from '@/components/toast/showToast';
 import { invalidateItems } from '@/features/items/itemCache';
 import {
     invalidateSources,
     patchCachedSource,
     removeCachedSource,
-    sourcesQueryOptions,
 } from '@/features/sources/hooks/sourceQueries';
 import { i18n } from '@/i18n/i18n';
 
@@ -49,7 +49,7 @@ export function useUpdateSourceMutation(): UseMutationResult<Source, Error, Sour
         scope: { id: 'updateSource' },
         mutationFn: ({ source, changes }) => patchSource(source.id, changes),
         onMutate: async ({ source, changes }) => {
-            await queryClient.cancelQueries({ queryKey: sourcesQueryOptions.queryKey });
+            await queryClient.cancelQueries({ queryKey: queryKeys.sources });
             patchCachedSource(queryClient, source.id, changes);
         },
         onError: (_error, { source }) => patchCachedSource(queryClient, source.id, source),
@@ -71,7 +71,7 @@ export function useRenameSourceMutation(id: string): UseMutationResult<Source, E
             patchCachedSource(queryClient, id, source);
             void invalidateSources(queryClient);
             void invalidateItems(queryClient);
-            void queryClient.invalidateQueries({ queryKey: ['issues', 'preview'] });
+            void queryClient.invalidateQueries({ queryKey: queryKeys.issues.preview });
         },
     });
 }

@@ -7,9 +7,10 @@ import {
 
 import { getApi, unwrapResponse } from '@/api/client';
 import type { Source, SourceList } from '@/api/generated/schema';
+import { queryKeys } from '@/api/queryKeys';
 
 export const sourcesQueryOptions = queryOptions({
-    queryKey: ['sources'],
+    queryKey: queryKeys.sources,
     queryFn: ({ signal }) => unwrapResponse(getApi().GET('/sources', { signal })),
 });
 
@@ -23,7 +24,7 @@ export function useSource(sourceId: string): Source | undefined {
 }
 
 export function invalidateSources(queryClient: QueryClient): Promise<void> {
-    return queryClient.invalidateQueries({ queryKey: sourcesQueryOptions.queryKey });
+    return queryClient.invalidateQueries({ queryKey: queryKeys.sources });
 }
 
 function updateCachedSources(

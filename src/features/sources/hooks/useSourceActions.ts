@@ -7,7 +7,6 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
-import { Linking } from 'react-native';
 
 import type { Source } from '@/api/generated/schema';
 import type { SheetAction } from '@/components/sheets/ActionSheet';
@@ -16,6 +15,7 @@ import {
     type RemovalKind,
 } from '@/features/sources/hooks/sourceMutations';
 import { useSourceRetry } from '@/features/sources/hooks/useSourceRetry';
+import { openUrl } from '@/navigation/openUrl';
 
 interface SourceActionHandlers {
     onMove: () => void;
@@ -52,7 +52,7 @@ export function useSourceActions(
         siteUrl !== null && {
             label: t('sourceMenu.visitSite'),
             icon: ExternalLink,
-            onPress: () => Linking.openURL(siteUrl),
+            onPress: () => openUrl(siteUrl),
         },
         unsubscribeUrl !== null && {
             label: t('removal.unsubscribe.action'),
@@ -60,7 +60,7 @@ export function useSourceActions(
             icon: MailX,
             isDestructive: true,
             onPress: () =>
-                hasOneClickUnsubscribe ? onRemove('unsubscribe') : Linking.openURL(unsubscribeUrl),
+                hasOneClickUnsubscribe ? onRemove('unsubscribe') : openUrl(unsubscribeUrl),
         },
         {
             label: t(`removal.${removalKind}.action`),
