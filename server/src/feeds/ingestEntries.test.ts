@@ -15,6 +15,7 @@ import {
 import { setClock } from '../../test/testClock.js';
 import { startTestServer } from '../../test/testServer.js';
 import { startTestSite } from '../../test/testSite.js';
+import { listNewestEntries } from './ingestEntries.js';
 
 const server = await startTestServer();
 const site = await startTestSite();
@@ -217,5 +218,17 @@ describe('entry content', () => {
         const user = await createFollower(server, feed.url);
 
         expect(await fetchItems(user)).toMatchObject([{ publishedAt: '2027-01-04T12:00:00.000Z' }]);
+    });
+});
+
+describe('listNewestEntries', () => {
+    it('omits the oldest of 5,001 entries', () => {
+        const entries = Array.from({ length: 5001 }, (_, index) => ({
+            publishedAt: new Date(index),
+        }));
+
+        const newestEntries = listNewestEntries(entries, new Date());
+
+        expect(newestEntries).toEqual(entries.slice(1).reverse());
     });
 });

@@ -11,8 +11,8 @@ import type { FetchedFeed } from './fetchFeed.js';
 import { registerEntries } from './registerEntries.js';
 
 const FIRST_FOLLOW_INBOX_COUNT = 5;
-
-type DatedEntry = FeedEntry & { publishedAt: Date };
+/** Bounds how long the user's lock is held: 20 MB of feed can hold 400,000 entries. */
+const MAX_ENTRY_COUNT = 5000;
 
 /** Entries of one source may share a URL, so only an item from elsewhere makes one a duplicate. */
 async function omitDuplicates(
@@ -36,15 +36,21 @@ async function omitDuplicates(
     return newItems.filter(({ url }) => !url || !duplicateHashes.has(hashUrl(url)));
 }
 
-function sortNewestFirst(entries: FeedEntry[], arrivedAt: Date): DatedEntry[] {
+/** Returns at most `MAX_ENTRY_COUNT` entries, newest first. One without a date has `arrivedAt`. */
+export function listNewestEntries<Entry extends Pick<FeedEntry, 'publishedAt'>>(
+    entries: Entry[],
+    arrivedAt: Date,
+): Entry[] {
+    const getTime = ({ publishedAt }: Entry): number => (publishedAt ?? arrivedAt).getTime();
     return entries
-        .map((entry) => ({ ...entry, publishedAt: entry.publishedAt ?? arrivedAt }))
-        .sort((first, second) => second.publishedAt.getTime() - first.publishedAt.getTime());
+        .toSorted((first, second) => getTime(second) - getTime(first))
+        .slice(0, MAX_ENTRY_COUNT);
 }
 
 /** `index` is the entry's position among the new entries, newest first. */
-function createItem(source: Source, entry: DatedEntry, index: number, arrivedAt: Date): NewItem {
-    const { url, title, author, publishedAt, isSummary } = entry;
+function createItem(source: Source, entry: FeedEntry, index: number, arrivedAt: Date): NewItem {
+    const { url, title, author, isSummary } = entry;
+    const publishedAt = entry.publishedAt ?? arrivedAt;
     const isBacklog = source.ingestedContentHash === null && index >= FIRST_FOLLOW_INBOX_COUNT;
     const isArchived = source.muted || isBacklog;
     const suppliedHtml = entry.html ?? (url ? null : `<p>${escapeUTF8(title)}</p>`);
@@ -88,13 +94,15 @@ export async function ingestEntries(
         .update(sources)
         .set({ kind, ingestedContentHash: contentHash })
         .where(eq(sources.id, source.id));
-    const newEntries = await registerEntries(transaction, source.id, entries);
+    const arrivedAt = new Date();
+    const newEntries = await registerEntries(
+        transaction,
+        source.id,
+        listNewestEntries(entries, arrivedAt),
+    );
     if (newEntries.length === 0) return;
 
-    const arrivedAt = new Date();
-    const newItems = sortNewestFirst(newEntries, arrivedAt).map((entry, index) =>
-        createItem(source, entry, index, arrivedAt),
-    );
+    const newItems = newEntries.map((entry, index) => createItem(source, entry, index, arrivedAt));
     const insertedItems = await insertItems(
         transaction,
         await omitDuplicates(transaction, source, newItems),
