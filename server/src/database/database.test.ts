@@ -1,3 +1,4 @@
+import type { Client } from 'pg';
 import { expect, it, onTestFinished } from 'vitest';
 import { startTestServer } from '../../test/testServer.js';
 import { connectToDatabase } from './database.js';
@@ -7,7 +8,7 @@ const { config, logger } = (await startTestServer()).context;
 it('removes a connection from the pool when it closes before its transaction begins', async () => {
     const database = await connectToDatabase(config.databaseUrl, logger);
     onTestFinished(() => database.$client.end());
-    database.$client.once('acquire', (client) => void client.end());
+    database.$client.once('acquire', (client: Client) => void client.end());
 
     await expect(database.transaction(async () => undefined)).rejects.toThrow('begin');
 

@@ -1,5 +1,5 @@
 import { randomBytes } from 'node:crypto';
-import { PassThrough, Writable } from 'node:stream';
+import { PassThrough, Readable, Writable } from 'node:stream';
 import { describe, expect, it } from 'vitest';
 import { writeZip, type ZipEntry } from './writeZip.js';
 
@@ -24,6 +24,18 @@ describe('writeZip', () => {
         await writeZip(createEntries(), output);
 
         expect(maxLeadCount).toBeLessThan(5);
+    });
+
+    it("rejects when an entry's content fails", async () => {
+        async function* readRows(): AsyncGenerator<string> {
+            yield 'Title,URL';
+            throw new Error('Connection closed');
+        }
+        const entries = Readable.from([{ path: 'articles.csv', content: readRows() }]);
+
+        await expect(writeZip(entries, new PassThrough().resume())).rejects.toThrow(
+            'Connection closed',
+        );
     });
 
     it('rejects when the output closes early', async () => {

@@ -1,6 +1,6 @@
 import { Readable, type Writable } from 'node:stream';
-import { finished, pipeline } from 'node:stream/promises';
-import yazl from 'yazl';
+import { pipeline } from 'node:stream/promises';
+import ZipStream from 'zip-stream';
 
 const COMPRESSED_FILE_PATTERN = /\.(?:jpg|png|pdf|docx)$/;
 
@@ -9,22 +9,23 @@ export interface ZipEntry {
     content: string | Buffer | AsyncIterable<string | Buffer>;
 }
 
+function addEntry(zip: ZipStream, { path, content }: ZipEntry): Promise<void> {
+    // zip-stream applies backpressure only to an entry that is a stream.
+    const source = Readable.from(content, { objectMode: false });
+    const options = { name: path, store: COMPRESSED_FILE_PATTERN.test(path) };
+    return new Promise((resolve, reject) => {
+        source.once('error', reject);
+        zip.entry(source, options, (error) => (error ? reject(error) : resolve()));
+    });
+}
+
+async function addEntries(zip: ZipStream, entries: AsyncIterable<ZipEntry>): Promise<void> {
+    for await (const entry of entries) await addEntry(zip, entry);
+    zip.finalize();
+}
+
 /** Takes each entry only once `output` has room for the previous one, which bounds memory. */
 export async function writeZip(entries: AsyncIterable<ZipEntry>, output: Writable): Promise<void> {
-    const zipFile = new yazl.ZipFile();
-    const outputClosed = new AbortController();
-
-    async function addEntries(): Promise<void> {
-        for await (const { path, content } of entries) {
-            const stream = Readable.from(content, { objectMode: false });
-            zipFile.addReadStream(stream, path, { compress: !COMPRESSED_FILE_PATTERN.test(path) });
-            await finished(stream, { signal: outputClosed.signal, cleanup: true });
-        }
-        zipFile.end();
-    }
-
-    await Promise.all([
-        pipeline(zipFile.outputStream, output).finally(() => outputClosed.abort()),
-        addEntries(),
-    ]);
+    const zip = new ZipStream();
+    await Promise.all([pipeline(zip, output), addEntries(zip, entries)]);
 }

@@ -108,7 +108,7 @@ async function linkRestoredItems(
         .where(and(eq(items.userId, userId), eq(items.pendingSourceHash, computeSha256(url))));
 }
 
-async function applySourceSettings(
+async function initializeAddedSource(
     transaction: Database,
     userId: string,
     sourceId: string,
@@ -146,7 +146,7 @@ export async function importSources(
 
     await commitBatch(database, userId, batch, async (transaction) => {
         for (const [sourceId, entry] of addedEntriesBySourceId) {
-            await applySourceSettings(transaction, userId, sourceId, entry);
+            await initializeAddedSource(transaction, userId, sourceId, entry);
         }
         const addedCount = addedEntriesBySourceId.size;
         return {

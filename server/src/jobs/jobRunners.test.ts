@@ -13,9 +13,7 @@ afterEach(() => vi.restoreAllMocks());
 
 function startRunners(runJob: JobDefinition['runJob']): ReturnType<typeof startJobRunners> {
     const jobs = allJobs.map((job) => ({ ...job, runJob }));
-    const runners = startJobRunners(context, jobs, [deleteExhaustedJobsTask]);
-    onTestFinished(() => runners.close(0));
-    return runners;
+    return startJobRunners(context, jobs, [deleteExhaustedJobsTask]);
 }
 
 describe('startJobRunners', () => {
@@ -26,7 +24,8 @@ describe('startJobRunners', () => {
         const errorLogged = new Promise((resolve) =>
             vi.spyOn(logger, 'error').mockImplementation(resolve),
         );
-        startRunners(runJob);
+        const runners = startRunners(runJob);
+        onTestFinished(() => runners.close());
         await enqueueJob(database, 'processItem', 'first');
         await errorLogged;
         vi.restoreAllMocks();

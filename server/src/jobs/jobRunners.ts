@@ -44,7 +44,7 @@ export function createRunnerOptions({ database, logger }: ServerContext): Runner
             () => (level: string, message) =>
                 logger[level === 'error' ? 'error' : 'debug'](message),
         ),
-        // A failure to store a batched result stops the runner; otherwise it ends the process.
+        // Without batching, a failure to store a job's result is an unhandled rejection.
         preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
     };
 }
@@ -66,10 +66,11 @@ async function superviseRunner(
     shutdownSignal: AbortSignal,
 ): Promise<void> {
     while (!shutdownSignal.aborted) {
-        await runUntilStopped(
-            { ...createRunnerOptions(context), ...options },
-            shutdownSignal,
-        ).catch((error: unknown) => context.logger.error({ error }, 'A job runner failed'));
+        try {
+            await runUntilStopped({ ...createRunnerOptions(context), ...options }, shutdownSignal);
+        } catch (error) {
+            context.logger.error({ error }, 'A job runner failed');
+        }
         if (!shutdownSignal.aborted) await setTimeout(RESTART_DELAY_MS);
     }
 }
