@@ -45,7 +45,7 @@ export const opdsRoutes: Route[] = [
             const userId = await authenticateCatalogRequest(context, request);
             const page = await listIssues(context.database, userId, { cursor, status: 'ready' });
             response
-                .set('Cache-Control', 'private, no-cache')
+
                 .type(CATALOG_MEDIA_TYPE)
                 .send(renderCatalog(context.config, userId, page, cursor));
         },

@@ -14,7 +14,7 @@ export const exportRoutes: Route[] = [
             responseMediaType: 'application/zip',
         },
         async ({ context, userId, response }) => {
-            response.attachment('inkfold-library.zip').set('Cache-Control', 'no-store');
+            response.attachment('inkfold-library.zip');
             await writeZip(readLibraryFiles(context, userId), response).catch((error: unknown) => {
                 const isCancelledByClient = response.destroyed;
                 if (!isCancelledByClient) throw error;

@@ -91,6 +91,8 @@ export function defineRoute<const Contract extends RouteContract>(
         request: Request,
         response: Response,
     ): Promise<void> {
+        // A phone's HTTP cache would keep the response on disk after sign-out.
+        response.set('Cache-Control', 'no-store');
         const caller = await authorizeRequest(context, contract, request);
         const params = parseInput('path', contract.params, request.params);
         const query = parseInput('query', contract.query, request.query);

@@ -1,31 +1,23 @@
 import type { Response } from 'express';
 import { ApiError } from './apiError.js';
 
-/** Sends a stored file, whose content never changes, with the media type of its extension. */
+/** Sends a stored file with the media type of its extension. */
 export function sendDataFile(
     response: Response,
     filePath: string,
     downloadName?: string,
 ): Promise<void> {
     if (downloadName) response.attachment(downloadName);
-    const headers = {
-        'Cache-Control': 'private, max-age=31536000, immutable',
-        Vary: 'Authorization',
-    };
     return new Promise((resolve, reject) => {
-        response.sendFile(
-            filePath,
-            { dotfiles: 'allow', headers },
-            (error?: NodeJS.ErrnoException) => {
-                if (!error || error.code === 'ECONNABORTED') resolve();
-                else {
-                    reject(
-                        error.code === 'ENOENT'
-                            ? new ApiError('not_found', 'The file does not exist')
-                            : error,
-                    );
-                }
-            },
-        );
+        response.sendFile(filePath, { dotfiles: 'allow' }, (error?: NodeJS.ErrnoException) => {
+            if (!error || error.code === 'ECONNABORTED') resolve();
+            else {
+                reject(
+                    error.code === 'ENOENT'
+                        ? new ApiError('not_found', 'The file does not exist')
+                        : error,
+                );
+            }
+        });
     });
 }

@@ -36,6 +36,14 @@ describe('uploaded files', () => {
         expect(response.text).toBe(NOTE.toString());
     });
 
+    it('forbids HTTP caches to store the original', async () => {
+        const { body } = await uploadFile(NOTE, 'tides.txt');
+
+        const response = await user.api.get(`/items/${body.id}/original`);
+
+        expect(response.headers['cache-control']).toBe('no-store');
+    });
+
     it('deletes the original with its item', async () => {
         const { body } = await uploadFile(NOTE, 'tides.txt');
 
