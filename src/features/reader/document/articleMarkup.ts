@@ -9,7 +9,8 @@ const APP_MARK_SEED = 0;
 export interface ArticleView {
     source: string;
     title: string;
-    /** The parts of the byline, such as the author and the reading time. */
+    author?: string | null;
+    /** The parts of the byline after the author, such as the reading time. */
     details: (string | false | null)[];
     language: string | null;
     /** In the server's sanitized article format. */
@@ -23,10 +24,17 @@ export interface EndingView {
     buttons: { action: PageAction; label: string }[];
 }
 
-export function renderArticle({ source, title, details, language, html }: ArticleView): Markup {
+export function renderArticle({
+    source,
+    title,
+    author,
+    details,
+    language,
+    html,
+}: ArticleView): Markup {
     // The page has no network access, so it requests each image from the app.
     const body = { html: html.replaceAll('<img src=', '<img data-source=') };
-    const byline = details.flatMap((detail) =>
+    const byline = [author !== source && author, ...details].flatMap((detail) =>
         detail ? markup`<span><bdi>${detail}</bdi></span>` : [],
     );
 

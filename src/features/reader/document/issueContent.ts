@@ -31,7 +31,7 @@ export function renderIssueContent(issue: IssueContent): Markup {
             articles: articles.map((article) => ({
                 ...article,
                 source: title,
-                details: [article.author, formatReadingTime(article.minutes)],
+                details: [formatReadingTime(article.minutes)],
                 duration: formatMinutes(article.minutes),
             })),
         })),

@@ -20,8 +20,8 @@ export function renderItemContent(item: Item, html: string): Markup {
     const article = renderArticle({
         source: getSourceLabel(item),
         title: item.title,
+        author: item.author,
         details: [
-            item.author,
             formatDate(item.publishedAt ?? item.savedAt),
             item.isSummary
                 ? t('article.summaryOnly')
