@@ -46,11 +46,16 @@ export function filterTimeZones(options: TimeZoneOption[], query: string): TimeZ
     return options.filter(({ searchText }) => words.every((word) => searchText.includes(word)));
 }
 
-/** Returns null for a zone that is newer than the phone's time zone data. */
-export function formatCurrentTime(id: string): string | null {
+/** Returns false for a zone that is newer than the phone's time zone data. */
+export function isTimeZoneSupported(id: string): boolean {
     try {
-        return formatTime(Date.now(), id);
+        formatTime(0, id);
+        return true;
     } catch {
-        return null;
+        return false;
     }
+}
+
+export function formatCurrentTime(id: string): string | null {
+    return isTimeZoneSupported(id) ? formatTime(Date.now(), id) : null;
 }

@@ -1,4 +1,5 @@
 import type { Schedule } from '@/api/generated/schema';
+import { isTimeZoneSupported } from '@/features/account/timeZones';
 import { listWeekdays } from '@/features/schedule/weekdays';
 import { formatDate, formatList, formatTime } from '@/i18n/formatters';
 import { i18n } from '@/i18n/i18n';
@@ -28,9 +29,12 @@ export function formatScheduleSummary({ enabled, weekdays, time, maxMinutes }: S
 /** Returns "Saturday, Jan 9 at 7:00", or "Sat, 7:00" in the short style. */
 export function formatRunTime(
     runAt: string,
-    timeZone: string,
+    accountTimeZone: string,
     style: 'long' | 'short' = 'long',
 ): string {
+    // Another phone may have set a zone that this one lacks. The time is then shown as local time.
+    const timeZone = isTimeZoneSupported(accountTimeZone) ? accountTimeZone : undefined;
+
     return t(`runTime.${style}`, {
         weekday: new Date(runAt).toLocaleDateString(i18n.language, { weekday: style, timeZone }),
         date: formatDate(runAt, 'short', timeZone),
