@@ -87,8 +87,9 @@ async function fetchWithTimeout(
             headers: mergeHeaders(request.headers, headers),
             signal: AbortSignal.any([request.signal, timeoutController.signal]),
         });
-        if (isGatewayError(response))
+        if (isGatewayError(response)) {
             throw new Error(`Gateway error with status=${response.status}`);
+        }
         return response;
     } finally {
         clearTimeout(timer);

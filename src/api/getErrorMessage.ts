@@ -3,10 +3,10 @@ import { i18n } from '@/i18n/i18n';
 
 /** Returns text for the user. It never contains a status, a code or an exception message. */
 export function getErrorMessage(error: unknown): string {
-    if (error instanceof ConnectionError) return i18n.t('connection', { ns: 'errors' });
+    if (error instanceof ConnectionError) return i18n.t('errors:connection');
 
-    const generalMessage = i18n.t('general', { ns: 'errors' });
+    const generalMessage = i18n.t('errors:general');
     if (!(error instanceof ApiError) || !error.code) return generalMessage;
 
-    return i18n.t(`codes.${error.code}`, { ns: 'errors', defaultValue: generalMessage });
+    return i18n.t(`errors:codes.${error.code}`, { defaultValue: generalMessage });
 }

@@ -5,7 +5,7 @@ const MONTHS_PER_YEAR = 12;
 
 /** Formats the recurring price: "$4.99 a month". */
 export function formatPlanPrice({ billingPeriod, displayPrice }: Plan): string {
-    return i18n.t(`price.${billingPeriod}`, { ns: 'billing', displayPrice });
+    return i18n.t(`billing:price.${billingPeriod}`, { displayPrice });
 }
 
 /** Rounds down, so the saving is never overstated. */

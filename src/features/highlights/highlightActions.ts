@@ -17,7 +17,7 @@ export async function deleteHighlight(highlight: LocalHighlight): Promise<void> 
     if (!(await submitOperation({ type: 'deleteHighlight', highlightId, itemId }))) return;
 
     showToast({
-        message: i18n.t('editor.deleted', { ns: 'highlights' }),
+        message: i18n.t('highlights:editor.deleted'),
         action: { label: i18n.t('actions.undo'), onPress: () => void saveHighlight(highlight) },
     });
 }

@@ -6,7 +6,7 @@ const MAX_ISSUE_ITEM_COUNT = 200;
 
 /** Only uploads have no source title. */
 function getSectionTitle({ sourceTitle }: Item): string {
-    return sourceTitle ?? i18n.t('filters.files', { ns: 'inbox' });
+    return sourceTitle ?? i18n.t('inbox:filters.files');
 }
 
 function createSections(items: Item[]): IssuePreview['sections'] {

@@ -38,15 +38,15 @@ export function queueItem(item: Item): void {
 }
 
 export function unqueueItem(item: Item): void {
-    void changeStateWithUndo(item, 'inbox', i18n.t('toasts.unqueued', { ns: 'inbox' }));
+    void changeStateWithUndo(item, 'inbox', i18n.t('inbox:toasts.unqueued'));
 }
 
 export function archiveItem(item: Item): void {
-    void changeStateWithUndo(item, 'archived', i18n.t('toasts.archived', { ns: 'inbox' }));
+    void changeStateWithUndo(item, 'archived', i18n.t('inbox:toasts.archived'));
 }
 
 export function restoreItem(item: Item): void {
-    void changeStateWithUndo(item, 'inbox', i18n.t('toasts.restored', { ns: 'inbox' }));
+    void changeStateWithUndo(item, 'inbox', i18n.t('inbox:toasts.restored'));
 }
 
 export function setItemRead(item: Item, isRead: boolean): void {

@@ -5,7 +5,7 @@ export interface ItemListParams {
     sourceId?: string;
 }
 
-// The server filters the lists. These predicates place an item that has changed on this phone.
+// The server filters the lists. These predicates filter an item that has changed on this phone.
 
 function isNotArchived(item: Item): boolean {
     return item.state !== 'archived';

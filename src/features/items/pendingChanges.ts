@@ -2,7 +2,7 @@ import type { Item, ItemCounts } from '@/api/generated/schema';
 import { isUnread } from '@/features/items/itemFilters';
 import type { ItemOperation, Operation } from '@/features/offline/operations';
 
-/** The server stops counting here. */
+/** The server caps `unreadCount` at this value. */
 export const MAX_UNREAD_COUNT = 1_000;
 
 /** New versions of items by id. `null` removes the item. */

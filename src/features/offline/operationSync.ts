@@ -12,10 +12,10 @@ import {
 } from '@/features/offline/stores/operationStore';
 
 export const RETRY_DELAY_MS = 30_000;
-/** A request that never gets an answer counts as failed after this, so that others can pass it. */
+/** After this many attempts without a response, an operation fails and stops blocking others. */
 const MAX_UNANSWERED_ATTEMPT_COUNT = 3;
 
-/** Stores the server's answer. The operation stays applied on screen until this resolves. */
+/** Stores the server's response. The operation stays applied on screen until this resolves. */
 type CommitResult = (operation: Operation, serverItems: Item[]) => Promise<void>;
 
 /** Sends the operations of `userId` one at a time while online. Returns a stop function. */

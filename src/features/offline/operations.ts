@@ -30,7 +30,7 @@ export type PendingOperation = StoredOperation & {
 
 export type PendingSave = PendingOperation & SaveLinkOperation;
 
-/** Identifies what `operation` changes. Operations with one target never overtake each other. */
+/** Identifies what `operation` changes. Operations with one target are sent in order. */
 export function getTargetKey(operation: Operation): string {
     if ('item' in operation) return operation.item.id;
     if ('highlightId' in operation) return operation.highlightId;

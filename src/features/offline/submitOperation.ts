@@ -17,7 +17,7 @@ export async function submitOperation(operation: Operation): Promise<boolean> {
         await enqueueOperation(operation);
         return true;
     } catch {
-        showToast({ message: i18n.t('storageFailed', { ns: 'offline' }), tone: 'error' });
+        showToast({ message: i18n.t('offline:storageFailed'), tone: 'error' });
         return false;
     }
 }

@@ -1,4 +1,4 @@
-export interface CachedFile {
+interface CachedFile {
     key: string;
     sizeBytes: number;
     modifiedAtMs: number;

@@ -65,8 +65,8 @@ async function requestPermission(): Promise<boolean> {
 
 async function createAndroidChannel(): Promise<void> {
     await Notifications.setNotificationChannelAsync(ANDROID_CHANNEL_ID, {
-        name: i18n.t('channel.name', { ns: 'push' }),
-        description: i18n.t('channel.description', { ns: 'push' }),
+        name: i18n.t('push:channel.name'),
+        description: i18n.t('push:channel.description'),
         importance: Notifications.AndroidImportance.HIGH,
     });
 }

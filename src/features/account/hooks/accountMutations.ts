@@ -40,6 +40,6 @@ export function useDeleteAccountMutation(): UseMutationResult<void, Error, void>
             await deleteStoredOperations(userId);
         },
         // The screen has unmounted by now, so it cannot confirm the deletion itself.
-        onSuccess: () => showToast({ message: i18n.t('deleteAccount.deleted', { ns: 'account' }) }),
+        onSuccess: () => showToast({ message: i18n.t('account:deleteAccount.deleted') }),
     });
 }

@@ -72,7 +72,7 @@ it.each([
 it.each([
     ['opml', 'Sources'],
     ['pocket', 'Inbox'],
-] as const)('leads from format=%s to the %s tab', async (format, expectedTab) => {
+] as const)('navigates from format=%s to the %s tab', async (format, expectedTab) => {
     await renderImport({ format, addedCount: 1 });
 
     await pressButton(`Go to ${expectedTab}`);

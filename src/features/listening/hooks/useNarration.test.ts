@@ -27,7 +27,7 @@ async function startListening(sentences = SENTENCES): Promise<TestPage> {
 
 beforeEach(() => useSpeechRateStore.setState({ rate: 1 }));
 
-it('asks the page for its sentences on Listen', async () => {
+it('sends listSentences on Listen', async () => {
     const { page } = await renderReader(createItem());
 
     await pressButton('Listen');
