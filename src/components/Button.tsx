@@ -9,7 +9,7 @@ import { DISABLED_OPACITY, sizes } from '@/theme/theme';
 
 const VARIANT_COLORS = {
     primary: { background: 'inverseSurface', border: 'transparent', label: 'onInverseSurface' },
-    secondary: { background: 'surface', border: 'outline', label: 'onSurface' },
+    secondary: { background: 'surface', border: 'track', label: 'onSurface' },
     text: { background: 'transparent', border: 'transparent', label: 'accent' },
     destructive: { background: 'error', border: 'transparent', label: 'onInverseSurface' },
 } as const;

@@ -7,35 +7,46 @@ import { Button } from '@/components/Button';
 import { copyText } from '@/components/copyText';
 import { Text } from '@/components/Text';
 
+/** Large enough that the button stretches only on a line of its own. */
+const VALUE_FLEX_GROW = 1_000;
+
 interface CopyFieldProps {
     /** Names the value in the button's accessibility label: "Copy newsletter address". */
     label: string;
     value: string;
 }
 
+/** Where `value` does not fit beside the button, the button moves below it. */
 export function CopyField({ label, value }: CopyFieldProps): ReactElement {
     const { t } = useTranslation();
 
     return (
         <Box
             flexDirection="row"
+            flexWrap="wrap"
             alignItems="center"
-            gap="s"
             padding="xs"
-            paddingLeft="m"
             borderRadius="button"
             backgroundColor="surfaceVariant"
         >
-            <Text selectable variant="controlLabel" flex={1} minWidth={0} paddingVertical="xs">
+            <Text
+                selectable
+                variant="controlLabel"
+                flexGrow={VALUE_FLEX_GROW}
+                maxWidth="100%"
+                padding="s"
+            >
                 {value}
             </Text>
-            <Button
-                label={t('actions.copy')}
-                accessibilityLabel={t('clipboard.copyValue', { label })}
-                icon={Copy}
-                isCompact
-                onPress={() => copyText(value)}
-            />
+            <Box flexGrow={1}>
+                <Button
+                    label={t('actions.copy')}
+                    accessibilityLabel={t('clipboard.copyValue', { label })}
+                    icon={Copy}
+                    isCompact
+                    onPress={() => copyText(value)}
+                />
+            </Box>
         </Box>
     );
 }

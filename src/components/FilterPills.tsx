@@ -2,10 +2,8 @@ import type { ReactElement } from 'react';
 import { ScrollView } from 'react-native';
 
 import { Box } from '@/components/Box';
-import { playHaptic } from '@/components/haptics';
+import { RadioOption } from '@/components/RadioOption';
 import type { SelectionProps } from '@/components/selectionProps';
-import { Text } from '@/components/Text';
-import { Touchable } from '@/components/Touchable';
 
 /** A horizontally scrolling row of filters. It includes the screen margin. */
 export function FilterPills<Value extends string>({
@@ -14,11 +12,6 @@ export function FilterPills<Value extends string>({
     value,
     onChange,
 }: SelectionProps<Value>): ReactElement {
-    function selectValue(selectedValue: Value): void {
-        playHaptic('selection');
-        onChange(selectedValue);
-    }
-
     return (
         <Box paddingBottom="xs">
             <ScrollView
@@ -33,34 +26,15 @@ export function FilterPills<Value extends string>({
                     gap="s"
                     paddingHorizontal="l"
                 >
-                    {options.map((option) => {
-                        const isSelected = option.value === value;
-                        return (
-                            <Touchable
-                                key={option.value}
-                                role="radio"
-                                aria-checked={isSelected}
-                                onPress={() => selectValue(option.value)}
-                                justifyContent="center"
-                            >
-                                <Box
-                                    paddingHorizontal="l"
-                                    paddingVertical="s"
-                                    borderRadius="round"
-                                    backgroundColor={
-                                        isSelected ? 'inverseSurface' : 'surfaceVariant'
-                                    }
-                                >
-                                    <Text
-                                        variant="controlLabel"
-                                        color={isSelected ? 'onInverseSurface' : 'onSurfaceVariant'}
-                                    >
-                                        {option.label}
-                                    </Text>
-                                </Box>
-                            </Touchable>
-                        );
-                    })}
+                    {options.map((option) => (
+                        <RadioOption
+                            key={option.value}
+                            label={option.label}
+                            shape="pill"
+                            isSelected={option.value === value}
+                            onSelect={() => onChange(option.value)}
+                        />
+                    ))}
                 </Box>
             </ScrollView>
         </Box>

@@ -16,7 +16,7 @@ interface NoticeProps {
 }
 
 export function Notice({ message, tone = 'neutral', icon, action }: NoticeProps): ReactElement {
-    const color = toneColors[tone].foreground;
+    const { foreground: color, background } = toneColors[tone];
 
     return (
         <Box
@@ -25,7 +25,7 @@ export function Notice({ message, tone = 'neutral', icon, action }: NoticeProps)
             gap="s"
             paddingHorizontal="m"
             borderRadius="input"
-            backgroundColor="surfaceVariant"
+            backgroundColor={background}
         >
             {icon && <Icon icon={icon} size={16} color={color} />}
             <Text

@@ -8,6 +8,7 @@ import type { ColorName } from '@/theme/theme';
 export interface RowContentProps {
     title: string;
     subtitle?: string;
+    maxSubtitleLineCount?: number;
     tile?: TileContent;
     titleColor?: ColorName;
     subtitleColor?: ColorName;
@@ -20,6 +21,7 @@ export interface RowContentProps {
 export function RowContent({
     title,
     subtitle,
+    maxSubtitleLineCount,
     tile,
     titleColor = 'onSurface',
     subtitleColor = 'onSurfaceVariant',
@@ -47,7 +49,11 @@ export function RowContent({
                     {title}
                 </Text>
                 {subtitle ? (
-                    <Text variant="metadata" color={subtitleColor}>
+                    <Text
+                        variant="metadata"
+                        color={subtitleColor}
+                        numberOfLines={maxSubtitleLineCount}
+                    >
                         {subtitle}
                     </Text>
                 ) : null}

@@ -4,14 +4,17 @@ import { Box } from '@/components/Box';
 import { Card } from '@/components/Card';
 import { Divider } from '@/components/Divider';
 import { SectionLabel } from '@/components/SectionLabel';
+import { Text } from '@/components/Text';
 
 interface RowGroupProps {
     label?: string;
+    /** Shown below the card. */
+    footnote?: string;
     children: ReactNode;
 }
 
 /** A card with a divider between its direct children. */
-export function RowGroup({ label, children }: RowGroupProps): ReactElement {
+export function RowGroup({ label, footnote, children }: RowGroupProps): ReactElement {
     const rows = Children.toArray(children).filter(isValidElement);
 
     return (
@@ -25,6 +28,11 @@ export function RowGroup({ label, children }: RowGroupProps): ReactElement {
                     </Fragment>
                 ))}
             </Card>
+            {footnote ? (
+                <Text variant="metadata" paddingHorizontal="xs">
+                    {footnote}
+                </Text>
+            ) : null}
         </Box>
     );
 }

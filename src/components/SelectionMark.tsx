@@ -18,8 +18,8 @@ export function SelectionMark({ isSelected }: SelectionMarkProps): ReactElement 
             justifyContent="center"
             borderRadius="round"
             borderWidth={1.5}
-            borderColor={isSelected ? 'inverseSurface' : 'track'}
-            backgroundColor={isSelected ? 'inverseSurface' : 'surfaceVariant'}
+            borderColor={isSelected ? 'inverseSurface' : 'controlOutline'}
+            backgroundColor={isSelected ? 'inverseSurface' : 'transparent'}
         >
             {isSelected && (
                 <Icon icon={Check} size={14} strokeWidth={2.4} color="onInverseSurface" />

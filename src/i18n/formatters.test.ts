@@ -2,8 +2,8 @@ import { formatList, formatMinutes, formatRelativeTime, formatTime } from '@/i18
 
 it.each([
     ['2027-01-08T12:00:30', 'Just now'],
-    ['2027-01-08T11:48:00', '12 min ago'],
-    ['2027-01-08T07:00:00', '5 h ago'],
+    ['2027-01-08T11:48:00', '12\u00A0min ago'],
+    ['2027-01-08T07:00:00', '5\u00A0h ago'],
     ['2027-01-07T01:00:00', 'Yesterday'],
     ['2027-01-06T23:00:00', 'Wednesday'],
     ['2027-01-01T12:00:00', 'Jan 1'],
@@ -19,8 +19,8 @@ it('formats a time in the given time zone', () => {
 });
 
 it.each([
-    [240, '240 min'],
-    [310, '5 h 10 min'],
+    [240, '240\u00A0min'],
+    [310, '5\u00A0h 10\u00A0min'],
 ])('formats %i minutes as "%s"', (minutes, expectedText) => {
     expect(formatMinutes(minutes)).toBe(expectedText);
 });

@@ -44,8 +44,10 @@ export function formatDate(
     return formatDateTime(date, { ...DATE_STYLES[style], year, timeZone });
 }
 
+/** Formats a time of day that never wraps before its AM or PM. */
 export function formatTime(date: DateInput, timeZone?: string): string {
-    return formatDateTime(date, { hour: 'numeric', minute: '2-digit', hourCycle, timeZone });
+    const time = formatDateTime(date, { hour: 'numeric', minute: '2-digit', hourCycle, timeZone });
+    return time.replace(' ', '\u00A0');
 }
 
 /** Formats a past instant: "12 min ago", "Yesterday", "Tuesday". Hermes lacks RelativeTimeFormat. */

@@ -6,9 +6,11 @@ export const lightTheme = createTheme({
     colors: {
         background: '#F5F0E6',
         translucentBackground: '#F5F0E6E0',
+        transparentBackground: '#F5F0E600',
         surface: '#FCF9F3',
         surfaceVariant: '#EDE8DC',
         outline: '#E0D9CC',
+        controlOutline: '#8A8178',
         track: '#D6CFC2',
         onSurface: '#1C1917',
         onSurfaceVariant: '#655E58',
@@ -37,9 +39,11 @@ export const darkTheme: Theme = {
     colors: {
         background: '#0C0A09',
         translucentBackground: '#0C0A09E0',
+        transparentBackground: '#0C0A0900',
         surface: '#1C1917',
         surfaceVariant: '#292524',
         outline: '#2E2A27',
+        controlOutline: '#78716C',
         track: '#44403C',
         onSurface: '#F5F0E6',
         onSurfaceVariant: '#A8A29E',
@@ -79,6 +83,9 @@ export const shadows = {
 };
 
 export const sizes = { touchTarget: 44, button: 52, floatingButton: 56 };
+
+/** Box props that centre the content in a readable column on a tablet or an unfolded phone. */
+export const contentColumnProps = { width: '100%', maxWidth: 560, alignSelf: 'center' } as const;
 
 export const DISABLED_OPACITY = 0.4;
 

@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Box } from '@/components/Box';
 import { useScreenInsets } from '@/components/screen/screenInsets';
-import { useAppTheme } from '@/theme/theme';
+import { contentColumnProps, useAppTheme } from '@/theme/theme';
 
 /** A screen without a header: the background, the top inset and keyboard avoidance. */
 export function Screen({ children }: PropsWithChildren): ReactElement {
@@ -20,7 +20,7 @@ export function Screen({ children }: PropsWithChildren): ReactElement {
             keyboardVerticalOffset={-safeAreaInsets.bottom}
             style={{ flex: 1, backgroundColor: colors.background }}
         >
-            <Box flex={1} style={{ paddingTop: screenInsets.top }}>
+            <Box flex={1} {...contentColumnProps} style={{ paddingTop: screenInsets.top }}>
                 {children}
             </Box>
         </KeyboardAvoidingView>

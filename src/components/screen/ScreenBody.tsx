@@ -1,4 +1,6 @@
+import { LinearGradient } from 'expo-linear-gradient';
 import { createContext, use, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Box } from '@/components/Box';
 import { OfflineBanner } from '@/components/states/OfflineBanner';
@@ -15,7 +17,7 @@ interface ScreenBodyProps {
 
 /** Everything below the header of a `TabScreen` or a `StackScreen`. */
 export function ScreenBody({ bottomInset, footer, children }: ScreenBodyProps): ReactElement {
-    const { spacing } = useAppTheme();
+    const { colors, spacing } = useAppTheme();
 
     return (
         <ContentInsetContext value={footer ? spacing.l : bottomInset}>
@@ -28,6 +30,11 @@ export function ScreenBody({ bottomInset, footer, children }: ScreenBodyProps): 
                     paddingTop="s"
                     style={{ paddingBottom: bottomInset }}
                 >
+                    {/* The content fades out above the footer instead of ending at a hard edge. */}
+                    <LinearGradient
+                        colors={[colors.transparentBackground, colors.background]}
+                        style={[styles.fade, { top: -spacing.l, height: spacing.l }]}
+                    />
                     {footer}
                 </Box>
             ) : null}
@@ -39,3 +46,7 @@ export function ScreenBody({ bottomInset, footer, children }: ScreenBodyProps): 
 export function useContentBottomInset(): number {
     return use(ContentInsetContext);
 }
+
+const styles = StyleSheet.create({
+    fade: { position: 'absolute', left: 0, right: 0, pointerEvents: 'none' },
+});

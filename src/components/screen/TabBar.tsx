@@ -10,7 +10,7 @@ import { TAB_BAR_CONTENT_HEIGHT, useTabBarInset } from '@/components/screen/scre
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { useIsDarkTheme } from '@/theme/appearanceStore';
-import { LIMITED_FONT_SCALE, useAppTheme } from '@/theme/theme';
+import { contentColumnProps, LIMITED_FONT_SCALE, useAppTheme } from '@/theme/theme';
 
 const ICON_SIZE = 24;
 
@@ -41,13 +41,12 @@ export function TabBar({ state, descriptors, navigation }: BottomTabBarProps): R
                 style={StyleSheet.absoluteFill}
             />
             <Box
-                role="tablist"
-                flex={1}
-                flexDirection="row"
                 borderTopWidth={1}
                 borderColor="outline"
                 backgroundColor={backgroundColor}
-            >
+                style={StyleSheet.absoluteFill}
+            />
+            <Box role="tablist" flexDirection="row" {...contentColumnProps}>
                 {state.routes.map((route, index) => {
                     const options = descriptors[route.key]?.options;
                     const isSelected = index === state.index;

@@ -9,7 +9,7 @@ import { Box } from '@/components/Box';
 import { useScreenInsets } from '@/components/screen/screenInsets';
 import type { SheetProps } from '@/components/sheets/useSheet';
 import { useSheetAnimation } from '@/components/sheets/useSheetAnimation';
-import { shadows, useAppTheme } from '@/theme/theme';
+import { contentColumnProps, shadows, useAppTheme } from '@/theme/theme';
 
 interface SheetPanelProps extends SheetProps {
     onExited: () => void;
@@ -53,6 +53,7 @@ export function SheetPanel({
                 style={[styles.panel, animation.panelStyle]}
             >
                 <Box
+                    {...contentColumnProps}
                     flexShrink={1}
                     borderTopLeftRadius="sheet"
                     borderTopRightRadius="sheet"
@@ -80,7 +81,7 @@ export function SheetPanel({
 const styles = StyleSheet.create({
     container: { flex: 1, justifyContent: 'flex-end' },
     backdrop: { flex: 1 },
-    panel: { flexShrink: 1 },
+    panel: { flexShrink: 1, pointerEvents: 'box-none' },
     surface: { boxShadow: shadows.floating },
     inert: { pointerEvents: 'none' },
 });

@@ -8,6 +8,9 @@ import { Text } from '@/components/Text';
 import { Tile } from '@/components/Tile';
 import type { Tone } from '@/theme/theme';
 
+const MAX_MESSAGE_WIDTH = 280;
+const MIN_ACTION_WIDTH = 160;
+
 interface EmptyStateProps {
     icon: LucideIcon;
     title: string;
@@ -39,10 +42,19 @@ export function EmptyState({
             <Text role="heading" variant="sheetTitle" textAlign="center" marginTop="s">
                 {title}
             </Text>
-            <Text color="onSurfaceVariant" textAlign="center" maxWidth={320} marginBottom="m">
+            <Text
+                color="onSurfaceVariant"
+                textAlign="center"
+                maxWidth={MAX_MESSAGE_WIDTH}
+                marginBottom="m"
+            >
                 {message}
             </Text>
-            {action && <Button {...action} />}
+            {action && (
+                <Box minWidth={MIN_ACTION_WIDTH}>
+                    <Button {...action} />
+                </Box>
+            )}
             {secondaryAction && <Button {...secondaryAction} variant="text" isCompact />}
         </Box>
     );

@@ -22,11 +22,10 @@ export function ToastCard({ message, tone, action }: ToastContent): ReactElement
 
     return (
         <Box
-            alignSelf="stretch"
             flexDirection="row"
             alignItems="center"
             gap="m"
-            marginHorizontal="l"
+
             paddingHorizontal="l"
             paddingVertical="xs"
             borderRadius="button"

@@ -5,14 +5,20 @@ import Toast, {
     type ToastPosition,
 } from 'react-native-toast-message';
 
+import { Box } from '@/components/Box';
 import { useFloatingButtonInset, useScreenInsets } from '@/components/screen/screenInsets';
 import { restoreToast, type ToastContent } from '@/components/toast/showToast';
 import { ToastCard } from '@/components/toast/ToastCard';
+import { contentColumnProps } from '@/theme/theme';
 
 const toastRenderers: ToastConfig = {
     // The library keeps a hidden toast mounted, where a screen reader could still run its action.
     card: ({ isVisible, props }: ToastConfigParams<ToastContent>) =>
-        isVisible && <ToastCard {...props} />,
+        isVisible && (
+            <Box paddingHorizontal="l" {...contentColumnProps}>
+                <ToastCard {...props} />
+            </Box>
+        ),
 };
 
 interface ToastHostProps {

@@ -1,12 +1,10 @@
-import Copy from 'lucide-react-native/icons/copy';
 import Mail from 'lucide-react-native/icons/mail';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CopyField } from '@/components/CopyField';
-import { copyText } from '@/components/copyText';
-import { IconButton } from '@/components/IconButton';
+import { CopyRow } from '@/components/CopyRow';
 import { Row } from '@/components/Row';
 import { RowGroup } from '@/components/RowGroup';
 import { BottomSheet } from '@/components/sheets/BottomSheet';
@@ -21,7 +19,7 @@ interface AddressRowProps {
 }
 
 export function AddressRow({ address }: AddressRowProps): ReactElement {
-    const { t } = useTranslation(['account', 'common']);
+    const { t } = useTranslation('account');
     const addressSheet = useSheet();
     const confirmSheet = useSheet();
     const replaceAddress = useReplaceAddressMutation();
@@ -39,21 +37,12 @@ export function AddressRow({ address }: AddressRowProps): ReactElement {
 
     return (
         <>
-            <Row
+            <CopyRow
                 title={t('address.title')}
-                subtitle={address}
+                value={address}
+                label={t('address.copyLabel')}
                 tile={Mail}
                 onPress={addressSheet.open}
-                control={
-                    <IconButton
-                        icon={Copy}
-                        variant="plain"
-                        accessibilityLabel={t('common:clipboard.copyValue', {
-                            label: t('address.copyLabel'),
-                        })}
-                        onPress={() => copyText(address)}
-                    />
-                }
             />
             <BottomSheet {...addressSheet.props} title={t('address.title')}>
                 <Text color="onSurfaceVariant">{t('address.message')}</Text>

@@ -1,11 +1,10 @@
-import Search from 'lucide-react-native/icons/search';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Box } from '@/components/Box';
 import { StackScreen } from '@/components/screen/StackScreen';
+import { SearchField } from '@/components/SearchField';
 import { QueryState } from '@/components/states/QueryState';
-import { TextField } from '@/components/TextField';
 import { TimeZoneList } from '@/features/account/components/TimeZoneList';
 import { useAccountQuery } from '@/features/account/hooks/accountQueries';
 
@@ -17,17 +16,11 @@ export function TimeZoneScreen(): ReactElement {
     return (
         <StackScreen title={t('timeZone.title')}>
             <Box paddingHorizontal="l" paddingBottom="s">
-                <TextField
+                <SearchField
                     label={t('timeZone.search')}
-                    isLabelHidden
-                    placeholder={t('timeZone.search')}
                     hint={t('timeZone.hint')}
-                    icon={Search}
                     value={query}
                     onChangeText={setQuery}
-                    autoCorrect={false}
-                    clearButtonMode="while-editing"
-                    returnKeyType="search"
                 />
             </Box>
             <QueryState query={accountQuery}>

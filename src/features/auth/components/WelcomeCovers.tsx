@@ -7,6 +7,7 @@ import { useFittedCoverWidth } from '@/components/useFittedCoverWidth';
 
 const MAX_WINDOW_WIDTH_RATIO = 0.48;
 const MIN_WIDTH = 96;
+const MAX_WIDTH = 220;
 /** The height of the title, the buttons and the safe areas. */
 const RESERVED_HEIGHT = 480;
 const SIDE_COVER_SCALE = 0.8;
@@ -21,7 +22,7 @@ export function WelcomeCovers(): ReactElement {
     const width = useFittedCoverWidth({
         reservedHeight: RESERVED_HEIGHT,
         minWidth: MIN_WIDTH,
-        maxWidth: windowWidth * MAX_WINDOW_WIDTH_RATIO,
+        maxWidth: Math.min(MAX_WIDTH, windowWidth * MAX_WINDOW_WIDTH_RATIO),
     });
 
     return (

@@ -7,6 +7,7 @@ import { hasErrorCode, isTransientError } from '@/api/errors';
 import { getErrorMessage } from '@/api/getErrorMessage';
 import { Box } from '@/components/Box';
 import { Button } from '@/components/Button';
+import { FormHeading } from '@/components/FormHeading';
 import { playHaptic } from '@/components/haptics';
 import { ScrollBody } from '@/components/screen/ScrollBody';
 import { StackScreen } from '@/components/screen/StackScreen';
@@ -14,7 +15,6 @@ import { Text } from '@/components/Text';
 import { showToast } from '@/components/toast/showToast';
 import { CodeField } from '@/features/auth/components/CodeField';
 import { ResendButton } from '@/features/auth/components/ResendButton';
-import { SignInPrompt } from '@/features/auth/components/SignInPrompt';
 import { useRequestCodeMutation, useVerifyCodeMutation } from '@/features/auth/hooks/authMutations';
 import { CODE_LENGTH, findCode } from '@/features/auth/signInCode';
 import type { RootScreenProps } from '@/navigation/routes';
@@ -71,8 +71,8 @@ export function CodeEntryScreen({ route }: RootScreenProps<'CodeEntry'>): ReactE
     return (
         <StackScreen title={t('codeEntry.title')}>
             <ScrollBody>
-                <SignInPrompt
-                    heading={t('codeEntry.heading')}
+                <FormHeading
+                    title={t('codeEntry.heading')}
                     message={t('codeEntry.message', { email })}
                 />
                 <CodeField

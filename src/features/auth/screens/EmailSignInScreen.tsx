@@ -5,10 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { hasErrorCode } from '@/api/errors';
 import { getErrorMessage } from '@/api/getErrorMessage';
 import { Button } from '@/components/Button';
+import { FormHeading } from '@/components/FormHeading';
 import { ScrollBody } from '@/components/screen/ScrollBody';
 import { StackScreen } from '@/components/screen/StackScreen';
 import { TextField } from '@/components/TextField';
-import { SignInPrompt } from '@/features/auth/components/SignInPrompt';
 import { useRequestCodeMutation } from '@/features/auth/hooks/authMutations';
 import type { RootScreenProps } from '@/navigation/routes';
 
@@ -52,8 +52,8 @@ export function EmailSignInScreen({
             }
         >
             <ScrollBody>
-                <SignInPrompt
-                    heading={t(linkToken ? 'emailSignIn.linkHeading' : 'emailSignIn.heading')}
+                <FormHeading
+                    title={t(linkToken ? 'emailSignIn.linkHeading' : 'emailSignIn.heading')}
                     message={t(linkToken ? 'emailSignIn.linkMessage' : 'emailSignIn.message')}
                 />
                 <TextField

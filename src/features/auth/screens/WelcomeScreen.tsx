@@ -21,15 +21,15 @@ import type { SignInProvider } from '@/services/providerSignIn/providerSignIn';
 import { useServices } from '@/services/ServicesProvider';
 import { LIMITED_FONT_SCALE, useAppTheme } from '@/theme/theme';
 
-/** The largest font size, relative to the window's width, that keeps the title on two lines. */
-const MAX_TITLE_SIZE_RATIO = 0.083;
+/** In a narrower window the title shrinks, so that it stays on two lines. */
+const FULL_TITLE_WINDOW_WIDTH = 385;
 
 export function WelcomeScreen(): ReactElement {
     const { t } = useTranslation('auth');
     const navigation = useNavigation();
     const { bottom } = useScreenInsets();
-    const { textVariants } = useAppTheme();
-    const maxTitleSize = useWindowDimensions().width * MAX_TITLE_SIZE_RATIO;
+    const { fontSize, lineHeight } = useAppTheme().textVariants.screenTitle;
+    const titleScale = Math.min(1, useWindowDimensions().width / FULL_TITLE_WINDOW_WIDTH);
     const { providers } = useServices().providerSignIn;
     const signIn = useSignInWithProviderMutation();
 
@@ -57,7 +57,8 @@ export function WelcomeScreen(): ReactElement {
                         <Text
                             role="heading"
                             variant="screenTitle"
-                            fontSize={Math.min(textVariants.screenTitle.fontSize, maxTitleSize)}
+                            fontSize={fontSize * titleScale}
+                            lineHeight={lineHeight * titleScale}
                             textAlign="center"
                             marginTop="xl"
                             maxFontSizeMultiplier={LIMITED_FONT_SCALE}

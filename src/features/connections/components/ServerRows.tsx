@@ -1,11 +1,8 @@
-import Copy from 'lucide-react-native/icons/copy';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { AssistantTokenList } from '@/api/generated/schema';
-import { copyText } from '@/components/copyText';
-import { IconButton } from '@/components/IconButton';
-import { Row } from '@/components/Row';
+import { CopyRow } from '@/components/CopyRow';
 import { RowGroup } from '@/components/RowGroup';
 
 const URL_FIELDS = ['mcpUrl', 'serverUrl'] as const;
@@ -15,28 +12,13 @@ interface ServerRowsProps {
 }
 
 export function ServerRows({ urls }: ServerRowsProps): ReactElement {
-    const { t } = useTranslation(['connections', 'common']);
+    const { t } = useTranslation('connections');
 
     return (
         <RowGroup label={t('server.title')}>
-            {URL_FIELDS.map((field) => {
-                const label = t(`server.${field}`);
-                return (
-                    <Row
-                        key={field}
-                        title={label}
-                        subtitle={urls[field]}
-                        control={
-                            <IconButton
-                                icon={Copy}
-                                variant="plain"
-                                accessibilityLabel={t('common:clipboard.copyValue', { label })}
-                                onPress={() => copyText(urls[field])}
-                            />
-                        }
-                    />
-                );
-            })}
+            {URL_FIELDS.map((field) => (
+                <CopyRow key={field} title={t(`server.${field}`)} value={urls[field]} />
+            ))}
         </RowGroup>
     );
 }

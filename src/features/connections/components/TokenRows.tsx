@@ -5,11 +5,11 @@ import { useTranslation } from 'react-i18next';
 
 import type { AssistantToken } from '@/api/generated/schema';
 import { Button } from '@/components/Button';
+import { MessageCard } from '@/components/MessageCard';
 import { Notice } from '@/components/Notice';
 import { Row } from '@/components/Row';
 import { RowGroup } from '@/components/RowGroup';
 import { useAccountQuery } from '@/features/account/hooks/accountQueries';
-import { MessageCard } from '@/features/connections/components/MessageCard';
 import { formatRelativeTime } from '@/i18n/formatters';
 import { openPaywall } from '@/navigation/navigationRef';
 

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import type { DeviceName } from '@/api/generated/schema';
 import { Box } from '@/components/Box';
+import { FormHeading } from '@/components/FormHeading';
 import { ScrollBody } from '@/components/screen/ScrollBody';
 import { StackScreen } from '@/components/screen/StackScreen';
-import { SetupHeading } from '@/features/devices/components/SetupHeading';
 
 const STEP_NAMES = ['address', 'approval', 'confirmation'] as const;
 
@@ -45,7 +45,7 @@ export function MailInStep({
                         />
                     ))}
                 </Box>
-                <SetupHeading label={label} title={title} message={message} />
+                <FormHeading label={label} title={title} message={message} />
                 {children}
             </ScrollBody>
         </StackScreen>

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Device, DeviceList } from '@/api/generated/schema';
+import { FormHeading } from '@/components/FormHeading';
 import { Row } from '@/components/Row';
 import { RowGroup } from '@/components/RowGroup';
 import { ScrollBody } from '@/components/screen/ScrollBody';
@@ -11,7 +12,6 @@ import { QueryState } from '@/components/states/QueryState';
 import { CatalogRow } from '@/features/devices/components/CatalogRow';
 import { DeviceCard } from '@/features/devices/components/DeviceCard';
 import { DeviceMenuSheet } from '@/features/devices/components/DeviceMenuSheet';
-import { SetupHeading } from '@/features/devices/components/SetupHeading';
 import { DEVICE_ICONS, DEVICE_KINDS } from '@/features/devices/deviceKinds';
 import { useDevicesQuery } from '@/features/devices/hooks/deviceQueries';
 import { useOpenLinkScreen } from '@/features/devices/hooks/useOpenLinkScreen';
@@ -30,7 +30,7 @@ export function DevicesScreen(): ReactElement {
         return (
             <ScrollBody onRefresh={devicesQuery.refetch}>
                 {devices.length === 0 && (
-                    <SetupHeading
+                    <FormHeading
                         title={t('devices.emptyTitle')}
                         message={t('devices.emptyMessage')}
                     />

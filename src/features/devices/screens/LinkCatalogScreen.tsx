@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { Catalog } from '@/api/generated/schema';
 import { Button } from '@/components/Button';
+import { InstructionList } from '@/components/InstructionList';
 import { Row } from '@/components/Row';
 import { RowGroup } from '@/components/RowGroup';
 import { ScrollBody } from '@/components/screen/ScrollBody';
@@ -16,7 +17,6 @@ import { EmptyState } from '@/components/states/EmptyState';
 import { QueryState } from '@/components/states/QueryState';
 import { useSubscriptionGate } from '@/features/billing/hooks/useSubscriptionGate';
 import { CatalogLoginCard } from '@/features/devices/components/CatalogLoginCard';
-import { InstructionList } from '@/features/devices/components/InstructionList';
 import {
     useCatalogQuery,
     useCreateCatalogPasswordMutation,

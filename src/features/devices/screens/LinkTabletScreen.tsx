@@ -5,12 +5,12 @@ import { useTranslation } from 'react-i18next';
 
 import { getErrorMessage } from '@/api/getErrorMessage';
 import { Button } from '@/components/Button';
+import { FormHeading } from '@/components/FormHeading';
+import { InstructionList } from '@/components/InstructionList';
 import { ScrollBody } from '@/components/screen/ScrollBody';
 import { StackScreen } from '@/components/screen/StackScreen';
 import { TextField } from '@/components/TextField';
 import { showToast } from '@/components/toast/showToast';
-import { InstructionList } from '@/features/devices/components/InstructionList';
-import { SetupHeading } from '@/features/devices/components/SetupHeading';
 import { useLinkDeviceMutation } from '@/features/devices/hooks/deviceQueries';
 import { REMARKABLE_PAIRING_URL } from '@/features/devices/vendorUrls';
 
@@ -48,7 +48,7 @@ export function LinkTabletScreen(): ReactElement {
             }
         >
             <ScrollBody>
-                <SetupHeading title={t('linkTablet.heading')} message={t('linkTablet.message')} />
+                <FormHeading title={t('linkTablet.heading')} message={t('linkTablet.message')} />
                 <TextField
                     label={t('linkTablet.codeLabel')}
                     icon={KeyRound}

@@ -1,13 +1,15 @@
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 
+import { Box } from '@/components/Box';
 import { useContentBottomInset } from '@/components/screen/ScreenBody';
 import { useRefreshControl } from '@/components/screen/useRefreshControl';
+import { NextPageFooter } from '@/components/states/NextPageFooter';
+import { RowGroupSkeleton } from '@/components/states/RowGroupSkeleton';
 import { ArticleHeading } from '@/features/highlights/components/ArticleHeading';
 import { HighlightCard } from '@/features/highlights/components/HighlightCard';
 import type { HighlightedArticlesQuery } from '@/features/highlights/hooks/highlightQueries';
 import type { ArticleHighlights, LocalHighlight } from '@/features/highlights/pendingHighlights';
-import { NextPageFooter } from '@/features/inbox/components/NextPageFooter';
 
 interface HighlightListProps {
     articles: ArticleHighlights[];
@@ -23,6 +25,16 @@ export function HighlightList({ articles, query, onEdit }: HighlightListProps): 
     const paddingBottom = useContentBottomInset();
     const refreshControl = useRefreshControl(query.refetch);
 
+    const nextPageFooter = (
+        <Box padding="l">
+            <NextPageFooter
+                skeleton={<RowGroupSkeleton rowCount={1} />}
+                hasError={query.isFetchNextPageError}
+                onRetry={query.loadNextPage}
+            />
+        </Box>
+    );
+
     return (
         <FlashList
             data={articles.flatMap((article) => [article, ...article.highlights])}
@@ -36,7 +48,7 @@ export function HighlightList({ articles, query, onEdit }: HighlightListProps): 
                 )
             }
             onEndReached={query.hasNextPage ? query.loadNextPage : undefined}
-            ListFooterComponent={query.hasNextPage ? <NextPageFooter query={query} /> : null}
+            ListFooterComponent={query.hasNextPage ? nextPageFooter : null}
             // A refresh puts newly highlighted articles first, where they must be visible.
             maintainVisibleContentPosition={{ disabled: true }}
             refreshControl={refreshControl}

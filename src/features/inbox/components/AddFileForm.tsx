@@ -7,9 +7,9 @@ import type { DocumentUpload } from '@/api/useDocumentUpload';
 import { Box } from '@/components/Box';
 import { Button } from '@/components/Button';
 import { FieldError } from '@/components/FieldError';
-import { ProgressBar } from '@/components/ProgressBar';
 import { Text } from '@/components/Text';
 import { Tile } from '@/components/Tile';
+import { UploadProgress } from '@/components/UploadProgress';
 
 interface AddFileFormProps {
     upload: DocumentUpload;
@@ -24,28 +24,19 @@ export function AddFileForm({ upload }: AddFileFormProps): ReactElement {
         <>
             <Box flexDirection="row" alignItems="center" gap="m">
                 <Tile content={FileText} tone="accent" size={50} />
-                <Box flex={1} gap="xs">
-                    <Text variant="rowLabel" numberOfLines={1} ellipsizeMode="middle">
-                        {fileName ?? t('add.file.types')}
+                <Box flex={1}>
+                    <Text variant="rowLabel">{t('add.file.types')}</Text>
+                    <Text variant="metadata">
+                        {t(isOnline ? 'add.file.limit' : 'common:offline.needsConnection')}
                     </Text>
-                    {fileName ? (
-                        <ProgressBar
-                            accessibilityLabel={t('add.file.uploading')}
-                            progress={progress}
-                        />
-                    ) : (
-                        <Text variant="metadata">
-                            {t(isOnline ? 'add.file.limit' : 'common:offline.needsConnection')}
-                        </Text>
-                    )}
                 </Box>
             </Box>
             {errorMessage ? <FieldError message={errorMessage} /> : null}
             {fileName ? (
-                <Button
-                    label={t('add.file.cancel')}
-                    variant="secondary"
-                    onPress={upload.cancelUpload}
+                <UploadProgress
+                    fileName={fileName}
+                    progress={progress}
+                    onCancel={upload.cancelUpload}
                 />
             ) : (
                 <Button

@@ -104,7 +104,7 @@ describe('file', () => {
         );
         await pickFile();
 
-        await pressButton('Cancel upload');
+        await pressButton('Cancel');
 
         expect(await screen.findByRole('button', { name: 'Choose a file' })).toBeEnabled();
         expect(screen.queryByRole('alert')).not.toBeOnTheScreen();

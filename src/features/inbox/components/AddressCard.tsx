@@ -2,12 +2,10 @@ import Mail from 'lucide-react-native/icons/mail';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Card } from '@/components/Card';
 import { CopyField } from '@/components/CopyField';
+import { MessageCard } from '@/components/MessageCard';
 import { QueryFallback } from '@/components/states/QueryFallback';
 import { Skeleton } from '@/components/states/Skeleton';
-import { Text } from '@/components/Text';
-import { Tile } from '@/components/Tile';
 import { useAccountQuery } from '@/features/account/hooks/accountQueries';
 import { sizes } from '@/theme/theme';
 
@@ -16,14 +14,11 @@ export function AddressCard(): ReactElement {
     const accountQuery = useAccountQuery();
 
     return (
-        <Card padding="l" gap="s">
-            <Tile content={Mail} tone="accent" />
-            <Text role="heading" variant="sheetTitle" marginTop="xs">
-                {t('gettingStarted.addressTitle')}
-            </Text>
-            <Text color="onSurfaceVariant" marginBottom="xs">
-                {t('gettingStarted.addressMessage')}
-            </Text>
+        <MessageCard
+            icon={Mail}
+            title={t('gettingStarted.addressTitle')}
+            message={t('gettingStarted.addressMessage')}
+        >
             {accountQuery.data ? (
                 <CopyField
                     label={t('gettingStarted.addressLabel')}
@@ -35,6 +30,6 @@ export function AddressCard(): ReactElement {
                     skeleton={<Skeleton height={sizes.button} borderRadius="button" />}
                 />
             )}
-        </Card>
+        </MessageCard>
     );
 }

@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 
+import { Box } from '@/components/Box';
+import { NextPageFooter } from '@/components/states/NextPageFooter';
 import { QueryState } from '@/components/states/QueryState';
 import { ItemList, type ItemListProps } from '@/features/inbox/components/ItemList';
 import { ItemListSkeleton } from '@/features/inbox/components/ItemListSkeleton';
-import { NextPageFooter } from '@/features/inbox/components/NextPageFooter';
 import type { ItemListQuery } from '@/features/items/hooks/itemListQueries';
 import { retryFailedOperations } from '@/features/offline/operationQueue';
 
@@ -17,6 +18,16 @@ export function PagedItemList({ query, header, emptyState }: PagedItemListProps)
         return query.refetch();
     }
 
+    const nextPageFooter = (
+        <Box padding="l">
+            <NextPageFooter
+                skeleton={<ItemListSkeleton rowCount={1} />}
+                hasError={query.isFetchNextPageError}
+                onRetry={query.loadNextPage}
+            />
+        </Box>
+    );
+
     return (
         <>
             {/* The header holds the pending saves, which must show even if the list cannot load. */}
@@ -26,7 +37,7 @@ export function PagedItemList({ query, header, emptyState }: PagedItemListProps)
                     <ItemList
                         items={items}
                         header={header}
-                        footer={query.hasNextPage ? <NextPageFooter query={query} /> : null}
+                        footer={query.hasNextPage ? nextPageFooter : null}
                         emptyState={query.hasNextPage ? null : emptyState}
                         onRefresh={refreshList}
                         onEndReached={query.loadNextPage}

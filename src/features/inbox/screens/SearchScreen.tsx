@@ -8,8 +8,8 @@ import { Screen } from '@/components/screen/Screen';
 import { ScreenBody } from '@/components/screen/ScreenBody';
 import { useScreenInsets } from '@/components/screen/screenInsets';
 import { ScrollBody } from '@/components/screen/ScrollBody';
+import { SearchField } from '@/components/SearchField';
 import { EmptyState } from '@/components/states/EmptyState';
-import { TextField } from '@/components/TextField';
 import { SearchResults } from '@/features/inbox/components/SearchResults';
 import { useDebouncedValue } from '@/features/inbox/hooks/useDebouncedValue';
 
@@ -33,23 +33,12 @@ export function SearchScreen(): ReactElement {
             >
                 <BackButton />
                 <Box flex={1}>
-                    <TextField
-                        label={t('search.placeholder')}
-                        isLabelHidden
-                        icon={Search}
-                        placeholder={t('search.placeholder')}
+                    <SearchField
+                        label={t('search.label')}
                         value={text}
                         onChangeText={setText}
-                        action={
-                            text
-                                ? { label: t('search.clear'), onPress: () => setText('') }
-                                : undefined
-                        }
                         maxLength={MAX_SEARCH_LENGTH}
                         autoFocus
-                        autoCapitalize="none"
-                        autoCorrect={false}
-                        enterKeyHint="search"
                     />
                 </Box>
             </Box>

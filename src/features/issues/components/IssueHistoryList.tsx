@@ -1,15 +1,12 @@
 import { FlashList } from '@shopify/flash-list';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
-import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
-import { useIsOnline } from '@/api/connectivity';
 import type { Issue } from '@/api/generated/schema';
 import { Box } from '@/components/Box';
-import { Notice } from '@/components/Notice';
 import { useContentBottomInset } from '@/components/screen/ScreenBody';
 import { useRefreshControl } from '@/components/screen/useRefreshControl';
+import { NextPageFooter } from '@/components/states/NextPageFooter';
 import { IssueCard } from '@/features/issues/components/IssueCard';
 import { IssueCardSkeleton } from '@/features/issues/components/IssueCardSkeleton';
 import { PushPrompt } from '@/features/push/components/PushPrompt';
@@ -21,9 +18,7 @@ interface IssueHistoryListProps {
 }
 
 export function IssueHistoryList({ query, onOpenMenu }: IssueHistoryListProps): ReactElement {
-    const { t } = useTranslation(['issues', 'common']);
     const { spacing } = useAppTheme();
-    const isOnline = useIsOnline();
     const paddingBottom = useContentBottomInset();
     const refreshControl = useRefreshControl(query.refetch);
 
@@ -31,17 +26,13 @@ export function IssueHistoryList({ query, onOpenMenu }: IssueHistoryListProps): 
         if (query.hasNextPage && !query.isFetchingNextPage) void query.fetchNextPage();
     }
 
-    function renderNextPageStatus(): ReactElement {
-        if (!isOnline) {
-            return <Notice icon={CloudOff} message={t('issueHistory.nextPageOffline')} />;
-        }
-        if (!query.isFetchNextPageError) return <IssueCardSkeleton />;
-
-        const retryAction = { label: t('common:actions.retry'), onPress: loadNextPage };
-        return (
-            <Notice tone="error" message={t('issueHistory.nextPageFailed')} action={retryAction} />
-        );
-    }
+    const nextPageFooter = (
+        <NextPageFooter
+            skeleton={<IssueCardSkeleton />}
+            hasError={query.isFetchNextPageError}
+            onRetry={loadNextPage}
+        />
+    );
 
     return (
         <FlashList
@@ -55,7 +46,7 @@ export function IssueHistoryList({ query, onOpenMenu }: IssueHistoryListProps): 
             )}
             // By default FlashList would keep a new first issue above the visible area.
             maintainVisibleContentPosition={{ disabled: true }}
-            ListFooterComponent={query.hasNextPage ? renderNextPageStatus() : null}
+            ListFooterComponent={query.hasNextPage ? nextPageFooter : null}
             onEndReached={loadNextPage}
             refreshControl={refreshControl}
             contentContainerStyle={{

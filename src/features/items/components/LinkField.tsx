@@ -37,6 +37,7 @@ export function LinkField({
             onChangeText={changeText}
             action={{ label: t('common:actions.paste'), onPress: pasteText }}
             inputMode="url"
+            autoFocus
             autoCapitalize="none"
             autoCorrect={false}
             enterKeyHint="done"

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import type { DocumentUpload } from '@/api/useDocumentUpload';
 import { Box } from '@/components/Box';
 import { Notice } from '@/components/Notice';
-import { UploadProgress } from '@/features/library/components/UploadProgress';
+import { UploadProgress } from '@/components/UploadProgress';
 import { useRecentImportsQuery } from '@/features/library/hooks/importQueries';
 import { formatProgress, isRunning } from '@/features/library/importProgress';
 import { joinMetadata } from '@/i18n/formatters';

@@ -3,13 +3,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { DocumentUpload } from '@/api/useDocumentUpload';
-import { Box } from '@/components/Box';
-import { Card } from '@/components/Card';
 import { FieldError } from '@/components/FieldError';
-import { Text } from '@/components/Text';
-import { Tile } from '@/components/Tile';
+import { MessageCard } from '@/components/MessageCard';
+import { UploadProgress } from '@/components/UploadProgress';
 import { ChooseFileButton } from '@/features/library/components/ChooseFileButton';
-import { UploadProgress } from '@/features/library/components/UploadProgress';
 
 interface ImportCardProps {
     upload: DocumentUpload;
@@ -19,14 +16,7 @@ export function ImportCard({ upload }: ImportCardProps): ReactElement {
     const { t } = useTranslation('library');
 
     return (
-        <Card gap="m">
-            <Tile content={ImportIcon} tone="accent" />
-            <Box gap="xs">
-                <Text role="heading" variant="sheetTitle">
-                    {t('upload.title')}
-                </Text>
-                <Text color="onSurfaceVariant">{t('upload.message')}</Text>
-            </Box>
+        <MessageCard icon={ImportIcon} title={t('upload.title')} message={t('upload.message')}>
             {upload.errorMessage ? <FieldError message={upload.errorMessage} /> : null}
             {upload.fileName ? (
                 <UploadProgress
@@ -37,6 +27,6 @@ export function ImportCard({ upload }: ImportCardProps): ReactElement {
             ) : (
                 <ChooseFileButton onPress={upload.pickFile} />
             )}
-        </Card>
+        </MessageCard>
     );
 }

@@ -2,8 +2,7 @@ import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ImportFormat } from '@/api/generated/schema';
-import { Row } from '@/components/Row';
-import { RowGroup } from '@/components/RowGroup';
+import { InstructionList } from '@/components/InstructionList';
 import { BottomSheet } from '@/components/sheets/BottomSheet';
 import type { SheetProps } from '@/components/sheets/useSheet';
 import { Text } from '@/components/Text';
@@ -40,11 +39,7 @@ export function ImportGuideSheet({
             title={t(`guides.${format}.title`)}
             onClosed={openRequestedPicker}
         >
-            <RowGroup>
-                {steps.map((step, index) => (
-                    <Row key={step} tile={index + 1} title={step} />
-                ))}
-            </RowGroup>
+            <InstructionList steps={steps.map((title) => ({ title }))} />
             <Text variant="metadata">{t(`guides.${format}.note`)}</Text>
             <ChooseFileButton onPress={requestPicker} />
         </BottomSheet>

@@ -1,11 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Box } from '@/components/Box';
 import { RowGroup } from '@/components/RowGroup';
 import { SelectableRow } from '@/components/SelectableRow';
 import { QueryFallback } from '@/components/states/QueryFallback';
-import { Text } from '@/components/Text';
 import type { ScheduleSectionProps } from '@/features/schedule/components/scheduleSectionProps';
 import { toggleValue } from '@/features/schedule/toggleValue';
 import { useFoldersQuery } from '@/features/sources/hooks/folderQueries';
@@ -19,28 +17,26 @@ export function FolderSection({ draft, onEdit }: ScheduleSectionProps): ReactEle
     const hasSelection = includeUnfiled || folderIds.length > 0;
 
     return (
-        <Box gap="s">
-            <RowGroup label={t('folders.label')}>
-                {foldersQuery.data.folders.map(({ id, name }) => (
-                    <SelectableRow
-                        key={id}
-                        role="checkbox"
-                        title={name}
-                        isSelected={folderIds.includes(id)}
-                        onPress={() => onEdit({ folderIds: toggleValue(folderIds, id) })}
-                    />
-                ))}
+        <RowGroup
+            label={t('folders.label')}
+            footnote={t(hasSelection ? 'folders.hint' : 'folders.emptyHint')}
+        >
+            {foldersQuery.data.folders.map(({ id, name }) => (
                 <SelectableRow
+                    key={id}
                     role="checkbox"
-                    title={t('folders.unfiled')}
-                    subtitle={t('folders.unfiledDescription')}
-                    isSelected={includeUnfiled}
-                    onPress={() => onEdit({ includeUnfiled: !includeUnfiled })}
+                    title={name}
+                    isSelected={folderIds.includes(id)}
+                    onPress={() => onEdit({ folderIds: toggleValue(folderIds, id) })}
                 />
-            </RowGroup>
-            <Text variant="metadata" paddingHorizontal="xs">
-                {t(hasSelection ? 'folders.hint' : 'folders.emptyHint')}
-            </Text>
-        </Box>
+            ))}
+            <SelectableRow
+                role="checkbox"
+                title={t('folders.unfiled')}
+                subtitle={t('folders.unfiledDescription')}
+                isSelected={includeUnfiled}
+                onPress={() => onEdit({ includeUnfiled: !includeUnfiled })}
+            />
+        </RowGroup>
     );
 }

@@ -5,14 +5,15 @@ import { useMemo, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Folder, Source } from '@/api/generated/schema';
+import { Box } from '@/components/Box';
 import { useContentBottomInset } from '@/components/screen/ScreenBody';
 import { useRefreshControl } from '@/components/screen/useRefreshControl';
+import { SearchField } from '@/components/SearchField';
 import { EmptyState } from '@/components/states/EmptyState';
 import { CardSegment } from '@/features/sources/components/CardSegment';
 import { EmptyFolderCard } from '@/features/sources/components/EmptyFolderCard';
 import { FolderHeader } from '@/features/sources/components/FolderHeader';
 import { SourceRow } from '@/features/sources/components/SourceRow';
-import { SourceSearchField } from '@/features/sources/components/SourceSearchField';
 import {
     createSourceListEntries,
     type SourceListEntry,
@@ -88,7 +89,13 @@ export function GroupedSourceList({
     return (
         <>
             {hasSearchField && (
-                <SourceSearchField text={searchText} onChangeText={changeSearchText} />
+                <Box paddingHorizontal="l" paddingBottom="xs">
+                    <SearchField
+                        label={t('search.label')}
+                        value={searchText}
+                        onChangeText={changeSearchText}
+                    />
+                </Box>
             )}
             <FlashList
                 ref={listRef}

@@ -80,7 +80,7 @@ export const account = {
         export: 'Export your library first',
         submit: 'Delete my account',
         confirmTitle: 'Delete everything?',
-        confirmMessage: 'This can’t be undone, and we can’t bring anything back.',
+        confirmMessage: 'Your account and library will be gone for good. This can’t be undone.',
         confirm: 'Delete forever',
         deleted: 'Your account has been deleted',
     },

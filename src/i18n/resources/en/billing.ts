@@ -2,7 +2,7 @@ export const billing = {
     paywall: {
         title: 'Your own magazine,\nevery week',
         benefits: {
-            typesetting: 'Typeset issues for Kindle and reMarkable',
+            typesetting: 'Typeset for Kindle and reMarkable',
             schedule: 'Sent on your schedule',
             assistants: 'Let your AI assistant fill the inbox',
         },

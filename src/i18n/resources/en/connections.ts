@@ -1,7 +1,7 @@
 export const connections = {
     connections: {
         title: 'Connections',
-        introTitle: 'Let an assistant fill your inbox',
+        introTitle: 'Let an assistant fill your\u00A0inbox',
         introMessage:
             'With a token, an AI assistant can search and read your library, save and queue articles, and send an issue.',
         paused: 'Your assistants can’t connect without a subscription.',

@@ -8,7 +8,7 @@ export const devices = {
     kinds: {
         mailin: {
             title: 'Kindle',
-            description: 'Or any e-reader that receives mail',
+            description: 'Or any e-reader with e-mail',
             error: 'Its address was refused',
             relink: 'Change address',
         },
@@ -37,7 +37,7 @@ export const devices = {
         message: 'Every Kindle has an e-mail address of its own. Your issues will be sent there.',
         label: 'E-reader’s address',
         placeholder: 'name@kindle.com',
-        hint: 'A PocketBook’s or another e-reader’s address works too.',
+        hint: 'PocketBook and others work too.',
         submit: 'Continue',
         instructions: {
             label: 'Find it on Amazon’s website',
@@ -105,7 +105,7 @@ export const devices = {
         instructions: {
             label: 'Get your code',
             steps: [
-                { title: 'Open my.remarkable.com', subtitle: 'Sign in with your tablet’s account' },
+                { title: 'Open my.remarkable.com', subtitle: 'Sign in to your account' },
                 { title: 'Copy the code it shows', subtitle: 'It works for a few minutes' },
                 { title: 'Enter it above' },
             ],
@@ -113,7 +113,7 @@ export const devices = {
     },
     catalog: {
         title: 'KOReader',
-        description: 'On Kobo, Boox and PocketBook',
+        description: 'Kobo, Boox, PocketBook',
         on: 'On',
         unused: 'Not opened yet',
         lastUsed: 'Last opened {{date}}',
@@ -122,7 +122,7 @@ export const devices = {
         title: 'Other e-readers',
         heading: 'Your issues in KOReader',
         message:
-            'Add Inkfold as an OPDS catalogue on your Kobo, Boox or PocketBook, and download any issue there. Its password opens your issues and nothing else.',
+            'Add Inkfold as a catalogue on your Kobo, Boox or PocketBook, and download any issue there.',
         create: 'Create a password',
         replace: 'Replace password',
         revoke: 'Revoke access',
@@ -144,7 +144,8 @@ export const devices = {
     },
     replacePassword: {
         title: 'Replace the password?',
-        message: 'The old one stops working, so you’ll need to enter the new one on each e-reader.',
+        message:
+            'The old one stops working, so you’ll need to enter the new one on each e\u2011reader.',
         confirmLabel: 'Replace',
     },
     revokePassword: {

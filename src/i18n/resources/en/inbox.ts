@@ -85,10 +85,6 @@ export const inbox = {
         scanned: { label: 'No text', message: 'The PDF is a scan, with no text to read.' },
         internal_error: { label: 'Failed', message: 'Something went wrong on our side.' },
     },
-    list: {
-        nextPageFailed: 'Couldn’t load older articles.',
-        nextPageOffline: 'Older articles will load when you’re online.',
-    },
     gettingStarted: {
         addressTitle: 'Your own address for newsletters',
         addressMessage:
@@ -143,15 +139,12 @@ export const inbox = {
             types: 'PDF, Word or plain text',
             limit: 'Up to 20 MB',
             choose: 'Choose a file',
-            uploading: 'Uploading',
-            cancel: 'Cancel upload',
             added: 'File added',
         },
     },
     search: {
         title: 'Search',
-        placeholder: 'Search your library',
-        clear: 'Clear',
+        label: 'Search your library',
         introTitle: 'Find anything you’ve saved',
         introMessage: 'Search titles, authors, sources and the full text, your archive included.',
         emptyTitle: 'No matches',

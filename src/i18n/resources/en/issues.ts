@@ -62,8 +62,6 @@ export const issues = {
         building: 'Typesetting your issue…',
         buildFailed: 'This issue couldn’t be built. Its articles are back where they were.',
         openQueue: 'See queue',
-        nextPageFailed: 'Couldn’t load older issues.',
-        nextPageOffline: 'Older issues will load when you’re connected again.',
     },
     issueMenu: {
         open: 'More options for {{title}}',

@@ -10,7 +10,6 @@ export const library = {
         message:
             'Import articles and feeds from another app. Anything you already have is left as it is.',
         choose: 'Choose a file',
-        uploading: 'Uploading {{fileName}}',
         started: 'Your import has started',
         dismiss: 'Dismiss',
         tooLarge:

@@ -24,7 +24,6 @@ export const sources = {
     },
     search: {
         label: 'Find a source',
-        clear: 'Clear',
         emptyTitle: 'No source matches',
         emptyMessage: 'Try part of its name or its address.',
     },

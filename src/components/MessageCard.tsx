@@ -13,6 +13,7 @@ interface MessageCardProps {
     children?: ReactNode;
 }
 
+/** Introduces a feature. `children` hold its control. */
 export function MessageCard({ icon, title, message, children }: MessageCardProps): ReactElement {
     return (
         <Card gap="m">

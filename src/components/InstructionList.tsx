@@ -7,7 +7,7 @@ import { RowGroup } from '@/components/RowGroup';
 import { openUrl } from '@/navigation/openUrl';
 
 interface InstructionListProps {
-    label: string;
+    label?: string;
     steps: readonly { title: string; subtitle?: string }[];
     /** The web page that pressing the first step opens. */
     url?: string;

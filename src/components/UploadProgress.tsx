@@ -17,8 +17,8 @@ export function UploadProgress({
     progress,
     onCancel,
 }: UploadProgressProps): ReactElement {
-    const { t } = useTranslation(['library', 'common']);
-    const label = t('upload.uploading', { fileName });
+    const { t } = useTranslation();
+    const label = t('uploading', { fileName });
 
     return (
         <Box
@@ -35,7 +35,7 @@ export function UploadProgress({
                 </Text>
                 <ProgressBar accessibilityLabel={label} progress={progress} />
             </Box>
-            <InlineAction label={t('common:actions.cancel')} onPress={onCancel} />
+            <InlineAction label={t('actions.cancel')} onPress={onCancel} />
         </Box>
     );
 }

@@ -4,14 +4,15 @@ import { Box } from '@/components/Box';
 import { Text } from '@/components/Text';
 import { useAnnouncement } from '@/components/useAnnouncement';
 
-interface SetupHeadingProps {
+interface FormHeadingProps {
     /** Shown above the title. */
     label?: string;
     title: string;
     message: string;
 }
 
-export function SetupHeading({ label, title, message }: SetupHeadingProps): ReactElement {
+/** Opens a step of a sign-in or set-up flow. */
+export function FormHeading({ label, title, message }: FormHeadingProps): ReactElement {
     useAnnouncement(title);
 
     return (

@@ -1,0 +1,59 @@
+import type { ReactElement } from 'react';
+
+import { Box } from '@/components/Box';
+import { playHaptic } from '@/components/haptics';
+import { Text } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
+
+const SHAPE_PROPS = {
+    pill: {
+        target: { justifyContent: 'center' },
+        surface: { paddingHorizontal: 'l', borderRadius: 'round' },
+    },
+    segment: {
+        target: { flex: 1, padding: 'xs' },
+        surface: { paddingHorizontal: 'xs', borderRadius: 'tile' },
+    },
+} as const;
+
+interface RadioOptionProps {
+    label: string;
+    shape: keyof typeof SHAPE_PROPS;
+    isSelected: boolean;
+    onSelect: () => void;
+}
+
+/** One option of `FilterPills` or `SegmentedControl`. */
+export function RadioOption({
+    label,
+    shape,
+    isSelected,
+    onSelect,
+}: RadioOptionProps): ReactElement {
+    const { target, surface } = SHAPE_PROPS[shape];
+
+    function handlePress(): void {
+        playHaptic('selection');
+        onSelect();
+    }
+
+    return (
+        <Touchable role="radio" aria-checked={isSelected} onPress={handlePress} {...target}>
+            <Box
+                paddingVertical="s"
+                backgroundColor={isSelected ? 'inverseSurface' : 'surfaceVariant'}
+                {...surface}
+            >
+                <Text
+                    variant="controlLabel"
+                    color={isSelected ? 'onInverseSurface' : 'onSurfaceVariant'}
+                    textAlign="center"
+                    numberOfLines={1}
+                    adjustsFontSizeToFit={shape === 'segment'}
+                >
+                    {label}
+                </Text>
+            </Box>
+        </Touchable>
+    );
+}
