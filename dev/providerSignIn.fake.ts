@@ -2,6 +2,8 @@ import { Platform } from 'react-native';
 
 import type { ProviderSignIn } from '@/services/providerSignIn/providerSignIn';
 
+import { FakeAppleButton } from './AppleButton.fake';
+
 /** The dev server's fake providers map this token to the demo account. */
 const DEMO_IDENTITY_TOKEN = 'fake-identity';
 
@@ -9,6 +11,7 @@ const DEMO_IDENTITY_TOKEN = 'fake-identity';
 export function createFakeProviderSignIn(): ProviderSignIn {
     return {
         providers: Platform.OS === 'android' ? ['google'] : ['apple', 'google'],
+        AppleButton: FakeAppleButton,
         signInWithApple: async () => ({
             identityToken: DEMO_IDENTITY_TOKEN,
             authorizationCode: 'fake-authorization-code',

@@ -51,7 +51,7 @@ export function Button({
             justifyContent="center"
             gap="s"
             minHeight={isCompact ? sizes.touchTarget : sizes.button}
-            paddingHorizontal={isCompact ? 'm' : 'xl'}
+            paddingHorizontal={isCompact ? 'l' : 'xl'}
             paddingVertical="s"
             borderRadius={isCompact ? 'input' : 'button'}
             borderWidth={1}

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { Box } from '@/components/Box';
 import { Text } from '@/components/Text';
 import { useAnnouncement } from '@/components/useAnnouncement';
+import { LIMITED_FONT_SCALE } from '@/theme/theme';
 
 interface FormHeadingProps {
     /** Shown above the title. */
@@ -18,7 +19,7 @@ export function FormHeading({ label, title, message }: FormHeadingProps): ReactE
     return (
         <Box gap="s" marginTop="s">
             {label ? <Text variant="sectionLabel">{label}</Text> : null}
-            <Text role="heading" variant="headline">
+            <Text role="heading" variant="headline" maxFontSizeMultiplier={LIMITED_FONT_SCALE}>
                 {title}
             </Text>
             <Text color="onSurfaceVariant">{message}</Text>

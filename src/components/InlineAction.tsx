@@ -9,7 +9,7 @@ interface InlineActionProps extends LabeledAction {
     color?: ColorName;
 }
 
-/** A text button without padding, which aligns with the text around it. */
+/** A text button without padding, for the end of a row. */
 export function InlineAction({
     label,
     onPress,
@@ -17,7 +17,7 @@ export function InlineAction({
 }: InlineActionProps): ReactElement {
     return (
         <Touchable role="button" onPress={() => onPress()} justifyContent="center">
-            <Text variant="actionLabel" color={color}>
+            <Text variant="actionLabel" color={color} textAlign="right">
                 {label}
             </Text>
         </Touchable>

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import type { LayoutChangeEvent } from 'react-native';
 
 import { Box } from '@/components/Box';
 import { playHaptic } from '@/components/haptics';
@@ -7,7 +8,7 @@ import { Touchable } from '@/components/Touchable';
 
 const SHAPE_PROPS = {
     pill: {
-        target: { justifyContent: 'center' },
+        target: { paddingVertical: 'xs' },
         surface: { paddingHorizontal: 'l', borderRadius: 'round' },
     },
     segment: {
@@ -21,6 +22,7 @@ interface RadioOptionProps {
     shape: keyof typeof SHAPE_PROPS;
     isSelected: boolean;
     onSelect: () => void;
+    onLayout?: (event: LayoutChangeEvent) => void;
 }
 
 /** One option of `FilterPills` or `SegmentedControl`. */
@@ -29,6 +31,7 @@ export function RadioOption({
     shape,
     isSelected,
     onSelect,
+    onLayout,
 }: RadioOptionProps): ReactElement {
     const { target, surface } = SHAPE_PROPS[shape];
 
@@ -38,7 +41,13 @@ export function RadioOption({
     }
 
     return (
-        <Touchable role="radio" aria-checked={isSelected} onPress={handlePress} {...target}>
+        <Touchable
+            role="radio"
+            aria-checked={isSelected}
+            onPress={handlePress}
+            onLayout={onLayout}
+            {...target}
+        >
             <Box
                 paddingVertical="s"
                 backgroundColor={isSelected ? 'inverseSurface' : 'surfaceVariant'}

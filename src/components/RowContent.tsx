@@ -4,6 +4,7 @@ import { Box } from '@/components/Box';
 import { Text } from '@/components/Text';
 import { Tile, type TileContent } from '@/components/Tile';
 import type { ColorName } from '@/theme/theme';
+import { useHasLargeText } from '@/theme/useHasLargeText';
 
 export interface RowContentProps {
     title: string;
@@ -28,6 +29,8 @@ export function RowContent({
     isDestructive = false,
     trailing,
 }: RowContentProps): ReactElement {
+    const hasLargeText = useHasLargeText();
+
     return (
         <Box
             flexDirection="row"
@@ -44,7 +47,8 @@ export function RowContent({
                 <Text
                     variant="rowLabel"
                     color={isDestructive ? 'error' : titleColor}
-                    numberOfLines={3}
+                    textAlign="left"
+                    numberOfLines={hasLargeText ? undefined : 3}
                 >
                     {title}
                 </Text>

@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { useState, type ReactElement, type Ref } from 'react';
-import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { Platform, StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
 import { Box } from '@/components/Box';
 import { FieldError } from '@/components/FieldError';
@@ -62,6 +62,9 @@ export function TextField({
                     aria-label={label}
                     placeholderTextColor={colors.onSurfaceVariant}
                     cursorColor={colors.accent}
+                    selectionHandleColor={colors.accent}
+                    // iOS derives a translucent highlight from this colour; Android paints it as is.
+                    selectionColor={Platform.OS === 'ios' ? colors.accent : colors.track}
                     keyboardAppearance={isDark ? 'dark' : 'light'}
                     style={[
                         styles.input,

@@ -1,4 +1,10 @@
-import { formatList, formatMinutes, formatRelativeTime, formatTime } from '@/i18n/formatters';
+import {
+    formatList,
+    formatMinutes,
+    formatRelativeTime,
+    formatTime,
+    joinMetadata,
+} from '@/i18n/formatters';
 
 it.each([
     ['2027-01-08T12:00:30', 'Just now'],
@@ -30,4 +36,8 @@ it.each([
     [['Monday', 'Friday', 'Sunday'], 'Monday, Friday and Sunday'],
 ])('formats the list %j as "%s"', (values, expectedText) => {
     expect(formatList(values)).toBe(expectedText);
+});
+
+it('isolates a right-to-left part of a metadata line', () => {
+    expect(joinMetadata(['رسائل', '2 min'])).toBe('\u2068رسائل\u2069 · 2 min');
 });

@@ -9,6 +9,7 @@ const MINUTE_MS = 60_000;
 const HOUR_MS = 60 * MINUTE_MS;
 const DAY_MS = 24 * HOUR_MS;
 const MAX_MINUTES_WITHOUT_HOURS = 240;
+const RIGHT_TO_LEFT_PATTERN = /[\u0590-\u08FF]/;
 
 // The text is English; the order of day and month and the clock follow the phone's settings.
 const locale = `en-${getLocales()[0].regionCode ?? 'US'}`;
@@ -90,5 +91,10 @@ export function formatList(values: string[]): string {
 
 /** Joins the present `parts` of a metadata line: "Field Notes · 18 min". */
 export function joinMetadata(parts: (string | false | null | undefined)[]): string {
-    return parts.filter(Boolean).join(' · ');
+    return parts.flatMap((part) => (part ? isolateRightToLeftText(part) : [])).join(' · ');
+}
+
+/** Without isolation, a Hebrew or Arabic name reverses the "2 min" that follows it. */
+function isolateRightToLeftText(text: string): string {
+    return RIGHT_TO_LEFT_PATTERN.test(text) ? `\u2068${text}\u2069` : text;
 }

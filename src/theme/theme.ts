@@ -84,8 +84,8 @@ export const shadows = {
 
 export const sizes = { touchTarget: 44, button: 52, floatingButton: 56 };
 
-/** Box props that centre the content in a readable column on a tablet or an unfolded phone. */
-export const contentColumnProps = { width: '100%', maxWidth: 560, alignSelf: 'center' } as const;
+/** Layout props that centre the content in a readable column on a tablet or an unfolded phone. */
+export const contentColumnProps = { width: '100%', maxWidth: 640, alignSelf: 'center' } as const;
 
 export const DISABLED_OPACITY = 0.4;
 

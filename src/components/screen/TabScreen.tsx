@@ -54,6 +54,7 @@ export function TabScreen({
                     <Text
                         variant="metadata"
                         numberOfLines={2}
+                        maxFontSizeMultiplier={LIMITED_FONT_SCALE}
                         minHeight={textVariants.metadata.lineHeight}
                     >
                         {subtitle}

@@ -16,7 +16,8 @@ export interface SheetAction extends LabeledAction {
 }
 
 interface ActionSheetProps extends SheetProps, SheetHeaderProps {
-    actions: SheetAction[];
+    /** A `false` entry is omitted, which allows `condition && action`. */
+    actions: (SheetAction | false)[];
 }
 
 /** A menu. The selected action runs after the sheet has closed, so it can present anything. */
@@ -36,18 +37,20 @@ export function ActionSheet({ actions, ...sheetProps }: ActionSheetProps): React
     return (
         <BottomSheet {...sheetProps} onClosed={runSelectedAction}>
             <RowGroup>
-                {actions.map((action) => (
-                    <Row
-                        key={action.label}
-                        title={action.label}
-                        subtitle={action.description}
-                        tile={action.icon}
-                        isDestructive={action.isDestructive}
-                        isDisabled={action.isDisabled}
-                        hasChevron={false}
-                        onPress={() => selectAction(action)}
-                    />
-                ))}
+                {actions
+                    .filter((action) => action !== false)
+                    .map((action) => (
+                        <Row
+                            key={action.label}
+                            title={action.label}
+                            subtitle={action.description}
+                            tile={action.icon}
+                            isDestructive={action.isDestructive}
+                            isDisabled={action.isDisabled}
+                            hasChevron={false}
+                            onPress={() => selectAction(action)}
+                        />
+                    ))}
             </RowGroup>
         </BottomSheet>
     );

@@ -29,7 +29,11 @@ export function SheetHeader({ title, subtitle }: SheetHeaderProps): ReactElement
                 {title}
             </Text>
             {subtitle ? (
-                <Text variant="metadata" numberOfLines={2}>
+                <Text
+                    variant="metadata"
+                    numberOfLines={3}
+                    maxFontSizeMultiplier={LIMITED_FONT_SCALE}
+                >
                     {subtitle}
                 </Text>
             ) : null}

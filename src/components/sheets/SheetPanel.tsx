@@ -53,7 +53,6 @@ export function SheetPanel({
                 style={[styles.panel, animation.panelStyle]}
             >
                 <Box
-                    {...contentColumnProps}
                     flexShrink={1}
                     borderTopLeftRadius="sheet"
                     borderTopRightRadius="sheet"
@@ -81,7 +80,7 @@ export function SheetPanel({
 const styles = StyleSheet.create({
     container: { flex: 1, justifyContent: 'flex-end' },
     backdrop: { flex: 1 },
-    panel: { flexShrink: 1, pointerEvents: 'box-none' },
+    panel: { ...contentColumnProps, flexShrink: 1 },
     surface: { boxShadow: shadows.floating },
     inert: { pointerEvents: 'none' },
 });

@@ -3,6 +3,7 @@ import { AppleAuthenticationScope, signInAsync } from 'expo-apple-authentication
 import { Platform } from 'react-native';
 import * as v from 'valibot';
 
+import { NativeAppleButton } from '@/services/providerSignIn/NativeAppleButton';
 import type {
     AppleCredential,
     GoogleCredential,
@@ -47,6 +48,7 @@ async function signInWithGoogle(): Promise<GoogleCredential | null> {
 
 export const nativeProviderSignIn: ProviderSignIn = {
     providers: Platform.OS === 'ios' ? ['apple', 'google'] : ['google'],
+    AppleButton: NativeAppleButton,
     signInWithApple,
     signInWithGoogle,
 };

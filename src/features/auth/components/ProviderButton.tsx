@@ -1,32 +1,28 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 import { Path, Svg } from 'react-native-svg';
 
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
-import { PROVIDER_BRANDS } from '@/features/auth/providerBrands';
-import type { SignInProvider } from '@/services/providerSignIn/providerSignIn';
+import type { ProviderBrand } from '@/features/auth/providerBrands';
+import type { SignInButtonProps } from '@/services/providerSignIn/providerSignIn';
 import { useIsDarkTheme } from '@/theme/appearanceStore';
 import { sizes } from '@/theme/theme';
 
 const LOGO_SIZE = 20;
 
-interface ProviderButtonProps {
-    provider: SignInProvider;
-    isLoading: boolean;
-    isDisabled: boolean;
-    onPress: () => void;
+interface ProviderButtonProps extends SignInButtonProps {
+    brand: ProviderBrand;
+    label: string;
 }
 
 export function ProviderButton({
-    provider,
+    brand: { light, dark, logo },
+    label,
     isLoading,
     isDisabled,
     onPress,
 }: ProviderButtonProps): ReactElement {
-    const { t } = useTranslation('auth');
-    const { light, dark, logo } = PROVIDER_BRANDS[provider];
     const colors = useIsDarkTheme() ? dark : light;
 
     return (
@@ -55,7 +51,7 @@ export function ProviderButton({
                 </Svg>
             )}
             <Text variant="buttonLabel" flexShrink={1} style={{ color: colors.label }}>
-                {t(`welcome.continueWith.${provider}`)}
+                {label}
             </Text>
         </Touchable>
     );

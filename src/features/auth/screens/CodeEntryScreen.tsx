@@ -53,7 +53,8 @@ export function CodeEntryScreen({ route }: RootScreenProps<'CodeEntry'>): ReactE
     }
 
     async function pasteCode(): Promise<void> {
-        const copiedCode = findCode(await getStringAsync());
+        // The user can refuse access to the clipboard.
+        const copiedCode = findCode(await getStringAsync().catch(() => ''));
         if (copiedCode) changeCode(copiedCode);
         else showToast({ message: t('codeEntry.nothingToPaste') });
     }

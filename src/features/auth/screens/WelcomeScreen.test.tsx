@@ -7,9 +7,12 @@ import { TEST_SESSION } from '@test/fixtures/account';
 import { renderApp } from '@test/renderApp';
 import { pressButton } from '@test/userActions';
 
+import { FakeAppleButton } from '../../../../dev/AppleButton.fake';
+
 async function renderWelcome(overrides: Partial<ProviderSignIn> = {}): Promise<FakeApi> {
     const providerSignIn: ProviderSignIn = {
         providers: ['apple', 'google'],
+        AppleButton: FakeAppleButton,
         signInWithApple: async (nonce) => ({
             identityToken: `apple-${nonce}`,
             authorizationCode: 'code',

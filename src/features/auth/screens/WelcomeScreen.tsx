@@ -17,7 +17,8 @@ import { Text } from '@/components/Text';
 import { ProviderButton } from '@/features/auth/components/ProviderButton';
 import { WelcomeCovers } from '@/features/auth/components/WelcomeCovers';
 import { useSignInWithProviderMutation } from '@/features/auth/hooks/authMutations';
-import type { SignInProvider } from '@/services/providerSignIn/providerSignIn';
+import { GOOGLE_BRAND } from '@/features/auth/providerBrands';
+import type { SignInButtonProps, SignInProvider } from '@/services/providerSignIn/providerSignIn';
 import { useServices } from '@/services/ServicesProvider';
 import { LIMITED_FONT_SCALE, useAppTheme } from '@/theme/theme';
 
@@ -30,7 +31,7 @@ export function WelcomeScreen(): ReactElement {
     const { bottom } = useScreenInsets();
     const { fontSize, lineHeight } = useAppTheme().textVariants.screenTitle;
     const titleScale = Math.min(1, useWindowDimensions().width / FULL_TITLE_WINDOW_WIDTH);
-    const { providers } = useServices().providerSignIn;
+    const { providers, AppleButton } = useServices().providerSignIn;
     const signIn = useSignInWithProviderMutation();
 
     function startSignIn(provider: SignInProvider): void {
@@ -41,6 +42,14 @@ export function WelcomeScreen(): ReactElement {
                 navigation.navigate('EmailSignIn', { email, linkToken });
             },
         });
+    }
+
+    function getButtonProps(provider: SignInProvider): SignInButtonProps {
+        return {
+            isLoading: signIn.isPending && signIn.variables === provider,
+            isDisabled: signIn.isPending,
+            onPress: () => startSignIn(provider),
+        };
     }
 
     function openEmailSignIn(): void {
@@ -82,15 +91,16 @@ export function WelcomeScreen(): ReactElement {
                                 message={getErrorMessage(signIn.error)}
                             />
                         )}
-                        {providers.map((provider) => (
+                        {providers.includes('apple') && (
+                            <AppleButton {...getButtonProps('apple')} />
+                        )}
+                        {providers.includes('google') && (
                             <ProviderButton
-                                key={provider}
-                                provider={provider}
-                                isLoading={signIn.isPending && signIn.variables === provider}
-                                isDisabled={signIn.isPending}
-                                onPress={() => startSignIn(provider)}
+                                {...getButtonProps('google')}
+                                brand={GOOGLE_BRAND}
+                                label={t('welcome.continueWith.google')}
                             />
-                        ))}
+                        )}
                         <Button
                             label={t('welcome.continueWith.email')}
                             icon={Mail}

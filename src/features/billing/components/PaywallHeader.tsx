@@ -32,7 +32,7 @@ export function PaywallHeader(): ReactElement {
             </Text>
             <Box gap="s" maxWidth="100%">
                 {BENEFITS.map((benefit) => (
-                    <Box key={benefit} flexDirection="row" gap="m">
+                    <Box key={benefit} flexDirection="row" alignItems="center" gap="m">
                         <Icon icon={Check} color="accent" />
                         <Text flexShrink={1}>{t(`paywall.benefits.${benefit}`)}</Text>
                     </Box>

@@ -76,7 +76,7 @@ export function DeviceMenuSheet({ device, ...sheetProps }: DeviceMenuSheetProps)
                 {...sheetProps}
                 title={name}
                 subtitle={getDeviceSubtitle(device)}
-                actions={actions.filter((action) => action !== false)}
+                actions={actions}
             />
             <ConfirmSheet
                 {...unlinkSheet.props}

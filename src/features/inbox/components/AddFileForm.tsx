@@ -22,16 +22,22 @@ export function AddFileForm({ upload }: AddFileFormProps): ReactElement {
 
     return (
         <>
-            <Box flexDirection="row" alignItems="center" gap="m">
-                <Tile content={FileText} tone="accent" size={50} />
-                <Box flex={1}>
-                    <Text variant="rowLabel">{t('add.file.types')}</Text>
-                    <Text variant="metadata">
-                        {t(isOnline ? 'add.file.limit' : 'common:offline.needsConnection')}
-                    </Text>
+            <Box gap="s">
+                <Box flexDirection="row" alignItems="center" gap="m">
+                    <Tile content={FileText} tone="accent" size={50} />
+                    <Box flex={1}>
+                        <Text variant="rowLabel">{t('add.file.types')}</Text>
+                        <Text variant="metadata">
+                            {t(isOnline ? 'add.file.limit' : 'common:offline.needsConnection')}
+                        </Text>
+                    </Box>
                 </Box>
+                {errorMessage ? (
+                    <FieldError message={errorMessage} />
+                ) : (
+                    <Text variant="metadata">{t('add.file.hint')}</Text>
+                )}
             </Box>
-            {errorMessage ? <FieldError message={errorMessage} /> : null}
             {fileName ? (
                 <UploadProgress
                     fileName={fileName}

@@ -33,6 +33,7 @@ export function AddLinkForm({ text, onChangeText, onSaved }: AddLinkFormProps): 
                 label={t('add.link.label')}
                 icon={Link}
                 placeholder={t('add.link.placeholder')}
+                hint={t('add.link.hint')}
                 value={text}
                 onChangeText={onChangeText}
                 errorMessage={errorMessage}

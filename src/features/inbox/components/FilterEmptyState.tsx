@@ -44,7 +44,7 @@ export function FilterEmptyState({ filter, onAdd }: FilterEmptyStateProps): Reac
     const { icon, addKind, hasAddress } = CONTENT_BY_FILTER[filter];
 
     return (
-        <Box paddingHorizontal="l" paddingTop="xl">
+        <Box paddingHorizontal="l">
             <EmptyState
                 icon={icon}
                 title={t(`empty.${filter}.title`)}

@@ -23,8 +23,8 @@ export function PendingSaveList({ saves }: PendingSaveListProps): ReactElement {
     const { t } = useTranslation(['offline', 'inbox', 'common']);
     const menu = useSheet<PendingSave>();
 
-    function listActions(save: PendingSave): SheetAction[] {
-        const actions: (SheetAction | false)[] = [
+    function listActions(save: PendingSave): (SheetAction | false)[] {
+        return [
             save.status === 'failed' && {
                 label: t('common:actions.retry'),
                 icon: RotateCw,
@@ -43,7 +43,6 @@ export function PendingSaveList({ saves }: PendingSaveListProps): ReactElement {
                 onPress: () => void discardPendingSave(save),
             },
         ];
-        return actions.filter((action) => action !== false);
     }
 
     return (

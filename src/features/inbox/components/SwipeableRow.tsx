@@ -23,7 +23,7 @@ interface SwipeableRowProps {
     rightSwipe: SwipeAction | null;
     /** The row slides off the screen before this runs. */
     leftSwipe: SwipeAction;
-    children: ReactNode | ((isSwiping: boolean) => ReactNode);
+    children: (isSwiping: boolean) => ReactNode;
 }
 
 function isBeyondThreshold(offset: number): boolean {
@@ -82,13 +82,12 @@ export function SwipeableRow({
         });
 
     const action = direction === 'right' ? rightSwipe : leftSwipe;
-    const content = typeof children === 'function' ? children(direction !== null) : children;
 
     return (
         <GestureDetector gesture={panGesture} touchAction="pan-y">
             <View collapsable={false}>
                 {direction && action && <SwipeBackground action={action} direction={direction} />}
-                <Animated.View style={slideStyle}>{content}</Animated.View>
+                <Animated.View style={slideStyle}>{children(direction !== null)}</Animated.View>
             </View>
         </GestureDetector>
     );

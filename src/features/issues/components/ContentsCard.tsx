@@ -11,6 +11,7 @@ import { Touchable } from '@/components/Touchable';
 import { PreviewCover } from '@/features/issues/components/PreviewCover';
 import { formatMinutes } from '@/i18n/formatters';
 import { useAppTheme } from '@/theme/theme';
+import { useHasLargeText } from '@/theme/useHasLargeText';
 
 /** The height at the default text size, for the skeleton. */
 export const CONTENTS_CARD_HEIGHT = 190;
@@ -27,6 +28,7 @@ export function ContentsCard({ preview }: ContentsCardProps): ReactElement {
     const { t } = useTranslation('issues');
     const navigation = useNavigation();
     const { colors, spacing, borderRadii } = useAppTheme();
+    const hasLargeText = useHasLargeText();
     const coverWidth = Math.min(MAX_COVER_WIDTH, useWindowDimensions().width * COVER_WIDTH_RATIO);
     const { sections, title } = preview;
     const hiddenSectionCount = sections.length - MAX_SECTION_COUNT;
@@ -49,7 +51,7 @@ export function ContentsCard({ preview }: ContentsCardProps): ReactElement {
                     borderRadius: borderRadii.card,
                 }}
             >
-                <PreviewCover preview={preview} width={coverWidth} />
+                {!hasLargeText && <PreviewCover preview={preview} width={coverWidth} />}
                 <Box flex={1} alignSelf="stretch">
                     <Text variant="sectionLabel">{t('contents.label')}</Text>
                     <Box flexGrow={1}>
@@ -72,6 +74,7 @@ export function ContentsCard({ preview }: ContentsCardProps): ReactElement {
                                     variant="compactTitle"
                                     fontSize={14}
                                     flex={1}
+                                    textAlign="left"
                                     numberOfLines={2}
                                 >
                                     {section.title}

@@ -92,9 +92,7 @@ export function IssueMenuSheet({
                     ? formatIssueLength(issue.itemCount, issue.totalMinutes)
                     : t('common:offline.needsConnection')
             }
-            actions={actions
-                .filter((action) => action !== false)
-                .map((action) => ({ ...action, isDisabled: !isOnline }))}
+            actions={actions.map((action) => action && { ...action, isDisabled: !isOnline })}
         />
     );
 }

@@ -20,7 +20,7 @@ import { formatMinutes, joinMetadata } from '@/i18n/formatters';
 
 const COVER_WIDTH = 40;
 
-/** Summarizes the next issue. It renders nothing while no item is queued and no run is planned. */
+/** Summarizes the next issue. An empty, unscheduled one shows only if it is the first, as a hint. */
 export function NextIssueCard(): ReactElement | null {
     const { t } = useTranslation('issues');
     const navigation = useNavigation();
@@ -31,18 +31,20 @@ export function NextIssueCard(): ReactElement | null {
     if (!preview || !queue || !schedule) return null;
 
     const nextRunAt = isSchedulePaused ? null : schedule.nextRunAt;
-    if (queue.items.length === 0 && !nextRunAt) return null;
+    const isUnstarted = queue.items.length === 0 && !nextRunAt;
+    if (isUnstarted && preview.number > 1) return null;
 
     const { title } = preview;
     const { maxMinutes, timezone } = schedule;
     const minutes = sumMinutes(queue.items);
     const heading = nextRunAt
         ? t('nextIssue.scheduled', { title, runTime: formatRunTime(nextRunAt, timezone, 'short') })
-        : t('nextIssue.unscheduled', { title });
-    const details = joinMetadata([
+        : t(isUnstarted ? 'nextIssue.unstarted' : 'nextIssue.unscheduled', { title });
+    const queueSummary = joinMetadata([
         t('nextIssue.queuedCount', { count: queue.items.length }),
         nextRunAt ? t('nextIssue.minutes', { minutes, maxMinutes }) : formatMinutes(minutes),
     ]);
+    const details = isUnstarted ? t('nextIssue.queueHint') : queueSummary;
 
     return (
         <Touchable

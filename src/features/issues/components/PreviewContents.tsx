@@ -47,7 +47,9 @@ export function PreviewContents({ preview }: PreviewContentsProps): ReactElement
                         >
                             <Box flex={1}>
                                 <Text variant="compactTitle">{title}</Text>
-                                {author ? <Text variant="metadata">{author}</Text> : null}
+                                {author && author !== section.title ? (
+                                    <Text variant="metadata">{author}</Text>
+                                ) : null}
                             </Box>
                             <Text variant="metadata">{formatMinutes(minutes)}</Text>
                         </Box>

@@ -15,7 +15,7 @@ export function PreviewCover({ preview, width }: PreviewCoverProps): ReactElemen
             issueNumber={preview.number}
             width={width}
             date={parseCoverDate(preview.date)}
-            articleCount={preview.itemCount}
+            articleCount={preview.itemCount > 0 ? preview.itemCount : undefined}
         />
     );
 }

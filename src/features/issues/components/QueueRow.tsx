@@ -35,43 +35,46 @@ export function QueueRow({ item, actions, onPress }: QueueRowProps): ReactElemen
 
     return (
         <SwipeableRow resetKey={`queue:${item.id}`} leftSwipe={removeSwipe} rightSwipe={null}>
-            <Box
-                flexDirection="row"
-                borderBottomWidth={1}
-                borderColor="outline"
-                backgroundColor="surface"
-            >
-                <Touchable
-                    role="button"
-                    onPress={onPress}
-                    accessibilityActions={actions.map(({ label }) => ({ name: label, label }))}
-                    onAccessibilityAction={({ nativeEvent }) =>
-                        actions.find(({ label }) => label === nativeEvent.actionName)?.onPress()
-                    }
-                    flex={1}
-                    paddingLeft="l"
-                    paddingVertical="m"
+            {(isSwiping) => (
+                <Box
+                    flexDirection="row"
+                    borderBottomWidth={1}
+                    borderColor="outline"
+                    backgroundColor="surface"
                 >
-                    <Text variant="compactTitle" numberOfLines={2}>
-                        {item.title}
-                    </Text>
-                    <Text
-                        variant="metadata"
-                        color={status === 'failed' ? 'error' : 'onSurfaceVariant'}
-                        numberOfLines={2}
+                    <Touchable
+                        role="button"
+                        disabled={isSwiping}
+                        onPress={onPress}
+                        accessibilityActions={actions.map(({ label }) => ({ name: label, label }))}
+                        onAccessibilityAction={({ nativeEvent }) =>
+                            actions.find(({ label }) => label === nativeEvent.actionName)?.onPress()
+                        }
+                        flex={1}
+                        paddingLeft="l"
+                        paddingVertical="m"
                     >
-                        {joinMetadata([
-                            getSourceLabel(item),
-                            status === 'ready'
-                                ? formatMinutes(item.minutes)
-                                : t(`omissionReasons.${status}`),
-                        ])}
-                    </Text>
-                </Touchable>
-                <Sortable.Handle style={styles.handle}>
-                    <Icon icon={GripVertical} size={20} color="onSurfaceVariant" />
-                </Sortable.Handle>
-            </Box>
+                        <Text variant="compactTitle" numberOfLines={2}>
+                            {item.title}
+                        </Text>
+                        <Text
+                            variant="metadata"
+                            color={status === 'failed' ? 'error' : 'onSurfaceVariant'}
+                            numberOfLines={2}
+                        >
+                            {joinMetadata([
+                                getSourceLabel(item),
+                                status === 'ready'
+                                    ? formatMinutes(item.minutes)
+                                    : t(`omissionReasons.${status}`),
+                            ])}
+                        </Text>
+                    </Touchable>
+                    <Sortable.Handle style={styles.handle}>
+                        <Icon icon={GripVertical} size={20} color="onSurfaceVariant" />
+                    </Sortable.Handle>
+                </Box>
+            )}
         </SwipeableRow>
     );
 }

@@ -7,6 +7,7 @@ import type { DeliveryTarget, Device, DeviceKind } from '@/api/generated/schema'
 import { Box } from '@/components/Box';
 import { Button } from '@/components/Button';
 import { FieldError } from '@/components/FieldError';
+import { Row } from '@/components/Row';
 import { RowGroup } from '@/components/RowGroup';
 import { SelectableRow } from '@/components/SelectableRow';
 import { DEVICE_ICONS, getDeviceSubtitle } from '@/features/devices/deviceKinds';
@@ -48,6 +49,15 @@ export function TargetForm({
                         onPress={() => setExcludedKinds(toggleValue(excludedKinds, device.kind))}
                     />
                 ))}
+                {devices.length === 0 && (
+                    <Row
+                        title={t('targets.linkDevice')}
+                        subtitle={t('targets.linkDescription')}
+                        accessibilityLabel={t('targets.linkDevice')}
+                        tile={DEVICE_ICONS.mailin}
+                        onPress={onOpenDevices}
+                    />
+                )}
                 <SelectableRow
                     role="checkbox"
                     title={t('targets.app')}
@@ -65,12 +75,14 @@ export function TargetForm({
                     isLoading={isSubmitting}
                     onPress={() => onSubmit(isAppOnly ? ['app'] : selectedKinds)}
                 />
-                <Button
-                    label={t(devices.length === 0 ? 'targets.linkDevice' : 'targets.manageDevices')}
-                    variant="text"
-                    isCompact
-                    onPress={onOpenDevices}
-                />
+                {devices.length > 0 && (
+                    <Button
+                        label={t('targets.manageDevices')}
+                        variant="text"
+                        isCompact
+                        onPress={onOpenDevices}
+                    />
+                )}
             </Box>
         </>
     );

@@ -85,7 +85,7 @@ export function ItemMenuSheet({
                 {...sheetProps}
                 title={item.title}
                 subtitle={hasFailed ? getFailureMessage(item) : getSourceLabel(item)}
-                actions={actions.filter((action) => action !== false)}
+                actions={actions}
             />
             <ConfirmSheet
                 {...deleteSheet.props}

@@ -1,5 +1,6 @@
 import { ThemeProvider } from '@shopify/restyle';
 import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Box } from '@/components/Box';
 import { useScreenInsets } from '@/components/screen/screenInsets';
@@ -39,6 +40,8 @@ export function FloatingBar({ isVisible, children }: FloatingBarProps): ReactEle
                     height={FLOATING_BAR_HEIGHT}
                     paddingHorizontal="s"
                     borderRadius="round"
+                    borderWidth={StyleSheet.hairlineWidth}
+                    borderColor="onSurfaceVariant"
                     backgroundColor="inverseSurface"
                     style={{ boxShadow: shadows.floating }}
                 >

@@ -36,13 +36,24 @@ export function ScheduleScreen(): ReactElement {
     const [edits, setEdits] = useState<Partial<ScheduleDraft>>({});
     const schedule = scheduleQuery.data;
 
-    function confirmSave({ nextRunAt, timezone }: Schedule): void {
+    function confirmSave(savedSchedule: Schedule): void {
+        const { enabled, nextRunAt, timezone } = savedSchedule;
         // Edits made while the request was in flight are not saved yet.
         setEdits((latestEdits) => (latestEdits === edits ? {} : latestEdits));
         const message = nextRunAt
             ? t('schedule.savedOn', { runTime: formatRunTime(nextRunAt, timezone) })
             : t('schedule.savedOff');
-        showToast({ message, tone: 'success' });
+        // A user who has not touched the switch may have overlooked it.
+        const isSwitchOverlooked = !enabled && edits.enabled === undefined;
+        const enableAction = {
+            label: t('schedule.turnOn'),
+            onPress: () => submitDraft(createDraft(savedSchedule, { enabled: true })),
+        };
+        showToast({
+            message,
+            tone: 'success',
+            action: isSwitchOverlooked ? enableAction : undefined,
+        });
     }
 
     function submitDraft(draft: ScheduleDraft): void {

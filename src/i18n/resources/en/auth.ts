@@ -3,7 +3,6 @@ export const auth = {
         title: 'Everything you save,\nin one fine issue',
         message: 'Articles, newsletters and feeds, typeset and sent to your e\u2011reader.',
         continueWith: {
-            apple: 'Continue with Apple',
             google: 'Continue with Google',
             email: 'Continue with e-mail',
         },

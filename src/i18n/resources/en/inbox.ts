@@ -1,7 +1,7 @@
 export const inbox = {
     inbox: {
         title: 'Inbox',
-        unreadCount: '{{count}} unread',
+        unreadCount: '{{count}}\u00A0unread',
         manyUnread: '{{count}}+ unread',
         add: 'Add',
     },
@@ -131,6 +131,7 @@ export const inbox = {
         link: {
             label: 'Web address',
             placeholder: 'example.org/article',
+            hint: 'You can also share links from any app.',
             submit: 'Save link',
             required: 'Type or paste a web address.',
             emptyClipboard: 'There’s nothing to paste. Copy a link first.',
@@ -138,6 +139,7 @@ export const inbox = {
         file: {
             types: 'PDF, Word or plain text',
             limit: 'Up to 20 MB',
+            hint: 'Its text is set like any other article.',
             choose: 'Choose a file',
             added: 'File added',
         },

@@ -8,10 +8,12 @@ export const issues = {
     nextIssue: {
         scheduled: '{{title}} goes out {{runTime}}',
         unscheduled: '{{title}} is taking shape',
+        unstarted: '{{title}} starts here',
+        queueHint: 'Swipe right on an article to queue it',
         queuedCount_zero: 'Nothing queued yet',
         queuedCount_one: '{{count}} queued',
         queuedCount_other: '{{count}} queued',
-        minutes: '{{minutes}} of {{maxMinutes}} min',
+        minutes: '{{minutes}} of {{maxMinutes}}\u00A0min',
     },
     contents: {
         label: 'Contents',
@@ -48,6 +50,7 @@ export const issues = {
         app: 'In the app only',
         appDescription: 'Read or share it here',
         linkDevice: 'Link an e-reader',
+        linkDescription: 'Kindle, reMarkable and more',
         manageDevices: 'Manage devices',
         send: 'Send issue',
         build: 'Build issue',

@@ -4,10 +4,11 @@ export const schedule = {
         save: 'Save schedule',
         savedOn: 'Next issue: {{runTime}}',
         savedOff: 'Schedule saved. Automatic sending is off.',
+        turnOn: 'Turn on',
     },
     summary: {
         on: '{{days}} at {{time}} · up\u00A0to\u00A0{{maxMinutes}}\u00A0min',
-        off: 'Off · Have issues sent automatically',
+        off: 'Off · Pick a day and time',
         paused: 'Paused until you renew your plan',
         everyDay: 'Every day',
     },
@@ -22,7 +23,7 @@ export const schedule = {
         noDevice: 'No e-reader is linked, so issues will wait for you in the app.',
         linkDevice: 'Link one',
     },
-    runTime: { long: '{{weekday}}, {{date}} at {{time}}', short: '{{weekday}}, {{time}}' },
+    runTime: { long: '{{weekday}}, {{date}} at {{time}}', short: '{{weekday}},\u00A0{{time}}' },
     when: {
         label: 'When',
         time: 'Time',

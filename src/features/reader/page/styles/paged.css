@@ -50,6 +50,11 @@
     --max-height: calc(var(--page-height) * 0.75);
 }
 
+/* A lead image leaves room for the opener, which would otherwise be alone on its page. */
+.paged article > .prose > figure:first-child img {
+    --max-height: max(var(--page-height) * 0.3, var(--page-height) - 14.5rem);
+}
+
 /* A scroll container cannot continue on the next page, so a long one scrolls vertically too. */
 .paged :is(pre, .scroller) {
     break-inside: avoid;
