@@ -6,7 +6,7 @@ import { test } from '../support/fixtures';
 import { ARTICLES } from '../support/sampleArticles';
 
 const { apples, clocks } = ARTICLES;
-const OFFLINE_BANNER = 'Offline. Showing what’s saved on this phone.';
+const OFFLINE_BANNER = 'Offline. Showing what’s on this phone.';
 
 /** The app writes its query cache to storage some time after a change. */
 async function waitUntilPersisted(app: AppDriver, text: string): Promise<void> {

@@ -38,7 +38,7 @@ defineScenes('inbox', [
     ...['Unread', 'Queued', 'Feeds', 'Newsletters', 'Files', 'Archived'].map((filter) => ({
         name: `filter-${filter.toLowerCase()}`,
         steps: [selectOption(filter)],
-        text: /^\d+ min$/,
+        text: /^\d+\smin$/,
     })),
     ...['Feeds', 'Newsletters', 'Files', 'Archived'].map((filter) => ({
         name: `filter-${filter.toLowerCase()}-empty`,
@@ -95,7 +95,7 @@ defineScenes('inbox', [
         name: 'add-file-uploading',
         network: stallRequests('/items/files'),
         steps: [...openFileForm, pickFile('Choose a file', createTextFile('Notes.txt', 'Tides'))],
-        text: 'Cancel upload',
+        text: 'Uploading Notes.txt',
         isTransient: true,
     },
     { name: 'add-feed', steps: [tapButtons('Add'), selectOption('Feed')], text: 'Follow feed' },

@@ -49,7 +49,7 @@ defineScenes('reader', [
         account: () => createAccountWithArticle(ARTICLES.milk),
         steps: [openArticle(ARTICLES.milk.title), scrollToElement('math[display=block]')],
     },
-    { name: 'ending', account, steps: [openArticle(), scrollToElement('button')] },
+    { name: 'ending', account, steps: [openArticle(), scrollToElement('.ending')] },
     { name: 'footnote', account, steps: [openArticle(), tapElement('[role=doc-noteref]')] },
     { name: 'image', account, steps: [openArticle(), tapElement('img[src^="data:"]')] },
     {

@@ -1,8 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
 import { NextIssueCard } from '@/features/issues/components/NextIssueCard';
+import { createIssuePreview } from '@test/fixtures/issue';
 import { createIssueApi } from '@test/fixtures/issueApi';
 import { createItem } from '@test/fixtures/item';
+import { createSchedule } from '@test/fixtures/schedule';
 import { renderScreen } from '@test/renderScreen';
 
 const queuedItems = [createItem({ state: 'queued', minutes: 47 })];
@@ -21,4 +23,15 @@ it('shows no run time when the subscription has expired', async () => {
     });
 
     expect(await screen.findByText('Issue 12 is taking shape')).toBeOnTheScreen();
+});
+
+it('shows the queue hint while the first issue is empty and unscheduled', async () => {
+    const api = createIssueApi({
+        preview: createIssuePreview({ number: 1 }),
+        schedule: createSchedule({ enabled: false, nextRunAt: null }),
+    });
+
+    await renderScreen(<NextIssueCard />, { api });
+
+    expect(await screen.findByText('Swipe right on an article to queue it')).toBeOnTheScreen();
 });

@@ -63,6 +63,18 @@ it("shows the server's next run after saving", async () => {
     expect(await screen.findByText(/^Next: Saturday, Jan 9.* at 07:00$/)).toBeOnTheScreen();
 });
 
+it('enables a schedule that was saved as disabled from the toast action', async () => {
+    const schedule = createSchedule({ enabled: false, nextRunAt: null });
+    const api = await renderSchedule(createIssueApi({ schedule }));
+    await pressButton('Save schedule');
+
+    await pressButton('Turn on');
+
+    await waitFor(() =>
+        expect(api.getRequests('put', '/schedule')[1]?.body).toMatchObject({ enabled: true }),
+    );
+});
+
 it('shows why the last run was skipped', async () => {
     const schedule = createSchedule({
         lastRun: { ranAt: '2027-01-02T07:00:00.000Z', result: 'nothing_to_send', issue: null },
