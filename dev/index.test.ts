@@ -9,7 +9,9 @@ jest.mock('expo-iap', () => mockMissingModule());
 jest.mock('expo-notifications', () => mockMissingModule());
 jest.mock('expo-share-intent', () => mockMissingModule());
 
+// Expo Go has these, but Jest cannot load them.
 jest.mock('@expo/metro-runtime', () => ({}));
+jest.mock('@react-native-community/datetimepicker', () => ({}));
 jest.mock('react-native-webview', () => ({}));
 jest.mock('expo', () => ({ ...jest.requireActual('expo'), registerRootComponent: jest.fn() }));
 

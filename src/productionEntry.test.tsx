@@ -4,16 +4,17 @@ import { Fragment } from 'react';
 
 jest.mock('expo', () => ({
     ...jest.requireActual('expo'),
-    isRunningInExpoGo: () => false,
     registerRootComponent: jest.fn(),
 }));
 
 // jest-expo has no usable mock of these native modules.
+jest.mock('@react-native-community/datetimepicker', () => ({}));
 jest.mock('@react-native-google-signin/google-signin', () => ({}));
 jest.mock('expo-network', () => ({
     addNetworkStateListener: () => ({ remove: jest.fn() }),
     getNetworkStateAsync: async () => ({ isConnected: true }),
 }));
+jest.mock('expo-notifications', () => ({}));
 jest.mock('react-native-webview', () => ({}));
 
 it('starts on Welcome with the native services', async () => {
