@@ -21,6 +21,10 @@ function createProject(platform) {
 
 module.exports = {
     projects: ['ios', 'android'].map(createProject),
+    // By default, a 2-core machine would run every file in one process.
+    maxWorkers: '100%',
+    // A worker's memory grows with each file that it runs.
+    workerIdleMemoryLimit: '1GB',
     // The first render of a run also transforms React Native's lazily required modules.
     testTimeout: 60_000,
 };
