@@ -27,14 +27,14 @@ interface SourceActionHandlers {
 export function useSourceActions(
     source: Source,
     { onMove, onRename, onRemove }: SourceActionHandlers,
-): SheetAction[] {
+): (SheetAction | false)[] {
     const { t } = useTranslation(['sources', 'common']);
     const updateMutation = useUpdateSourceMutation();
     const { retrySource } = useSourceRetry(source.id);
     const { muted, failureCause, siteUrl, unsubscribeUrl, hasOneClickUnsubscribe } = source;
     const removalKind = source.kind === 'newsletter' ? 'remove' : 'unfollow';
 
-    const actions: (SheetAction | false)[] = [
+    return [
         failureCause !== null && {
             label: t('common:actions.retry'),
             description: t(`failureDetails.${failureCause}`),
@@ -69,5 +69,4 @@ export function useSourceActions(
             onPress: () => onRemove(removalKind),
         },
     ];
-    return actions.filter((action) => action !== false);
 }
