@@ -1,4 +1,4 @@
-import { tokenizeText, type SearchToken } from './searchTerms.js';
+import { matchesQueryTerm, tokenizeText, type SearchToken } from './searchTerms.js';
 
 const SNIPPET_LENGTH = 160;
 const LEADING_CONTEXT_LENGTH = 40;
@@ -10,7 +10,7 @@ export interface SnippetSegment {
 
 function* findMatches(text: string, queryTerms: string[]): Generator<SearchToken> {
     for (const token of tokenizeText(text)) {
-        if (queryTerms.some((queryTerm) => token.term.startsWith(queryTerm))) yield token;
+        if (queryTerms.some((queryTerm) => matchesQueryTerm(token.term, queryTerm))) yield token;
     }
 }
 

@@ -4,15 +4,15 @@ import { items, type Item } from '../items/itemTables.js';
 import { searchDocuments } from './searchTables.js';
 import { listSearchTerms } from './searchTerms.js';
 
-/** A tsvector holds 1 MB, and a UTF-16 code unit takes at most 3 bytes: about 25,000 distinct words. */
+/** A tsvector holds 1 MB, and a UTF-16 code unit takes at most 3 bytes: about 30,000 distinct words. */
 const MAX_LEXEMES_LENGTH = 330_000;
 
 /** Returns the terms of `text` in tsvector syntax. */
-function formatLexemes(text: string | null | undefined, weight: 'A' | 'B' | 'C' | 'D'): string {
+function formatLexemes(text: string): string {
     let lexemes = '';
-    for (const term of listSearchTerms(text ?? '')) {
+    for (const term of listSearchTerms(text)) {
         if (lexemes.length > MAX_LEXEMES_LENGTH) break;
-        lexemes += `'${term}':1${weight} `;
+        lexemes += `'${term}' `;
     }
     return lexemes;
 }
@@ -26,11 +26,7 @@ export async function indexItems(
             itemId: id,
             userId,
             savedAt,
-            terms:
-                formatLexemes(title, 'A') +
-                formatLexemes(author, 'B') +
-                formatLexemes(sourceTitle, 'C') +
-                formatLexemes(text, 'D'),
+            terms: formatLexemes([title, author, sourceTitle, text].join(' ')),
         }),
     );
     await database
@@ -50,7 +46,7 @@ export async function indexSourceTitle(
 ): Promise<void> {
     await database
         .update(searchDocuments)
-        .set({ terms: sql`${searchDocuments.terms} || ${formatLexemes(title, 'C')}::tsvector` })
+        .set({ terms: sql`${searchDocuments.terms} || ${formatLexemes(title)}::tsvector` })
         .from(items)
         .where(and(eq(items.id, searchDocuments.itemId), eq(items.sourceId, sourceId)));
 }

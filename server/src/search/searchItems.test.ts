@@ -35,6 +35,10 @@ describe('GET /search matching', async () => {
         expect(await searchAs(user, query)).toEqual([]);
     });
 
+    it('does not match a single letter as a prefix', async () => {
+        expect(await searchAs(user, 'f')).toEqual([]);
+    });
+
     it("does not find another user's item", async () => {
         expect(await searchAs(await server.createUser(), 'night')).toEqual([]);
     });

@@ -10,7 +10,7 @@ export const searchDocuments = pgTable(
         ...itemIdColumn,
         ...userIdColumn,
         savedAt: timestamp(INSTANT).notNull(),
-        /** Weights: A title, B author, C source, D body. */
+        /** The distinct terms of the title, author, source and text, without positions. */
         terms: tsvector().notNull(),
     },
     (table) => [

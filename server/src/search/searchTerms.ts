@@ -4,6 +4,7 @@ const MAX_TEXT_LENGTH = 1_000_000;
 
 const UNSPACED_CHARACTER = String.raw`[\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}\p{sc=Thai}ー]`;
 const SPACED_CHARACTER = String.raw`(?!${UNSPACED_CHARACTER})[\p{L}\p{N}\p{M}]`;
+const SINGLE_LETTER_PATTERN = new RegExp(`^${SPACED_CHARACTER}$`, 'u');
 
 /**
  * Matches a word, or one character of a script that is written without spaces. In that case it
@@ -35,4 +36,13 @@ export function* tokenizeText(text: string): Generator<SearchToken> {
 /** Returns the distinct terms of `text`, in order of first occurrence. */
 export function listSearchTerms(text: string): string[] {
     return [...new Set(Array.from(tokenizeText(text), (token) => token.term))];
+}
+
+/** A single letter or digit would be the prefix of a large part of the index, so it matches whole. */
+export function isPrefixTerm(queryTerm: string): boolean {
+    return !SINGLE_LETTER_PATTERN.test(queryTerm);
+}
+
+export function matchesQueryTerm(term: string, queryTerm: string): boolean {
+    return term === queryTerm || (term.startsWith(queryTerm) && isPrefixTerm(queryTerm));
 }
