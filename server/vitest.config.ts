@@ -5,6 +5,8 @@ export default defineConfig({
         include: ['{src,dev,test}/**/*.test.ts'],
         // Worker processes inherit this option, which lets them load their TypeScript entries.
         env: { NODE_OPTIONS: '--import tsx' },
+        // Each file has its own database, and importing the server anew costs seconds a file.
+        isolate: false,
         testTimeout: 120_000,
         hookTimeout: 120_000,
         expect: { poll: { timeout: 90_000 } },
