@@ -9,6 +9,7 @@ const MINUTE_MS = 60_000;
 const HOUR_MS = 60 * MINUTE_MS;
 const DAY_MS = 24 * HOUR_MS;
 const MAX_MINUTES_WITHOUT_HOURS = 240;
+const LEFT_TO_RIGHT_MARK = '\u200E';
 const RIGHT_TO_LEFT_PATTERN = /[\u0590-\u08FF]/;
 
 // The text is English; the order of day and month and the clock follow the phone's settings.
@@ -94,7 +95,9 @@ export function joinMetadata(parts: (string | false | null | undefined)[]): stri
     return parts.flatMap((part) => (part ? isolateRightToLeftText(part) : [])).join(' · ');
 }
 
-/** Without isolation, a Hebrew or Arabic name reverses the "2 min" that follows it. */
+/** Without the marks, a Hebrew or Arabic name reverses the "2 min" that follows it. */
 function isolateRightToLeftText(text: string): string {
-    return RIGHT_TO_LEFT_PATTERN.test(text) ? `\u2068${text}\u2069` : text;
+    return RIGHT_TO_LEFT_PATTERN.test(text)
+        ? `${LEFT_TO_RIGHT_MARK}${text}${LEFT_TO_RIGHT_MARK}`
+        : text;
 }

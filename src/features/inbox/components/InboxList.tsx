@@ -37,7 +37,7 @@ export function InboxList({ filter, query, onAdd }: InboxListProps): ReactElemen
                 <>
                     {GENERAL_FILTERS.includes(filter) && (
                         <Box paddingHorizontal="l" paddingVertical="xs">
-                            <NextIssueCard />
+                            <NextIssueCard isListEmpty={!query.data?.length} />
                         </Box>
                     )}
                     <PendingSaveList saves={pendingSaves} />

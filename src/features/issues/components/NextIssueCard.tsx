@@ -20,8 +20,13 @@ import { formatMinutes, joinMetadata } from '@/i18n/formatters';
 
 const COVER_WIDTH = 40;
 
+interface NextIssueCardProps {
+    /** Hides the queue hint, since there is no article to swipe. */
+    isListEmpty?: boolean;
+}
+
 /** Summarizes the next issue. An empty, unscheduled one shows only if it is the first, as a hint. */
-export function NextIssueCard(): ReactElement | null {
+export function NextIssueCard({ isListEmpty = false }: NextIssueCardProps): ReactElement | null {
     const { t } = useTranslation('issues');
     const navigation = useNavigation();
     const { data: preview } = useIssuePreviewQuery();
@@ -32,7 +37,7 @@ export function NextIssueCard(): ReactElement | null {
 
     const nextRunAt = isSchedulePaused ? null : schedule.nextRunAt;
     const isUnstarted = queue.items.length === 0 && !nextRunAt;
-    if (isUnstarted && preview.number > 1) return null;
+    if (isUnstarted && (preview.number > 1 || isListEmpty)) return null;
 
     const { title } = preview;
     const { maxMinutes, timezone } = schedule;

@@ -139,7 +139,7 @@ export const inbox = {
         file: {
             types: 'PDF, Word or plain text',
             limit: 'Up to 20 MB',
-            hint: 'Its text is set like any other article.',
+            hint: 'It’s typeset like any other article.',
             choose: 'Choose a file',
             added: 'File added',
         },

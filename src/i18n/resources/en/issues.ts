@@ -50,7 +50,7 @@ export const issues = {
         app: 'In the app only',
         appDescription: 'Read or share it here',
         linkDevice: 'Link an e-reader',
-        linkDescription: 'Kindle, reMarkable and more',
+        linkDescription: 'Kindle or reMarkable',
         manageDevices: 'Manage devices',
         send: 'Send issue',
         build: 'Build issue',
