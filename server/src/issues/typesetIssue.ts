@@ -55,14 +55,12 @@ export async function typesetIssue(context: ServerContext, issue: Issue): Promis
     await mkdir(outputDirectory, { recursive: true });
     const content = await loadIssueContent(context, issue);
     const maxPartBytes = Math.floor(config.maxOutboundMessageBytes / MESSAGE_BYTES_PER_FILE_BYTE);
-    const cover = { number: issue.number, date: issue.date, itemCount: issue.itemIds.length };
 
-    const [pdf, epub, coverBytes] = await Promise.all([
+    const [pdf, epub] = await Promise.all([
         typesettingPool.runTask('typesetPdf', { content, outputDirectory }),
         typesettingPool.runTask('typesetEpub', { content, outputDirectory, maxPartBytes }),
-        typesettingPool.runTask('renderCoverImage', cover),
     ]);
-    await writeDataFile(getIssueFilePath(config, issue, COVER_FILE_NAME), coverBytes);
+    await writeDataFile(getIssueFilePath(config, issue, COVER_FILE_NAME), epub.coverBytes);
 
     const { fallbackErrors } = pdf;
     if (fallbackErrors.length > 0) {

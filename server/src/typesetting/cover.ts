@@ -1,11 +1,19 @@
 import sharp from 'sharp';
 import { renderCoverArtSvg } from './coverArt.js';
 import { formatArticleCount, formatShortDate } from './issueLabels.js';
-import type { CoverRequest } from './typesettingTasks.js';
 import { compileSvg } from './typstCompiler.js';
 
 const COVER_SIZE_PIXELS = { width: 1200, height: 1600 };
 const COVER_JPEG_QUALITY = 85;
+
+interface CoverRequest {
+    number: number;
+    /** As YYYY-MM-DD. */
+    date: string;
+    itemCount: number;
+    /** Set on the parts of a split EPUB; 1-based. */
+    partNumber?: number;
+}
 
 /** The data of assets/pdf/cover.typ. */
 interface Cover {

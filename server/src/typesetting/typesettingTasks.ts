@@ -16,6 +16,8 @@ export interface TypesetEpubResult {
     fileName: string;
     /** Names of the files to mail, in order; `[fileName]` if that is within `maxPartBytes`. */
     partFileNames: string[];
+    /** The cover of the complete issue, as a JPEG. */
+    coverBytes: Uint8Array;
 }
 
 export interface TypesetPdfResult {
@@ -25,21 +27,10 @@ export interface TypesetPdfResult {
     fallbackErrors: string[];
 }
 
-export interface CoverRequest {
-    number: number;
-    /** As YYYY-MM-DD. */
-    date: string;
-    itemCount: number;
-    /** Set on the parts of a split EPUB; 1-based. */
-    partNumber?: number;
-}
-
 /** The functions that the typesetting worker process exposes. File names suit attachments. */
 export interface TypesettingTasks {
     typesetEpub: (request: TypesetEpubRequest) => Promise<TypesetEpubResult>;
     typesetPdf: (request: TypesetRequest) => Promise<TypesetPdfResult>;
-    /** Returns the cover as a JPEG. */
-    renderCoverImage: (request: CoverRequest) => Promise<Uint8Array>;
     /** Returns the one-page EPUB that checks a new mail-in device. */
     typesetTestPage: () => Promise<Uint8Array>;
 }

@@ -17,7 +17,7 @@ export async function assembleIssue(
     content: IssueContent,
     sections: EpubSection[],
     part?: { number: number; count: number },
-): Promise<{ fileName: string; bytes: Uint8Array }> {
+): Promise<{ fileName: string; bytes: Uint8Array; coverImage: EpubFile }> {
     const chapters = sections.flatMap((section) => section.chapters);
     const articles = chapters.map(({ article }) => article);
     const title =
@@ -45,7 +45,7 @@ export async function assembleIssue(
         ],
     });
     // Kindle takes the title from the file name.
-    return { fileName: `${title}.epub`, bytes };
+    return { fileName: `${title}.epub`, bytes, coverImage };
 }
 
 function createSectionEntry(section: EpubSection): NavigationEntry {

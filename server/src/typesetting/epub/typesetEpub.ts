@@ -18,12 +18,13 @@ export async function typesetEpub(request: TypesetEpubRequest): Promise<TypesetE
     const { outputDirectory, maxPartBytes } = request;
     const content = normalizeContent(request.content);
     const sections = await createSections(content, maxPartBytes);
-    const { fileName, bytes } = await assembleIssue(content, sections);
+    const { fileName, bytes, coverImage } = await assembleIssue(content, sections);
     await writeFile(join(outputDirectory, fileName), bytes);
+    const coverBytes = coverImage.bytes;
 
     const parts = splitSections(sections, maxPartBytes);
     if (bytes.length <= maxPartBytes || parts.length === 1) {
-        return { fileName, partFileNames: [fileName] };
+        return { fileName, partFileNames: [fileName], coverBytes };
     }
     const partFileNames: string[] = [];
     for (const [index, partSections] of parts.entries()) {
@@ -34,7 +35,7 @@ export async function typesetEpub(request: TypesetEpubRequest): Promise<TypesetE
         await writeFile(join(outputDirectory, part.fileName), part.bytes);
         partFileNames.push(part.fileName);
     }
-    return { fileName, partFileNames };
+    return { fileName, partFileNames, coverBytes };
 }
 
 async function createSections(content: IssueContent, maxPartBytes: number): Promise<EpubSection[]> {
