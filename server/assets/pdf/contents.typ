@@ -4,6 +4,10 @@
 
 #let max-divider-entry-count = 4
 
+// Typst omits a link to a label from its first layout pass. The contents would then grow in the
+// second pass and move every later page, which costs a third.
+#let render-link(target, body) = context if query(target) == () { body } else { link(target, body) }
+
 #let render-entry(article) = {
   let target = label(article.id)
   let title = text(size: 11pt, weight: 600, lang: article.language, article.title)
@@ -16,7 +20,7 @@
     title, pad(top: 1.7pt, page-number),
     render-detail(article.byline),
   )
-  block(breakable: false, spacing: 0pt, link(target, box(inset: (y: 8pt), entry)))
+  block(breakable: false, spacing: 0pt, render-link(target, box(inset: (y: 8pt), entry)))
 }
 
 #let contents-header = context {
@@ -35,7 +39,7 @@
       stroke: (top: hairline),
       sticky: true,
       breakable: false,
-      link(label(section.id), render-label(section.title)),
+      render-link(label(section.id), render-label(section.title)),
     )
     section.articles.map(render-entry).join()
   }

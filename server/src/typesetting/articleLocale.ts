@@ -25,6 +25,8 @@ export function getDirection(text: string): ArticleLocale['direction'] {
 
 /** Whether most letters at the start of `text` match `scriptPattern`. */
 export function isMostlyInScript(text: string, scriptPattern: RegExp): boolean {
-    const letters = text.slice(0, SCRIPT_SAMPLE_LENGTH).match(/\p{Letter}/gu) ?? [];
+    const sample = text.slice(0, SCRIPT_SAMPLE_LENGTH);
+    if (!scriptPattern.test(sample)) return false;
+    const letters = sample.match(/\p{Letter}/gu) ?? [];
     return letters.filter((letter) => scriptPattern.test(letter)).length > letters.length / 2;
 }

@@ -62,7 +62,8 @@ async function reduceImage(image: LoadedImage, maxBytes: number): Promise<Loaded
         const bytes = await sharp(image.bytes)
             .resize(width)
             .flatten({ background: 'white' })
-            .jpeg({ quality: REDUCED_JPEG_QUALITY })
+            // Optimised Huffman tables take half as long again, and save only 4% of the size.
+            .jpeg({ quality: REDUCED_JPEG_QUALITY, optimiseCoding: false })
             .toBuffer();
         if (bytes.length <= maxBytes) return { ...image, bytes, extension: 'jpg' };
         width = Math.floor(width * REDUCTION_FACTOR);

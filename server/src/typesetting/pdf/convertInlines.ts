@@ -2,7 +2,7 @@ import { getInlineText } from '../../articles/articleText.js';
 import type { Footnote, Inline, MathExpression, MathNode } from '../../articles/articleTree.js';
 import {
     addLineBreaks,
-    estimateLongestTokenWidthEm,
+    hasOverflowingToken,
     LINE_WIDTH_EM,
     ZERO_WIDTH_SPACE,
 } from './lineBreaks.js';
@@ -31,8 +31,7 @@ export interface InlineContext {
 export function convertInlines(inlines: Inline[], context: InlineContext): PdfInline[] {
     // A token that spans several nodes can exceed the line although each of its parts fits.
     const breaksBetweenNodes =
-        inlines.length > 1 &&
-        estimateLongestTokenWidthEm(getInlineText(inlines)) > context.lineWidthEm;
+        inlines.length > 1 && hasOverflowingToken(getInlineText(inlines), context.lineWidthEm);
     return inlines.flatMap((inline, index) => {
         const converted = convertInline(inline, context);
         // Markers 1 and 2 would otherwise read as 12.

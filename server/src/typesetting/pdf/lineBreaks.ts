@@ -27,17 +27,26 @@ export function estimateLongestTokenWidthEm(text: string): number {
     return tokens.reduce((widthEm, token) => Math.max(widthEm, estimateWidthEm(token)), 0);
 }
 
+export function hasOverflowingToken(text: string, lineWidthEm: number): boolean {
+    return text.match(TOKEN_PATTERN)?.some((token) => !fitsWidth(token, lineWidthEm)) ?? false;
+}
+
 /** Inserts zero-width spaces, because Typst lets a token wider than the line run off the page. */
 export function addLineBreaks(text: string, lineWidthEm: number): string {
     return text.replace(TOKEN_PATTERN, (token) => {
-        if (estimateWidthEm(token) <= Math.min(MAX_UNBROKEN_WIDTH_EM, lineWidthEm)) return token;
+        if (fitsWidth(token, Math.min(MAX_UNBROKEN_WIDTH_EM, lineWidthEm))) return token;
         const parts = token.split(AFTER_SEPARATOR_PATTERN);
         return parts.flatMap((part) => splitToFit(part, lineWidthEm)).join(ZERO_WIDTH_SPACE);
     });
 }
 
 function splitToFit(text: string, lineWidthEm: number): string[] {
-    return estimateWidthEm(text) <= lineWidthEm ? [text] : (text.match(CHARACTER_PATTERN) ?? []);
+    return fitsWidth(text, lineWidthEm) ? [text] : (text.match(CHARACTER_PATTERN) ?? []);
+}
+
+/** Most words fit even in the widest characters, so their length alone decides. */
+function fitsWidth(text: string, widthEm: number): boolean {
+    return text.length * CHARACTER_WIDTHS_EM.wide <= widthEm || estimateWidthEm(text) <= widthEm;
 }
 
 function estimateCharacterWidthEm(character: string): number {

@@ -9,6 +9,7 @@ const CHUNK_PATTERN = new RegExp(`${PREFIX}(?:(?<=[.!?] |。)|$)|${PREFIX}(?<= )
 
 /** Typst needs a gigabyte for one paragraph of 60,000 words, as in a text file without breaks. */
 export function splitLongParagraph(inlines: Inline[]): Inline[][] {
+    if (getInlineText(inlines).length <= MAX_PARAGRAPH_LENGTH) return [inlines];
     const paragraphs: Inline[][] = [[]];
     let paragraphLength = 0;
     for (const inline of inlines.flatMap(splitText)) {

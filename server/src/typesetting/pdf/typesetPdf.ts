@@ -13,6 +13,8 @@ import { prepareArticle, type ArticleRequest, type PreparedArticle } from './pre
 const MAX_EMBEDDED_BYTES = 85_000_000;
 /** Uploaded PDFs cannot be downscaled. Those beyond this total are printed as reflowed text. */
 const MAX_ORIGINAL_PDF_BYTES = 65_000_000;
+/** One article is converted while the images of others are read. */
+const PREPARATION_CONCURRENCY = 4;
 
 export async function typesetPdf(request: TypesetRequest): Promise<TypesetPdfResult> {
     const content = normalizeContent(request.content);
@@ -67,7 +69,9 @@ async function buildPdf(
 ): Promise<Buffer> {
     return compileIssue(
         content,
-        await pMap(requests, (request) => prepare(request), { concurrency: 1 }),
+        await pMap(requests, (request) => prepare(request), {
+            concurrency: PREPARATION_CONCURRENCY,
+        }),
     );
 }
 
