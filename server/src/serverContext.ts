@@ -52,6 +52,7 @@ export async function openServerContext(
             maxProcessCount: 2,
             maxHeapMegabytes: 2048,
             taskTimeoutMs: 240_000,
+            idleTimeoutMs: 600_000,
         }),
     };
 }

@@ -1,5 +1,5 @@
 import { join } from 'node:path';
-import { NodeCompiler, type NodeTypstDocument } from '@myriaddreamin/typst-ts-node-compiler';
+import { NodeCompiler, type CompileDocArgs } from '@myriaddreamin/typst-ts-node-compiler';
 import { ASSETS_DIRECTORY } from './assetPaths.js';
 import { listFontDirectories } from './fonts.js';
 
@@ -28,29 +28,32 @@ const compiler = NodeCompiler.create({
 });
 
 export function compilePdf(request: CompileRequest): Buffer {
-    return compileDocument(request, (document) => compiler.pdf(document, { pdfTags: false }));
+    return compileDocument(request, (source) => compiler.pdf(source, { pdfTags: false }));
 }
 
 export function compileSvg(request: CompileRequest): string {
-    return compileDocument(request, (document) => compiler.plainSvg(document));
+    return compileDocument(request, (source) => compiler.plainSvg(source));
 }
 
+/** Exports from the source, since a result of `compile` keeps its pages until garbage collection. */
 function compileDocument<Output>(
     { templateName, data, files = [] }: CompileRequest,
-    exportDocument: (document: NodeTypstDocument) => Output,
+    exportDocument: (source: CompileDocArgs) => Output,
 ): Output {
     try {
         for (const file of files) {
             compiler.mapShadow(join(TEMPLATE_DIRECTORY, file.path), file.bytes);
         }
-        const compilation = compiler.compile({
+        return exportDocument({
             mainFilePath: join(TEMPLATE_DIRECTORY, templateName),
             inputs: { data: JSON.stringify(data) },
         });
-        const document = compilation.result;
-        if (document) return exportDocument(document);
-        const diagnostics = JSON.stringify(compilation.takeDiagnostics()?.shortDiagnostics);
-        throw new Error(`Compilation of templateName=${templateName} failed: ${diagnostics}`);
+    } catch (error) {
+        // The compiler reports its diagnostics in `code` and leaves `message` empty.
+        const reason = error instanceof Error && 'code' in error ? error.code : error;
+        throw new Error(`Compilation of templateName=${templateName} failed: ${String(reason)}`, {
+            cause: error,
+        });
     } finally {
         compiler.resetShadow();
         // Typst otherwise retains the layout of every document that it has compiled.
