@@ -9,6 +9,8 @@ const REDUCED_JPEG_QUALITY = 70;
 
 // Each image is read once, so the cache would only retain memory.
 sharp.cache(false);
+// Several images are downscaled at once, so more threads per image would only add overhead.
+sharp.concurrency(1);
 
 export interface LoadedImage {
     src: string;
