@@ -2,6 +2,8 @@ import type { Locator } from '@playwright/test';
 
 const SWIPE_DISTANCE = 200;
 const MOVE_COUNT = 10;
+/** A finger that lifts while moving starts a fling, during which Chromium ignores a tap. */
+const REST_BEFORE_LIFT_MS = 300;
 
 /** Drags one finger across the centre of `element`. Playwright's own touch API only taps. */
 export async function swipeElement(element: Locator, direction: 'left' | 'right'): Promise<void> {
@@ -18,6 +20,7 @@ export async function swipeElement(element: Locator, direction: 'left' | 'right'
         await devTools.send('Input.dispatchTouchEvent', {
             type: moveIndex === 0 ? 'touchStart' : 'touchMove',
             touchPoints: [{ x: startX + (deltaX * moveIndex) / MOVE_COUNT, y }],
+            timestamp: (Date.now() - REST_BEFORE_LIFT_MS) / 1000,
         });
     }
     await devTools.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });

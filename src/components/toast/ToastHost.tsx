@@ -1,4 +1,5 @@
 import { useEffect, type ReactElement } from 'react';
+import Animated, { FadeIn } from 'react-native-reanimated';
 import Toast, {
     type ToastConfig,
     type ToastConfigParams,
@@ -11,12 +12,17 @@ import { restoreToast, type ToastContent } from '@/components/toast/showToast';
 import { ToastCard } from '@/components/toast/ToastCard';
 import { contentColumnProps } from '@/theme/theme';
 
+/** The library's slide would cross the tab bar and the add button, and intercept taps on them. */
+const NO_SLIDE_ANIMATION = { type: 'timing', duration: 0 } as const;
+
 const toastRenderers: ToastConfig = {
     // The library keeps a hidden toast mounted, where a screen reader could still run its action.
     card: ({ isVisible, props }: ToastConfigParams<ToastContent>) =>
         isVisible && (
             <Box paddingHorizontal="l" {...contentColumnProps}>
-                <ToastCard {...props} />
+                <Animated.View entering={FadeIn.duration(150)}>
+                    <ToastCard {...props} />
+                </Animated.View>
             </Box>
         ),
 };
@@ -37,6 +43,7 @@ export function ToastHost({ position }: ToastHostProps): ReactElement {
         <Toast
             type="card"
             config={toastRenderers}
+            animationConfig={NO_SLIDE_ANIMATION}
             position={position}
             topOffset={top}
             bottomOffset={bottomOffset}
