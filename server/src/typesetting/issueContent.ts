@@ -9,7 +9,7 @@ export interface IssueContent {
     imagePathsBySrc: Record<string, string>;
 }
 
-export interface IssueSection {
+interface IssueSection {
     title: string;
     articles: IssueArticle[];
 }
