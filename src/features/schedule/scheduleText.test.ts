@@ -10,11 +10,13 @@ it.each([
 });
 
 it("formats a run time in the schedule's time zone", () => {
-    expect(formatRunTime('2027-01-09T02:00:00Z', 'America/New_York', 'short')).toBe('Fri, 21:00');
+    expect(formatRunTime('2027-01-09T02:00:00Z', 'America/New_York', 'short')).toBe(
+        'Fri,\u00A021:00',
+    );
 });
 
 it('formats a run time as local time for a zone that the runtime lacks', () => {
     const runAt = new Date(2027, 0, 9, 7).toISOString();
 
-    expect(formatRunTime(runAt, 'Mars/Gale', 'short')).toBe('Sat, 07:00');
+    expect(formatRunTime(runAt, 'Mars/Gale', 'short')).toBe('Sat,\u00A007:00');
 });
