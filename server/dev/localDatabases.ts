@@ -9,7 +9,7 @@ const MAINTENANCE_DATABASE_URL =
     process.env.DATABASE_URL ||
     `postgres://${encodeURIComponent(userInfo().username)}@localhost:5432/postgres`;
 
-async function runMaintenanceQueries(
+export async function runMaintenanceQueries(
     runQueries: (database: Database) => Promise<unknown>,
 ): Promise<void> {
     const database = await connectToDatabase(MAINTENANCE_DATABASE_URL, createLogger('silent'));
