@@ -7,6 +7,7 @@ import { startServer } from '../src/startServer.js';
 import { createStoreControlRouter } from './fakes/purchaseVerifiers.fake.js';
 import { createPushControlRouter } from './fakes/pushSender.fake.js';
 import { createTabletControlRouter } from './fakes/tabletClient.fake.js';
+import { createJobControlRouter } from './jobControl.js';
 import { createLocalDependencies } from './localSetup.js';
 import { createMailLogRouter, logMessage } from './mailLog.js';
 import { createNewsletterSenderRouter } from './newsletterSender.js';
@@ -39,6 +40,7 @@ await runEntryPoint(async () => {
     });
     controlRouter.use(
         '/dev',
+        createJobControlRouter(server.context),
         createMailLogRouter(sink, config),
         createNewsletterSenderRouter(server.smtpPort),
         createStoreControlRouter(dependencies.purchaseVerifiers, server.context),

@@ -10,9 +10,9 @@ export function readContentFile(relativePath: string): string {
     return readFileSync(path.join(CONTENT_DIRECTORY, relativePath), 'utf8');
 }
 
-/** Returns the body of `article` with its image URLs resolved against `origin`. */
-export function readArticleHtml(article: SampleArticle, origin: string): string {
-    return readContentFile(`articles/${article.slug}.html`).replaceAll('src="/', `src="${origin}/`);
+/** Returns the article's body with its image URLs resolved against `origin`. */
+export function readArticleHtml(slug: string, origin: string): string {
+    return readContentFile(`articles/${slug}.html`).replaceAll('src="/', `src="${origin}/`);
 }
 
 /** The result is constant within a UTC day, so feed bodies and their ETags are too. */

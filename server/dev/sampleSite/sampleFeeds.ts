@@ -52,7 +52,7 @@ function renderRssFeed(publication: SamplePublication, origin: string): string {
             description: article.summary,
             pubDate: getPublishedDate(article),
             dc: { creators: [article.author] },
-            content: { encoded: readArticleHtml(article, origin) },
+            content: { encoded: readArticleHtml(article.slug, origin) },
         })),
     });
 }
@@ -93,7 +93,7 @@ function renderJsonFeed(publication: SamplePublication, origin: string): string 
             image: origin + getIllustrationPath(article.slug),
             authors: [{ name: article.author }],
             date_published: getPublishedDate(article),
-            content_html: readArticleHtml(article, origin),
+            content_html: readArticleHtml(article.slug, origin),
         })),
     });
     return JSON.stringify(feed);

@@ -122,7 +122,7 @@ export function renderArticlePage(
             <div class="share-bar">
                 Share this story <a href="#email">E-mail</a> <a href="#copy">Copy link</a>
             </div>
-            <div class="article-body">${readArticleHtml(article, origin)}</div>
+            <div class="article-body">${readArticleHtml(article.slug, origin)}</div>
         </article>
         <div class="related-stories">
             <h2>More from ${escapeHtml(publication.name)}</h2>

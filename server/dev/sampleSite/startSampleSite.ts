@@ -2,6 +2,7 @@ import { once } from 'node:events';
 import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import express, { type Express, type Request } from 'express';
+import { createEditableFeedRouter } from './editableFeeds.js';
 import {
     getIllustrationPath,
     listIllustrationNames,
@@ -71,6 +72,7 @@ function createSampleApp(): Express {
         addPublicationRoutes(app, publication);
     }
     addAssetRoutes(app);
+    app.use('/editions', createEditableFeedRouter());
     return app;
 }
 

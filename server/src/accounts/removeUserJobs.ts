@@ -1,6 +1,7 @@
 import { eq, sql } from 'drizzle-orm';
 import { unionAll } from 'drizzle-orm/pg-core';
 import type { Database } from '../database/database.js';
+import { matchUserDeliveries } from '../deliveries/deliveryQueries.js';
 import { deliveries } from '../deliveries/deliveryTables.js';
 import { imports } from '../imports/importTables.js';
 import { issues } from '../issues/issueTables.js';
@@ -17,8 +18,7 @@ export async function removeUserJobs(transaction: Database, userId: string): Pro
         transaction
             .select({ id: deliveries.id })
             .from(deliveries)
-            .innerJoin(issues, eq(issues.id, deliveries.issueId))
-            .where(eq(issues.userId, userId)),
+            .where(matchUserDeliveries(transaction, userId)),
         transaction
             .select({ id: pendingPushes.id })
             .from(pendingPushes)

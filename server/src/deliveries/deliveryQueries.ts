@@ -41,6 +41,13 @@ export function insertDeliveries(
         .returning();
 }
 
+export function matchUserDeliveries(database: Database, userId: string): SQL {
+    return inArray(
+        deliveries.issueId,
+        database.select({ id: issues.id }).from(issues).where(eq(issues.userId, userId)),
+    );
+}
+
 export function listDeliveries(database: Database, issueIds: string[]): Promise<Delivery[]> {
     return database
         .select()
@@ -79,12 +86,8 @@ export async function redirectPendingDeliveries(
     transaction: Database,
     device: Device,
 ): Promise<void> {
-    const userIssueIds = transaction
-        .select({ id: issues.id })
-        .from(issues)
-        .where(eq(issues.userId, device.userId));
     const isPendingForDevice = and(
-        inArray(deliveries.issueId, userIssueIds),
+        matchUserDeliveries(transaction, device.userId),
         eq(deliveries.target, device.kind),
         eq(deliveries.status, 'pending'),
     );
