@@ -1,13 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import Globe from 'lucide-react-native/icons/globe';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Divider } from '@/components/Divider';
-import { useContentBottomInset } from '@/components/screen/ScreenBody';
 import { EmptyState } from '@/components/states/EmptyState';
 import { showToast } from '@/components/toast/showToast';
+import { VirtualList } from '@/components/VirtualList';
 import { TimeZoneRow } from '@/features/account/components/TimeZoneRow';
 import { useChangeTimeZoneMutation } from '@/features/account/hooks/accountMutations';
 import { getPhoneTimeZone } from '@/features/account/phoneTimeZone';
@@ -21,7 +20,6 @@ interface TimeZoneListProps {
 export function TimeZoneList({ selectedId, query }: TimeZoneListProps): ReactElement {
     const { t } = useTranslation('account');
     const navigation = useNavigation();
-    const paddingBottom = useContentBottomInset();
     const changeTimeZone = useChangeTimeZoneMutation();
     const phoneZoneId = getPhoneTimeZone();
     const options = useMemo(
@@ -39,7 +37,7 @@ export function TimeZoneList({ selectedId, query }: TimeZoneListProps): ReactEle
     }
 
     return (
-        <FlashList
+        <VirtualList
             data={filterTimeZones(options, query)}
             keyExtractor={({ id }) => id}
             renderItem={({ item: option }) => (
@@ -60,10 +58,6 @@ export function TimeZoneList({ selectedId, query }: TimeZoneListProps): ReactEle
                     message={t('timeZone.noMatchMessage')}
                 />
             }
-            maintainVisibleContentPosition={{ disabled: true }}
-            keyboardShouldPersistTaps="handled"
-            keyboardDismissMode="on-drag"
-            contentContainerStyle={{ paddingBottom }}
         />
     );
 }
