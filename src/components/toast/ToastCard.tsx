@@ -12,8 +12,8 @@ import { shadows } from '@/theme/theme';
 
 const TONE_ICONS = { success: CircleCheck, error: CircleAlert };
 
-export function ToastCard({ message, tone, action }: ToastContent): ReactElement {
-    useAnnouncement(message);
+export function ToastCard({ message, detail, tone, action }: ToastContent): ReactElement {
+    useAnnouncement(detail ? `${message}. ${detail}` : message);
 
     function runAction(): void {
         hideToast();
@@ -25,7 +25,6 @@ export function ToastCard({ message, tone, action }: ToastContent): ReactElement
             flexDirection="row"
             alignItems="center"
             gap="m"
-
             paddingHorizontal="l"
             paddingVertical="xs"
             borderRadius="button"
@@ -33,15 +32,16 @@ export function ToastCard({ message, tone, action }: ToastContent): ReactElement
             style={{ boxShadow: shadows.floating }}
         >
             {tone && <Icon icon={TONE_ICONS[tone]} color="onInverseSurface" />}
-            <Text
-                role="alert"
-                variant="controlLabel"
-                color="onInverseSurface"
-                flex={1}
-                paddingVertical="m"
-            >
-                {message}
-            </Text>
+            <Box flex={1} paddingVertical={detail ? 's' : 'm'}>
+                <Text role="alert" variant="controlLabel" color="onInverseSurface">
+                    {message}
+                </Text>
+                {detail ? (
+                    <Text variant="metadata" color="onInverseSurface" numberOfLines={1}>
+                        {detail}
+                    </Text>
+                ) : null}
+            </Box>
             {action && (
                 <Box maxWidth="45%">
                     <InlineAction label={action.label} color="inverseAccent" onPress={runAction} />

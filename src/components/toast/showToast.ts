@@ -1,3 +1,4 @@
+import { Keyboard } from 'react-native';
 import Toast from 'react-native-toast-message';
 
 import { playHaptic } from '@/components/haptics';
@@ -8,6 +9,8 @@ const LONG_DURATION_MS = 6_000;
 
 export interface ToastContent {
     message: string;
+    /** Names the subject of `message` on a second line. */
+    detail?: string;
     /** Adds an icon and a haptic. */
     tone?: 'success' | 'error';
     action?: LabeledAction;
@@ -36,6 +39,8 @@ function presentToast(content: ToastContent): void {
     Toast.show({
         type: 'card',
         props: content,
+        // The library moves a toast above the keyboard on iOS only.
+        position: Keyboard.isVisible() ? 'top' : undefined,
         visibilityTime:
             content.action || content.tone === 'error' ? LONG_DURATION_MS : SHORT_DURATION_MS,
         onHide: () => {
