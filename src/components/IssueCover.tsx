@@ -39,27 +39,29 @@ export function IssueCover({
     ]);
 
     return (
-        <LinearGradient
-            aria-hidden
-            colors={coverColors.paperGradient}
-            locations={[0, 0.06, 1]}
-            start={{ x: 0, y: 0 }}
-            end={{ x: 1, y: 0 }}
-            style={styles.page}
-        >
-            <Text allowFontScaling={false} style={styles.masthead}>
-                {t('appName')}
-            </Text>
-            <CoverArt seed={issueNumber} size={width * ART_WIDTH_RATIO} />
-            <View style={styles.footer}>
-                <Text allowFontScaling={false} style={styles.caption}>
-                    {t('coverNumber', { issueNumber })}
+        // LinearGradient ignores aria-hidden on iOS.
+        <View aria-hidden>
+            <LinearGradient
+                colors={coverColors.paperGradient}
+                locations={[0, 0.06, 1]}
+                start={{ x: 0, y: 0 }}
+                end={{ x: 1, y: 0 }}
+                style={styles.page}
+            >
+                <Text allowFontScaling={false} style={styles.masthead}>
+                    {t('appName')}
                 </Text>
-                <Text allowFontScaling={false} style={styles.caption}>
-                    {details}
-                </Text>
-            </View>
-        </LinearGradient>
+                <CoverArt seed={issueNumber} size={width * ART_WIDTH_RATIO} />
+                <View style={styles.footer}>
+                    <Text allowFontScaling={false} style={styles.caption}>
+                        {t('coverNumber', { issueNumber })}
+                    </Text>
+                    <Text allowFontScaling={false} style={styles.caption}>
+                        {details}
+                    </Text>
+                </View>
+            </LinearGradient>
+        </View>
     );
 }
 

@@ -6,6 +6,7 @@ import { Icon } from '@/components/Icon';
 import { InlineAction } from '@/components/InlineAction';
 import type { LabeledAction } from '@/components/labeledAction';
 import { Text } from '@/components/Text';
+import { useAnnouncement } from '@/components/useAnnouncement';
 import { toneColors, type Tone } from '@/theme/theme';
 
 interface NoticeProps {
@@ -13,10 +14,19 @@ interface NoticeProps {
     tone?: Tone;
     icon?: LucideIcon;
     action?: LabeledAction;
+    /** Has the screen reader speak `message` when it appears. Defaults to true for an error. */
+    isAnnounced?: boolean;
 }
 
-export function Notice({ message, tone = 'neutral', icon, action }: NoticeProps): ReactElement {
+export function Notice({
+    message,
+    tone = 'neutral',
+    icon,
+    action,
+    isAnnounced = tone === 'error',
+}: NoticeProps): ReactElement {
     const { foreground: color, background } = toneColors[tone];
+    useAnnouncement(isAnnounced && message);
 
     return (
         <Box

@@ -13,6 +13,8 @@ import { useIsDarkTheme } from '@/theme/appearanceStore';
 import { contentColumnProps, LIMITED_FONT_SCALE, useAppTheme } from '@/theme/theme';
 
 const ICON_SIZE = 24;
+/** iOS has no trait for `tablist` or `tab`. VoiceOver calls the children of a `tabbar` tabs. */
+const TAB_LIST_ROLE = Platform.OS === 'ios' ? 'tabbar' : 'tablist';
 
 export function TabBar({ state, descriptors, navigation }: BottomTabBarProps): ReactElement {
     const { colors } = useAppTheme();
@@ -46,7 +48,12 @@ export function TabBar({ state, descriptors, navigation }: BottomTabBarProps): R
                 backgroundColor={backgroundColor}
                 style={StyleSheet.absoluteFill}
             />
-            <Box role="tablist" flexDirection="row" {...contentColumnProps}>
+            <Box
+                accessibilityRole={TAB_LIST_ROLE}
+                collapsable={false}
+                flexDirection="row"
+                {...contentColumnProps}
+            >
                 {state.routes.map((route, index) => {
                     const options = descriptors[route.key]?.options;
                     const isSelected = index === state.index;

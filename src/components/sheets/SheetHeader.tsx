@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { Box } from '@/components/Box';
 import { Text } from '@/components/Text';
+import { useAnnouncement } from '@/components/useAnnouncement';
 import { LIMITED_FONT_SCALE } from '@/theme/theme';
 
 export interface SheetHeaderProps {
@@ -10,6 +11,9 @@ export interface SheetHeaderProps {
 }
 
 export function SheetHeader({ title, subtitle }: SheetHeaderProps): ReactElement {
+    // A screen reader first focuses the backdrop, which does not name the sheet.
+    useAnnouncement(title);
+
     return (
         <Box gap="xs" padding="l" paddingTop="s">
             <Box

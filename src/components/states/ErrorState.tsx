@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { getErrorMessage } from '@/api/getErrorMessage';
 import { EmptyState } from '@/components/states/EmptyState';
+import { useAnnouncement } from '@/components/useAnnouncement';
 
 interface ErrorStateProps {
     error: unknown;
@@ -12,13 +13,15 @@ interface ErrorStateProps {
 
 export function ErrorState({ error, onRetry }: ErrorStateProps): ReactElement {
     const { t } = useTranslation();
+    const message = getErrorMessage(error);
+    useAnnouncement(message);
 
     return (
         <EmptyState
             icon={CircleAlert}
             tone="error"
             title={t('loading.failed')}
-            message={getErrorMessage(error)}
+            message={message}
             action={{ label: t('actions.retry'), onPress: onRetry }}
         />
     );

@@ -6,7 +6,6 @@ import { useTranslation } from 'react-i18next';
 
 import { getErrorMessage } from '@/api/getErrorMessage';
 import { Notice } from '@/components/Notice';
-import { useAnnouncement } from '@/components/useAnnouncement';
 import type { PurchaseMutation } from '@/features/billing/hooks/billingQueries';
 
 const ERROR_STYLE = { tone: 'error', icon: CircleAlert } as const;
@@ -33,12 +32,9 @@ interface PurchaseNoticeProps {
 /** Explains why the last store request did not end in a subscription. */
 export function PurchaseNotice({ purchase }: PurchaseNoticeProps): ReactElement | null {
     const { t } = useTranslation('billing');
-    const outcome = purchase.data === 'entitled' ? undefined : purchase.data;
-    const message = purchase.error
-        ? getErrorMessage(purchase.error)
-        : outcome && t(`outcomes.${outcome}`);
-    useAnnouncement(message);
+    const { data: outcome, error } = purchase;
 
-    if (!message) return null;
-    return <Notice {...(outcome ? OUTCOME_STYLES[outcome] : ERROR_STYLE)} message={message} />;
+    if (error) return <Notice {...ERROR_STYLE} message={getErrorMessage(error)} />;
+    if (!outcome || outcome === 'entitled') return null;
+    return <Notice {...OUTCOME_STYLES[outcome]} message={t(`outcomes.${outcome}`)} isAnnounced />;
 }
