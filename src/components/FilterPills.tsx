@@ -1,5 +1,6 @@
 import { useEffect, useRef, type ReactElement } from 'react';
 import { ScrollView } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { Box } from '@/components/Box';
 import { RadioOption } from '@/components/RadioOption';
@@ -17,11 +18,15 @@ export function FilterPills<Value extends string>({
 }: SelectionProps<Value>): ReactElement {
     const scrollViewRef = useRef<ScrollView>(null);
     const offsetsByValue = useRef(new Map<Value, number>());
+    const isMotionReduced = useReducedMotion();
 
     useEffect(() => {
         const offset = offsetsByValue.current.get(value) ?? 0;
-        scrollViewRef.current?.scrollTo({ x: Math.max(0, offset - SELECTED_PILL_INSET) });
-    }, [value]);
+        scrollViewRef.current?.scrollTo({
+            x: Math.max(0, offset - SELECTED_PILL_INSET),
+            animated: !isMotionReduced,
+        });
+    }, [value, isMotionReduced]);
 
     return (
         <Box paddingBottom="xs">

@@ -1,4 +1,4 @@
-import { TransitionPresets, type StackNavigationOptions } from '@react-navigation/stack';
+import type { StackNavigationOptions } from '@react-navigation/stack';
 import type { ReactElement } from 'react';
 
 import { DeleteAccountScreen } from '@/features/account/screens/DeleteAccountScreen';
@@ -20,18 +20,20 @@ import { IssueReaderScreen } from '@/features/reader/screens/IssueReaderScreen';
 import { ReaderScreen } from '@/features/reader/screens/ReaderScreen';
 import { ScheduleScreen } from '@/features/schedule/screens/ScheduleScreen';
 import { MainTabs } from '@/navigation/MainTabs';
-import { Stack, stackScreenOptions } from '@/navigation/rootStack';
+import { Stack, useStackScreenOptions } from '@/navigation/rootStack';
 import { SignedInLayout } from '@/navigation/SignedInLayout';
 
 const paywallOptions: StackNavigationOptions = {
     presentation: 'modal',
-    ...TransitionPresets.ModalSlideFromBottomIOS,
+    animation: 'slide_from_bottom',
 };
 
 export function SignedInStack(): ReactElement {
+    const screenOptions = useStackScreenOptions();
+
     return (
         <SignedInLayout>
-            <Stack.Navigator screenOptions={stackScreenOptions}>
+            <Stack.Navigator screenOptions={screenOptions}>
                 <Stack.Screen name="Tabs" component={MainTabs} />
                 <Stack.Screen name="Search" component={SearchScreen} />
                 <Stack.Screen name="SourceItems" component={SourceItemsScreen} />
