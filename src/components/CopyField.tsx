@@ -6,6 +6,7 @@ import { Box } from '@/components/Box';
 import { Button } from '@/components/Button';
 import { copyText } from '@/components/copyText';
 import { Text } from '@/components/Text';
+import { useHasLargeText } from '@/theme/useHasLargeText';
 
 /** Large enough that the button stretches only on a line of its own. */
 const VALUE_FLEX_GROW = 1_000;
@@ -19,6 +20,7 @@ interface CopyFieldProps {
 /** Where `value` does not fit beside the button, the button moves below it. */
 export function CopyField({ label, value }: CopyFieldProps): ReactElement {
     const { t } = useTranslation();
+    const hasLargeText = useHasLargeText();
 
     return (
         <Box
@@ -30,13 +32,14 @@ export function CopyField({ label, value }: CopyFieldProps): ReactElement {
             backgroundColor="surfaceVariant"
         >
             <Text
-                selectable
-                variant="controlLabel"
+                // A selection would include the inserted line break.
+                selectable={!hasLargeText}
+                variant="code"
                 flexGrow={VALUE_FLEX_GROW}
                 maxWidth="100%"
                 padding="s"
             >
-                {value}
+                {hasLargeText ? value.replace('@', '\n@') : value}
             </Text>
             <Box flexGrow={1}>
                 <Button

@@ -25,7 +25,7 @@ export function CopyRow({ title, value, label = title, ...rowProps }: CopyRowPro
             {...rowProps}
             title={title}
             subtitle={value}
-            maxSubtitleLineCount={1}
+            isSubtitleAddress
             control={
                 <IconButton
                     icon={Copy}

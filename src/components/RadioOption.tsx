@@ -15,6 +15,10 @@ const SHAPE_PROPS = {
         target: { flex: 1, padding: 'xs' },
         surface: { paddingHorizontal: 'xs', borderRadius: 'tile' },
     },
+    wideSegment: {
+        target: { flexGrow: 1, padding: 'xs' },
+        surface: { paddingHorizontal: 'm', borderRadius: 'tile' },
+    },
 } as const;
 
 interface RadioOptionProps {
@@ -58,7 +62,6 @@ export function RadioOption({
                     color={isSelected ? 'onInverseSurface' : 'onSurfaceVariant'}
                     textAlign="center"
                     numberOfLines={1}
-                    adjustsFontSizeToFit={shape === 'segment'}
                 >
                     {label}
                 </Text>

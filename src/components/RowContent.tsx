@@ -9,7 +9,8 @@ import { useHasLargeText } from '@/theme/useHasLargeText';
 export interface RowContentProps {
     title: string;
     subtitle?: string;
-    maxSubtitleLineCount?: number;
+    /** Shows `subtitle` on one line, in the font of addresses. */
+    isSubtitleAddress?: boolean;
     tile?: TileContent;
     titleColor?: ColorName;
     subtitleColor?: ColorName;
@@ -22,7 +23,7 @@ export interface RowContentProps {
 export function RowContent({
     title,
     subtitle,
-    maxSubtitleLineCount,
+    isSubtitleAddress = false,
     tile,
     titleColor = 'onSurface',
     subtitleColor = 'onSurfaceVariant',
@@ -54,9 +55,9 @@ export function RowContent({
                 </Text>
                 {subtitle ? (
                     <Text
-                        variant="metadata"
+                        variant={isSubtitleAddress ? 'code' : 'metadata'}
                         color={subtitleColor}
-                        numberOfLines={maxSubtitleLineCount}
+                        numberOfLines={isSubtitleAddress ? 1 : undefined}
                     >
                         {subtitle}
                     </Text>

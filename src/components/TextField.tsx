@@ -90,7 +90,7 @@ export function TextField({
     );
 }
 
-const { fontFamily, fontSize, fontVariant } = textVariants.defaults;
+const { fontFamily, fontSize } = textVariants.defaults;
 
 const styles = StyleSheet.create({
     input: {
@@ -100,7 +100,6 @@ const styles = StyleSheet.create({
         padding: 0,
         fontFamily,
         fontSize,
-        fontVariant,
         // The container's border shows the focus.
         outlineStyle: 'solid',
         outlineWidth: 0,

@@ -4,6 +4,7 @@ import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
 import { Literata_400Regular } from '@expo-google-fonts/literata/400Regular';
 import { Literata_600SemiBold } from '@expo-google-fonts/literata/600SemiBold';
 import { Literata_700Bold } from '@expo-google-fonts/literata/700Bold';
+import { Platform } from 'react-native';
 
 /** Each weight is its own family, because Android ignores `fontWeight` for a loaded font. */
 export const fontFamilies = {
@@ -13,6 +14,7 @@ export const fontFamilies = {
     serif: 'Literata-Regular',
     serifSemiBold: 'Literata-SemiBold',
     serifBold: 'Literata-Bold',
+    monospace: Platform.select({ ios: 'Menlo', default: 'monospace' }),
 } as const;
 
 export const fontAssets = {

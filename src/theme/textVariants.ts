@@ -1,12 +1,11 @@
 import { fontFamilies } from '@/theme/fonts';
 
-const { sans, sansMedium, sansSemiBold, serifSemiBold, serifBold } = fontFamilies;
+const { sans, sansMedium, sansSemiBold, serifSemiBold, serifBold, monospace } = fontFamilies;
 
 const bodyText = { fontFamily: sans, fontSize: 15, lineHeight: 22 };
 
 export const textVariants = {
-    // Inter's contextual alternates would turn "2x9" in an address or a code into "2×9".
-    defaults: { ...bodyText, color: 'onSurface', fontVariant: ['no-contextual' as const] },
+    defaults: { ...bodyText, color: 'onSurface' },
     screenTitle: { fontFamily: serifBold, fontSize: 32, lineHeight: 40, letterSpacing: -0.4 },
     headline: { fontFamily: serifBold, fontSize: 28, lineHeight: 34, letterSpacing: -0.3 },
     sheetTitle: { fontFamily: serifSemiBold, fontSize: 22, lineHeight: 28 },
@@ -18,6 +17,8 @@ export const textVariants = {
     controlLabel: { fontFamily: sansMedium, fontSize: 14, lineHeight: 20 },
     actionLabel: { fontFamily: sansSemiBold, fontSize: 14, lineHeight: 20 },
     metadata: { fontFamily: sans, fontSize: 13, lineHeight: 18, color: 'onSurfaceVariant' },
+    // Inter draws "2x9" as "2×9", and React Native cannot turn its contextual alternates off.
+    code: { fontFamily: monospace, fontSize: 13, lineHeight: 18 },
     sectionLabel: {
         fontFamily: sansSemiBold,
         fontSize: 12,

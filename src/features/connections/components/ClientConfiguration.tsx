@@ -1,7 +1,7 @@
 import Copy from 'lucide-react-native/icons/copy';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, ScrollView } from 'react-native';
+import { ScrollView } from 'react-native';
 
 import { Box } from '@/components/Box';
 import { Button } from '@/components/Button';
@@ -12,8 +12,6 @@ import {
     TOKEN_PLACEHOLDER,
     type AssistantClient,
 } from '@/features/connections/clientConfigurations';
-
-const MONOSPACE_FONT_FAMILY = Platform.select({ ios: 'Menlo', default: 'monospace' });
 
 interface ClientConfigurationProps {
     client: AssistantClient;
@@ -35,13 +33,7 @@ export function ClientConfiguration({
             <Box gap="s">
                 <Box borderRadius="input" backgroundColor="surfaceVariant">
                     <ScrollView horizontal>
-                        <Text
-                            selectable
-                            padding="m"
-                            variant="metadata"
-                            color="onSurface"
-                            fontFamily={MONOSPACE_FONT_FAMILY}
-                        >
+                        <Text selectable padding="m" variant="code">
                             {configuration}
                         </Text>
                     </ScrollView>
