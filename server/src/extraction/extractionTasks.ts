@@ -81,6 +81,8 @@ export interface ExtractionTasks {
         bytes: Uint8Array;
         format: DocumentFormat;
     }) => Promise<ExtractionResult<ExtractedArticle>>;
+    /** Returns the messages that a mail forwards as attachments, else the mail itself. */
+    splitMail: (rawMessage: Uint8Array) => Promise<Uint8Array[]>;
     /** Returns one entry per newsletter: several if the mail forwards several as attachments. */
     extractMail: (rawMessage: Uint8Array) => Promise<ExtractionResult<ExtractedMail[]>>;
     parseFeed: (page: FetchedPage) => Promise<FeedDocument>;

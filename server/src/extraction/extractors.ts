@@ -20,6 +20,10 @@ export const extractors: ExtractionTasks = {
         const { extractDocument } = await import('./documents/extractDocument.js');
         return captureFailure(extractDocument(bytes, format));
     },
+    async splitMail(rawMessage) {
+        const { splitMail } = await import('./mail/extractMail.js');
+        return splitMail(rawMessage);
+    },
     async extractMail(rawMessage) {
         const { extractMail } = await import('./mail/extractMail.js');
         return captureFailure(extractMail(rawMessage));

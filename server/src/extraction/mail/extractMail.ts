@@ -22,22 +22,27 @@ const PARSER_OPTIONS = {
     ignoreEmbedded: true,
 };
 
-/** Returns the message itself, or the messages that it forwards as attachments. */
-export async function extractMail(rawMessage: Uint8Array, depth = 0): Promise<ExtractedMail[]> {
-    const mail = await simpleParser(Buffer.from(rawMessage), PARSER_OPTIONS).catch(
-        (error: unknown) => {
-            throw new ExtractionError('damaged', { cause: error });
-        },
-    );
-    const attachedMessages = mail.attachments.filter(isMessage);
-    if (attachedMessages.length === 0 || depth === MAX_ATTACHMENT_DEPTH) {
-        return [await extractMessage(mail)];
-    }
-    const extractedMails: ExtractedMail[] = [];
+/** Returns the messages that `rawMessage` forwards as attachments, else `rawMessage` itself. */
+export async function splitMail(rawMessage: Uint8Array, depth = 0): Promise<Uint8Array[]> {
+    const mail = await parseMail(rawMessage).catch(() => null);
+    const attachedMessages = mail?.attachments.filter(isMessage) ?? [];
+    if (attachedMessages.length === 0 || depth === MAX_ATTACHMENT_DEPTH) return [rawMessage];
+    const messages: Uint8Array[] = [];
     for (const { content } of attachedMessages) {
-        extractedMails.push(...(await extractMail(content, depth + 1)));
+        messages.push(...(await splitMail(content, depth + 1)));
     }
-    return extractedMails;
+    return messages;
+}
+
+export async function extractMail(rawMessage: Uint8Array): Promise<ExtractedMail[]> {
+    const messages = await splitMail(rawMessage);
+    return Promise.all(messages.map(async (message) => extractMessage(await parseMail(message))));
+}
+
+function parseMail(rawMessage: Uint8Array): Promise<ParsedMail> {
+    return simpleParser(Buffer.from(rawMessage), PARSER_OPTIONS).catch((error: unknown) => {
+        throw new ExtractionError('damaged', { cause: error });
+    });
 }
 
 function isMessage({ contentType, filename = '' }: Attachment): boolean {
