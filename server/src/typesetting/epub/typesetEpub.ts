@@ -19,7 +19,7 @@ export async function typesetEpub(request: TypesetEpubRequest): Promise<TypesetE
     const content = normalizeContent(request.content);
     const sections = await createSections(content, maxPartBytes);
     const { fileName, bytes, coverImage } = await assembleIssue(content, sections);
-    await writeFile(join(outputDirectory, fileName), bytes);
+    await writeFile(join(outputDirectory, fileName), bytes, { flush: true });
     const coverBytes = coverImage.bytes;
 
     const parts = splitSections(sections, maxPartBytes);
@@ -32,7 +32,7 @@ export async function typesetEpub(request: TypesetEpubRequest): Promise<TypesetE
             number: index + 1,
             count: parts.length,
         });
-        await writeFile(join(outputDirectory, part.fileName), part.bytes);
+        await writeFile(join(outputDirectory, part.fileName), part.bytes, { flush: true });
         partFileNames.push(part.fileName);
     }
     return { fileName, partFileNames, coverBytes };

@@ -27,7 +27,7 @@ export async function typesetPdf(request: TypesetRequest): Promise<TypesetPdfRes
         ),
     );
     const fileName = `${formatIssueTitle(content)}.pdf`;
-    await writeFile(join(request.outputDirectory, fileName), bytes);
+    await writeFile(join(request.outputDirectory, fileName), bytes, { flush: true });
     return { fileName, fallbackErrors };
 }
 
