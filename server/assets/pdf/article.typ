@@ -4,13 +4,13 @@
 
 #let head-overhang = handwriting-margin - side-margin
 
-#let render-opener(article, section) = {
+#let render-opener(article, section-title) = {
   let title-size = 23pt * article.titleScale
   set par(justify: false)
   show heading: set par(leading: 0.5 * title-size)
   show heading: set block(above: 14pt, below: 15pt)
   v(22pt)
-  block(render-label(section.title))
+  block(render-label(section-title))
   [#heading(level: 2, text(size: title-size, article.title)) #label(article.id)]
   block(render-detail(article.byline))
   block(above: 16pt, below: 20pt, line(length: 100%, stroke: rule))
@@ -54,15 +54,18 @@
   }
 }
 
-#let render-article(article, section) = {
+// Typst hashes every argument of a call and every value that a `context` captures, so neither
+// receives more of the issue than it needs.
+#let render-article(article, section-title) = {
+  let (id, address, runningTitle: running-title) = article
   let header = context {
-    let is-opener = here().page() == locate(label(article.id)).page()
-    let title = if not is-opener { article.runningTitle }
+    let is-opener = here().page() == locate(label(id)).page()
+    let title = if not is-opener { running-title }
     render-running-head(title, overhang: head-overhang)
   }
-  let end-label = label(article.id + "-end")
-  let footer = if article.address != none {
-    context if here().page() == locate(end-label).page() { render-address(article.address) }
+  let end-label = label(id + "-end")
+  let footer = if address != none {
+    context if here().page() == locate(end-label).page() { render-address(address) }
   }
   set text(
     lang: article.language,
@@ -86,12 +89,12 @@
   show math.equation: set text(font: math-fonts, size: 1.1em)
   set page(margin: (left: side-margin, right: handwriting-margin), header: header, footer: footer)
 
-  render-opener(article, section)
+  render-opener(article, section-title)
   if article.originalPdf != none { render-original-preview(article.originalPdf) }
   render-blocks(append-end-mark(article.blocks))
   if article.endnotes.len() > 0 { render-endnotes(article.endnotes) }
   [#metadata(none)#end-label]
   if article.originalPdf != none {
-    render-original-pages(article.originalPdf, article.runningTitle)
+    render-original-pages(article.originalPdf, running-title)
   }
 }

@@ -14,6 +14,6 @@
 #for section in issue.sections {
   render-divider(section)
   for article in section.articles {
-    render-article(article, section)
+    render-article(article, section.title)
   }
 }
