@@ -1,4 +1,4 @@
-import { matchesQueryTerm, tokenizeText, type SearchToken } from './searchTerms.js';
+import { matchesQueryTerm, normalizeText, tokenizeText, type SearchToken } from './searchTerms.js';
 
 const SNIPPET_LENGTH = 160;
 const LEADING_CONTEXT_LENGTH = 40;
@@ -14,6 +14,17 @@ function* findMatches(text: string, queryTerms: string[]): Generator<SearchToken
     }
 }
 
+/** Tokenizing is far slower than a substring search, so it skips lines that cannot match. */
+function findFirstMatchOffset(text: string, queryTerms: string[]): number | null {
+    for (const { 0: line, index } of text.matchAll(/.+/g)) {
+        const normalizedLine = normalizeText(line);
+        if (!queryTerms.some((term) => normalizedLine.includes(term))) continue;
+        const [firstMatch] = findMatches(line, queryTerms);
+        if (firstMatch) return index + firstMatch.start;
+    }
+    return null;
+}
+
 /** Returns one line of `text` that starts at a word shortly before `offset`. */
 function cutExcerpt(text: string, offset: number): string {
     const contextStart = Math.max(0, offset - LEADING_CONTEXT_LENGTH);
@@ -27,8 +38,7 @@ function cutExcerpt(text: string, offset: number): string {
 
 /** Returns the passage around the first match in `text`, or its opening if only a label matched. */
 export function createSnippet(text: string, queryTerms: string[]): SnippetSegment[] {
-    const [firstMatch] = findMatches(text, queryTerms);
-    const excerpt = cutExcerpt(text, firstMatch?.start ?? 0);
+    const excerpt = cutExcerpt(text, findFirstMatchOffset(text, queryTerms) ?? 0);
 
     const segments: SnippetSegment[] = [];
     let offset = 0;

@@ -71,6 +71,18 @@ describe('GET /search results', () => {
         expect(results).toMatchObject([{ snippet }]);
     });
 
+    it('takes the snippet from the first paragraph in which a word matches', async () => {
+        const user = await server.createUser();
+        await insertReadyItem(server, user, {
+            html: `<p>Cybercafe. ${'Breakwaters everywhere. '.repeat(20)}</p><p>The CAFÉ.</p>`,
+        });
+
+        const results = await searchAs(user, 'cafe');
+
+        const snippet = expect.arrayContaining([{ text: 'CAFÉ', isMatch: true }]);
+        expect(results).toMatchObject([{ snippet }]);
+    });
+
     it('indexes a text with more distinct words than a tsvector holds', async () => {
         const user = await server.createUser();
         const words = Array.from({ length: 150_000 }, (_, index) => `слово${index}`);

@@ -22,13 +22,18 @@ export interface SearchToken {
     end: number;
 }
 
+/** Returns `text` in lowercase and without accents. */
+export function normalizeText(text: string): string {
+    return text
+        .toLowerCase()
+        .normalize('NFKD')
+        .replace(/[\u0300-\u036F]/g, '');
+}
+
 export function* tokenizeText(text: string): Generator<SearchToken> {
     for (const match of text.slice(0, MAX_TEXT_LENGTH).matchAll(TOKEN_PATTERN)) {
         const token = match[0] + (match[1] ?? '');
-        const term = token
-            .toLowerCase()
-            .normalize('NFKD')
-            .replace(/[\u0300-\u036F]/g, '');
+        const term = normalizeText(token);
         if (term) yield { term, start: match.index, end: match.index + token.length };
     }
 }
