@@ -1,6 +1,8 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { StackScreenProps } from '@react-navigation/stack';
 
+import type { Device } from '@/api/generated/schema';
+
 export type TabParamList = {
     Inbox: undefined;
     Sources: undefined;
@@ -25,7 +27,8 @@ export type RootStackParamList = {
     IssueHistory: undefined;
     Schedule: undefined;
     Devices: undefined;
-    LinkMailIn: undefined;
+    /** Pushed once for each step. The first has no params. */
+    LinkMailIn: { stepName: 'approval' | 'confirmation'; device: Device } | undefined;
     LinkTablet: undefined;
     LinkCatalog: undefined;
     Connections: undefined;

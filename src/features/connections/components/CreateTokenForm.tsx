@@ -6,6 +6,7 @@ import type { CreatedAssistantToken } from '@/api/generated/schema';
 import { getErrorMessage } from '@/api/getErrorMessage';
 import { Button } from '@/components/Button';
 import { TextField } from '@/components/TextField';
+import { useFormError } from '@/components/useFormError';
 import { useCreateTokenMutation } from '@/features/connections/hooks/assistantTokenQueries';
 
 const MAX_NAME_LENGTH = 40;
@@ -18,7 +19,7 @@ interface CreateTokenFormProps {
 export function CreateTokenForm({ onCreated, onClose }: CreateTokenFormProps): ReactElement {
     const { t } = useTranslation('connections');
     const [name, setName] = useState('');
-    const [errorMessage, setErrorMessage] = useState<string | null>(null);
+    const [errorMessage, setErrorMessage] = useFormError();
     const createToken = useCreateTokenMutation();
 
     function changeName(nextName: string): void {
