@@ -20,7 +20,7 @@ import { IssueReaderScreen } from '@/features/reader/screens/IssueReaderScreen';
 import { ReaderScreen } from '@/features/reader/screens/ReaderScreen';
 import { ScheduleScreen } from '@/features/schedule/screens/ScheduleScreen';
 import { MainTabs } from '@/navigation/MainTabs';
-import { Stack, useStackScreenOptions } from '@/navigation/rootStack';
+import { RootStack, Stack } from '@/navigation/RootStack';
 import { SignedInLayout } from '@/navigation/SignedInLayout';
 
 const paywallOptions: StackNavigationOptions = {
@@ -29,11 +29,9 @@ const paywallOptions: StackNavigationOptions = {
 };
 
 export function SignedInStack(): ReactElement {
-    const screenOptions = useStackScreenOptions();
-
     return (
         <SignedInLayout>
-            <Stack.Navigator screenOptions={screenOptions}>
+            <RootStack>
                 <Stack.Screen name="Tabs" component={MainTabs} />
                 <Stack.Screen name="Search" component={SearchScreen} />
                 <Stack.Screen name="SourceItems" component={SourceItemsScreen} />
@@ -53,7 +51,7 @@ export function SignedInStack(): ReactElement {
                 <Stack.Screen name="TimeZone" component={TimeZoneScreen} />
                 <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
                 <Stack.Screen name="Paywall" component={PaywallScreen} options={paywallOptions} />
-            </Stack.Navigator>
+            </RootStack>
         </SignedInLayout>
     );
 }

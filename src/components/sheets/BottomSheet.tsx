@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { Modal } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
+import { DoubleTapGuard } from '@/components/DoubleTapGuard';
 import { SheetHeader, type SheetHeaderProps } from '@/components/sheets/SheetHeader';
 import { SheetPanel } from '@/components/sheets/SheetPanel';
 import { useExclusiveModal } from '@/components/sheets/useExclusiveModal';
@@ -51,6 +52,7 @@ export function BottomSheet({
                 >
                     {children}
                 </SheetPanel>
+                <DoubleTapGuard />
                 <ToastHost position="top" />
             </GestureHandlerRootView>
         </Modal>
