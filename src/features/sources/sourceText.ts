@@ -2,6 +2,8 @@ import type { Source } from '@/api/generated/schema';
 import { formatDate, formatRelativeTime, joinMetadata } from '@/i18n/formatters';
 import { i18n } from '@/i18n/i18n';
 
+const t = i18n.getFixedT(null, 'sources');
+
 /** Returns the first letter or digit of `title` after a leading "The", if it has one. */
 export function getInitial(title: string): string | undefined {
     return /[\p{L}\p{N}]/u.exec(title.replace(/^the\s+/i, ''))?.[0].toUpperCase();
@@ -10,16 +12,16 @@ export function getInitial(title: string): string | undefined {
 /** Returns the line below a source's title. */
 export function getStatusText(source: Source): string {
     if (source.isFlagged) return getFailureText(source);
-    if (source.muted) return i18n.t('sources:status.muted');
-    if (source.kind === 'newsletter') return i18n.t('sources:status.newsletter');
-    if (!source.lastFetchedAt) return i18n.t('sources:status.waiting');
-    return i18n.t('sources:status.updated', { time: formatTimeInSentence(source.lastFetchedAt) });
+    if (source.muted) return t('status.muted');
+    if (source.kind === 'newsletter') return t('status.newsletter');
+    if (!source.lastFetchedAt) return t('status.waiting');
+    return t('status.updated', { time: formatTimeInSentence(source.lastFetchedAt) });
 }
 
 function getFailureText({ failureCause, failingSince }: Source): string {
-    const cause = i18n.t(`sources:failures.${failureCause ?? 'unreachable'}`);
+    const cause = t(`failures.${failureCause ?? 'unreachable'}`);
     if (!failingSince) return cause;
-    return i18n.t('sources:status.failing', { cause, time: formatDate(failingSince, 'short') });
+    return t('status.failing', { cause, time: formatDate(failingSince, 'short') });
 }
 
 /** Weekdays and months keep their capital inside a sentence; "Just now" and "Yesterday" do not. */
@@ -31,13 +33,12 @@ function formatTimeInSentence(date: string): string {
 
 /** Returns for example "5 feeds · 2 newsletters". */
 export function formatSourceCounts(sources: Source[]): string {
-    if (sources.length === 0) return i18n.t('sources:sources.noSources');
+    if (sources.length === 0) return t('sources.noSources');
 
     const newsletterCount = sources.filter(({ kind }) => kind === 'newsletter').length;
     const feedCount = sources.length - newsletterCount;
     return joinMetadata([
-        feedCount > 0 && i18n.t('sources:sources.feedCount', { count: feedCount }),
-        newsletterCount > 0 &&
-            i18n.t('sources:sources.newsletterCount', { count: newsletterCount }),
+        feedCount > 0 && t('sources.feedCount', { count: feedCount }),
+        newsletterCount > 0 && t('sources.newsletterCount', { count: newsletterCount }),
     ]);
 }

@@ -1,9 +1,11 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { FollowFeedForm } from '@/features/sources/components/FollowFeedForm';
+import { SourcesScreen } from '@/features/sources/screens/SourcesScreen';
 import { setFeedDraft } from '@/features/sources/stores/feedDraftStore';
+import { createDeferredResponse } from '@test/deferredResponse';
 import { createErrorResponse } from '@test/fakeApi';
-import { createSourceApi } from '@test/fixtures/source';
+import { createSource, createSourceApi } from '@test/fixtures/source';
 import { renderScreen } from '@test/renderScreen';
 import { createTestNetwork } from '@test/testServices';
 import { pressButton } from '@test/userActions';
@@ -17,14 +19,21 @@ beforeEach(() => setFeedDraft(''));
 
 it('follows the typed address', async () => {
     const api = createSourceApi();
-    const onFollowed = jest.fn();
-    await renderScreen(<FollowFeedForm onFollowed={onFollowed} />, { api });
+    await renderScreen(<FollowFeedForm onFollowed={jest.fn()} />, { api });
 
     await submitAddress('example.org');
 
-    expect(await screen.findByText('Following Field Notes')).toBeOnTheScreen();
+    await screen.findByText('Following Field Notes');
     expect(api.getRequests('post', '/sources')[0]?.body).toEqual({ url: 'example.org' });
-    expect(onFollowed).toHaveBeenCalledTimes(1);
+});
+
+it('calls onFollowed once the server has confirmed', async () => {
+    const onFollowed = jest.fn();
+    await renderScreen(<FollowFeedForm onFollowed={onFollowed} />, { api: createSourceApi() });
+
+    await submitAddress('example.org');
+
+    await waitFor(() => expect(onFollowed).toHaveBeenCalledTimes(1));
 });
 
 it('rejects a blank address without a request', async () => {
@@ -58,4 +67,37 @@ it('disables the button while offline', async () => {
     await renderScreen(<FollowFeedForm onFollowed={jest.fn()} />, { services: { network } });
 
     expect(screen.getByRole('button', { name: 'Follow feed' })).toBeDisabled();
+});
+
+describe('dismissed before the response', () => {
+    async function submitAndDismiss(response: Promise<Response>): Promise<void> {
+        const api = createSourceApi();
+        api.setHandler('post', '/sources', () => response);
+        await renderScreen(<SourcesScreen />, { api });
+        await screen.findByText('Follow your first site');
+        await pressButton('Follow a feed');
+        await submitAddress('example.org');
+        await pressButton('Close');
+        await waitFor(() => expect(screen.queryByText('Follow feed')).not.toBeOnTheScreen());
+    }
+
+    it('shows the error as a toast', async () => {
+        const { response, sendResponse } = createDeferredResponse();
+        await submitAndDismiss(response);
+
+        sendResponse(createErrorResponse(422, 'feed_not_found'));
+
+        expect(await screen.findByText(/couldn’t find a feed/)).toBeOnTheScreen();
+    });
+
+    it('clears the draft after a success', async () => {
+        const { response, sendResponse } = createDeferredResponse();
+        await submitAndDismiss(response);
+
+        sendResponse(Response.json(createSource()));
+        await screen.findByText('Following Field Notes');
+        await pressButton('Follow a feed');
+
+        expect(await screen.findByLabelText('Site or feed address')).toHaveDisplayValue('');
+    });
 });

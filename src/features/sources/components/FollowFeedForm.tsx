@@ -1,10 +1,11 @@
 import Rss from 'lucide-react-native/icons/rss';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useIsOnline } from '@/api/connectivity';
 import { getErrorMessage } from '@/api/getErrorMessage';
 import { Button } from '@/components/Button';
+import { useFormError } from '@/components/useFormError';
 import { LinkField } from '@/features/items/components/LinkField';
 import { useFollowFeedMutation } from '@/features/sources/hooks/sourceMutations';
 import { setFeedDraft, useFeedDraft } from '@/features/sources/stores/feedDraftStore';
@@ -19,23 +20,16 @@ export function FollowFeedForm({ onFollowed }: FollowFeedFormProps): ReactElemen
     const isOnline = useIsOnline();
     const address = useFeedDraft();
     const followMutation = useFollowFeedMutation();
-    const [errorMessage, setErrorMessage] = useState<string | null>(null);
-
-    function showError(error: Error): void {
-        setErrorMessage(getErrorMessage(error));
-    }
-
-    function finishForm(): void {
-        setFeedDraft('');
-        onFollowed();
-    }
+    const [errorMessage, setErrorMessage] = useFormError();
 
     function submitAddress(): void {
         if (followMutation.isPending) return;
+        if (!address.trim()) return setErrorMessage(t('follow.required'));
 
-        const isEmpty = address.trim() === '';
-        setErrorMessage(isEmpty ? t('follow.required') : null);
-        if (!isEmpty) followMutation.mutate(address, { onSuccess: finishForm, onError: showError });
+        setErrorMessage(null);
+        followMutation
+            .mutateAsync(address, { onSuccess: () => onFollowed() })
+            .catch((error) => setErrorMessage(getErrorMessage(error)));
     }
 
     return (

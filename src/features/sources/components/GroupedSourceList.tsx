@@ -1,15 +1,14 @@
 import { useScrollToTop } from '@react-navigation/native';
-import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
+import type { FlashListRef, ListRenderItemInfo } from '@shopify/flash-list';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useMemo, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Folder, Source } from '@/api/generated/schema';
 import { Box } from '@/components/Box';
-import { useContentBottomInset } from '@/components/screen/ScreenBody';
-import { useRefreshControl } from '@/components/screen/useRefreshControl';
 import { SearchField } from '@/components/SearchField';
 import { EmptyState } from '@/components/states/EmptyState';
+import { VirtualList } from '@/components/VirtualList';
 import { CardSegment } from '@/features/sources/components/CardSegment';
 import { EmptyFolderCard } from '@/features/sources/components/EmptyFolderCard';
 import { FolderHeader } from '@/features/sources/components/FolderHeader';
@@ -44,8 +43,6 @@ export function GroupedSourceList({
 }: GroupedSourceListProps): ReactElement {
     const { t } = useTranslation('sources');
     const { spacing } = useAppTheme();
-    const paddingBottom = useContentBottomInset();
-    const refreshControl = useRefreshControl(onRefresh);
     const listRef = useRef<FlashListRef<SourceListEntry>>(null);
     const [searchText, setSearchText] = useState('');
     const entries = useMemo(
@@ -97,14 +94,12 @@ export function GroupedSourceList({
                     />
                 </Box>
             )}
-            <FlashList
+            <VirtualList
                 ref={listRef}
                 data={entries}
                 renderItem={renderEntry}
                 keyExtractor={({ key }) => key}
                 getItemType={({ type }) => type}
-                // Otherwise the viewport follows a source that moves to another folder.
-                maintainVisibleContentPosition={{ disabled: true }}
                 ListEmptyComponent={
                     <EmptyState
                         icon={SearchX}
@@ -113,10 +108,8 @@ export function GroupedSourceList({
                         message={t('search.emptyMessage')}
                     />
                 }
-                keyboardShouldPersistTaps="handled"
-                keyboardDismissMode="on-drag"
-                refreshControl={refreshControl}
-                contentContainerStyle={{ paddingHorizontal: spacing.l, paddingBottom }}
+                onRefresh={onRefresh}
+                contentContainerStyle={{ paddingHorizontal: spacing.l }}
             />
         </>
     );

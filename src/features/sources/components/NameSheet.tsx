@@ -7,6 +7,7 @@ import { Button } from '@/components/Button';
 import { BottomSheet } from '@/components/sheets/BottomSheet';
 import type { SheetProps } from '@/components/sheets/useSheet';
 import { TextField } from '@/components/TextField';
+import { useFormError } from '@/components/useFormError';
 
 const MAX_NAME_LENGTHS = { folder: 40, source: 120 };
 
@@ -30,7 +31,7 @@ export function NameSheet<Result>({
 }: NameSheetProps<Result>): ReactElement {
     const { t } = useTranslation(['sources', 'common']);
     const [draftName, setDraftName] = useState<string | null>(null);
-    const [errorMessage, setErrorMessage] = useState<string | null>(null);
+    const [errorMessage, setErrorMessage] = useFormError(sheetProps.isOpen);
     const name = draftName ?? currentName;
 
     function changeName(nextName: string): void {
@@ -38,19 +39,18 @@ export function NameSheet<Result>({
         setDraftName(nextName);
     }
 
+    function finishForm(result: Result): void {
+        sheetProps.onClose();
+        onSaved?.(result);
+    }
+
     function submitName(): void {
         if (mutation.isPending) return;
-        if (!name.trim()) {
-            setErrorMessage(t('name.required'));
-            return;
-        }
-        mutation.mutate(name.trim(), {
-            onSuccess: (result) => {
-                sheetProps.onClose();
-                onSaved?.(result);
-            },
-            onError: (error) => setErrorMessage(getErrorMessage(error)),
-        });
+        if (!name.trim()) return setErrorMessage(t('name.required'));
+
+        mutation
+            .mutateAsync(name.trim(), { onSuccess: finishForm })
+            .catch((error) => setErrorMessage(getErrorMessage(error)));
     }
 
     function resetForm(): void {

@@ -1,6 +1,7 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
 import { SourcesScreen } from '@/features/sources/screens/SourcesScreen';
+import { createDeferredResponse } from '@test/deferredResponse';
 import { createErrorResponse, type FakeApi } from '@test/fakeApi';
 import { createSourceApi } from '@test/fixtures/source';
 import { renderScreen } from '@test/renderScreen';
@@ -36,6 +37,18 @@ it('shows folder_name_taken beside the field', async () => {
     await pressButton('Create folder');
 
     expect(await screen.findByRole('alert')).toHaveTextContent(/already have a folder/);
+});
+
+it('shows an error that arrives after a dismissal as a toast', async () => {
+    const { response, sendResponse } = createDeferredResponse();
+    const api = await enterFolderName('Maps');
+    api.setHandler('post', '/folders', () => response);
+    await pressButton('Create folder');
+    await pressButton('Close');
+
+    sendResponse(createErrorResponse(409, 'folder_name_taken'));
+
+    expect(await screen.findByText(/already have a folder/)).toBeOnTheScreen();
 });
 
 it('keeps the draft after a dismissal', async () => {

@@ -28,6 +28,13 @@ async function openSourceMenu(source: Source): Promise<FakeApi> {
     return api;
 }
 
+/** Presses the menu entry `label`, then the button with that label under `question`. */
+async function confirmRemoval(label: string, question: string): Promise<void> {
+    await pressButton(label);
+    await screen.findByText(question);
+    await pressButton(label);
+}
+
 it('moves the source to the selected folder', async () => {
     const api = await openSourceMenu(feed);
 
@@ -62,12 +69,18 @@ it('renames the source', async () => {
 it('removes the row once unfollowing is confirmed', async () => {
     await openSourceMenu(feed);
 
-    await pressButton('Unfollow');
-    await screen.findByText('Unfollow Field Notes?');
-    await pressButton('Unfollow');
+    await confirmRemoval('Unfollow', 'Unfollow Field Notes?');
 
     expect(await screen.findByText('Unfollowed Field Notes')).toBeOnTheScreen();
     await waitFor(() => expect(screen.queryByText('Field Notes')).not.toBeOnTheScreen());
+});
+
+it('ends edit mode when the last source is unfollowed', async () => {
+    await openSourceMenu(feed);
+
+    await confirmRemoval('Unfollow', 'Unfollow Field Notes?');
+
+    expect(await screen.findByText('Feeds and newsletters')).toBeOnTheScreen();
 });
 
 it("leaves the source's items after unfollowing it there", async () => {
@@ -75,9 +88,7 @@ it("leaves the source's items after unfollowing it there", async () => {
     await pressButton(/^Field Notes/);
 
     await pressButton('Options for Field Notes');
-    await pressButton('Unfollow');
-    await screen.findByText('Unfollow Field Notes?');
-    await pressButton('Unfollow');
+    await confirmRemoval('Unfollow', 'Unfollow Field Notes?');
 
     await waitFor(() => expect(getCurrentRouteName()).toBe('Sources'));
 });
@@ -85,9 +96,7 @@ it("leaves the source's items after unfollowing it there", async () => {
 it('unsubscribes through the server when hasOneClickUnsubscribe is true', async () => {
     const api = await openSourceMenu(newsletter);
 
-    await pressButton('Unsubscribe');
-    await screen.findByText('Unsubscribe from Field Notes?');
-    await pressButton('Unsubscribe');
+    await confirmRemoval('Unsubscribe', 'Unsubscribe from Field Notes?');
 
     expect(await screen.findByText('Unsubscribed from Field Notes')).toBeOnTheScreen();
     expect(api.getRequests('post', '/sources/{id}/unsubscribe')).toHaveLength(1);
@@ -99,9 +108,7 @@ it('keeps the confirmation open when the publisher refuses to unsubscribe', asyn
         createErrorResponse(502, 'unsubscribe_failed'),
     );
 
-    await pressButton('Unsubscribe');
-    await screen.findByText('Unsubscribe from Field Notes?');
-    await pressButton('Unsubscribe');
+    await confirmRemoval('Unsubscribe', 'Unsubscribe from Field Notes?');
 
     expect(await screen.findByText(/publisher didn’t accept/)).toBeOnTheScreen();
     expect(screen.getByText('Unsubscribe from Field Notes?')).toBeOnTheScreen();

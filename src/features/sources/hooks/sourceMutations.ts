@@ -10,6 +10,7 @@ import {
     patchCachedSource,
     removeCachedSource,
 } from '@/features/sources/hooks/sourceQueries';
+import { clearFeedDraft } from '@/features/sources/stores/feedDraftStore';
 import { i18n } from '@/i18n/i18n';
 
 const UPDATE_MUTATION_KEY = ['updateSource'];
@@ -32,7 +33,8 @@ export function useFollowFeedMutation(): UseMutationResult<Source, Error, string
     return useMutation({
         mutationFn: (url) => unwrapResponse(getApi().POST('/sources', { body: { url } })),
         meta: { isErrorHandled: true },
-        onSuccess: ({ title }) => {
+        onSuccess: ({ title }, url) => {
+            clearFeedDraft(url);
             void invalidateSources(queryClient);
             void invalidateItems(queryClient);
             showToast({ message: i18n.t('sources:follow.success', { title }), tone: 'success' });

@@ -1,9 +1,4 @@
-import {
-    queryOptions,
-    useQuery,
-    type QueryClient,
-    type UseQueryResult,
-} from '@tanstack/react-query';
+import { queryOptions, useQuery, type QueryClient } from '@tanstack/react-query';
 
 import { getApi, unwrapResponse } from '@/api/client';
 import type { Source, SourceList } from '@/api/generated/schema';
@@ -14,13 +9,9 @@ export const sourcesQueryOptions = queryOptions({
     queryFn: ({ signal }) => unwrapResponse(getApi().GET('/sources', { signal })),
 });
 
-export function useSourcesQuery(): UseQueryResult<SourceList> {
-    return useQuery(sourcesQueryOptions);
-}
-
 /** Returns undefined while the list loads and after the source is deleted. */
 export function useSource(sourceId: string): Source | undefined {
-    return useSourcesQuery().data?.sources.find(({ id }) => id === sourceId);
+    return useQuery(sourcesQueryOptions).data?.sources.find(({ id }) => id === sourceId);
 }
 
 export function invalidateSources(queryClient: QueryClient): Promise<void> {

@@ -1,11 +1,12 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { useQueryClient } from '@tanstack/react-query';
+import { useFocusEffect, useIsFocused } from '@react-navigation/native';
+import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useCallback } from 'react';
 
 import type { FolderList, SourceList } from '@/api/generated/schema';
 import type { QueryStatus } from '@/components/states/QueryFallback';
+import { IDLE_POLL_INTERVAL_MS } from '@/features/items/itemPolling';
 import { foldersQueryOptions, useFoldersQuery } from '@/features/sources/hooks/folderQueries';
-import { sourcesQueryOptions, useSourcesQuery } from '@/features/sources/hooks/sourceQueries';
+import { sourcesQueryOptions } from '@/features/sources/hooks/sourceQueries';
 
 interface SourceListQuery extends QueryStatus {
     data: (SourceList & FolderList) | undefined;
@@ -15,7 +16,11 @@ interface SourceListQuery extends QueryStatus {
 /** Combines sources and folders. A tab stays mounted, so stale data is refetched on focus. */
 export function useSourceListQuery(): SourceListQuery {
     const queryClient = useQueryClient();
-    const sourcesQuery = useSourcesQuery();
+    const isFocused = useIsFocused();
+    const sourcesQuery = useQuery({
+        ...sourcesQueryOptions,
+        refetchInterval: isFocused && IDLE_POLL_INTERVAL_MS,
+    });
     const foldersQuery = useFoldersQuery();
 
     useFocusEffect(

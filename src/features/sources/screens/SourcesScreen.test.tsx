@@ -1,5 +1,7 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { act, screen, userEvent } from '@testing-library/react-native';
+import { BackHandler } from 'react-native';
 
+import { IDLE_POLL_INTERVAL_MS } from '@/features/items/itemPolling';
 import { SourcesScreen } from '@/features/sources/screens/SourcesScreen';
 import { createErrorResponse, waitUntilAborted } from '@test/fakeApi';
 import { createSource, createSourceApi } from '@test/fixtures/source';
@@ -42,6 +44,32 @@ it("opens a source's items from its row", async () => {
     await pressButton(/^Field Notes/);
 
     expect(getCurrentRouteName()).toBe('SourceItems');
+});
+
+it('lists a source that the server adds while the screen is focused', async () => {
+    jest.useFakeTimers();
+    const { api } = await renderScreen(<SourcesScreen />, { api: createSourceApi() });
+    await screen.findByText('Follow your first site');
+
+    api.setHandler('get', '/sources', () => ({ sources: [source] }));
+    await act(() => jest.advanceTimersByTimeAsync(IDLE_POLL_INTERVAL_MS));
+
+    expect(await screen.findByText('Field Notes')).toBeOnTheScreen();
+});
+
+it('ends edit mode on hardwareBackPress', async () => {
+    const addListener = jest.spyOn(BackHandler, 'addEventListener');
+    await renderScreen(<SourcesScreen />, { api: createSourceApi({ sources: [source] }) });
+    await screen.findByText('Field Notes');
+    await pressButton('More');
+    await pressButton(/^Edit sources/);
+    await screen.findByText('Choose a source to change');
+
+    await act(async () =>
+        addListener.mock.lastCall?.[1]({ type: 'hardwareBackPress', timeStamp: 0 }),
+    );
+
+    expect(screen.getByText('1 feed')).toBeOnTheScreen();
 });
 
 it('shows a source as muted before the server responds', async () => {

@@ -1,5 +1,5 @@
 import Rss from 'lucide-react-native/icons/rss';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Folder, Source } from '@/api/generated/schema';
@@ -17,6 +17,7 @@ import { FollowFeedForm } from '@/features/sources/components/FollowFeedForm';
 import { GroupedSourceList } from '@/features/sources/components/GroupedSourceList';
 import { SourceMenu } from '@/features/sources/components/SourceMenu';
 import { SourcesHeaderActions } from '@/features/sources/components/SourcesHeaderActions';
+import { useEditMode } from '@/features/sources/hooks/useEditMode';
 import { useSourceListQuery } from '@/features/sources/hooks/useSourceListQuery';
 import { formatSourceCounts } from '@/features/sources/sourceText';
 
@@ -27,17 +28,18 @@ export function SourcesScreen(): ReactElement {
     const followSheet = useSheet();
     const sourceMenu = useSheet<Source>();
     const folderMenu = useSheet<Folder>();
-    const [isEditing, setIsEditing] = useState(false);
+    const sources = listQuery.data?.sources ?? [];
+    const { isEditing, startEditing, stopEditing } = useEditMode(sources.length > 0);
 
-    const { data } = listQuery;
-    const isEmpty = data?.sources.length === 0 && data.folders.length === 0;
+    const isEmpty = sources.length === 0 && listQuery.data?.folders.length === 0;
+    const summary = listQuery.data && formatSourceCounts(sources);
     const followAction = { label: t('follow.title'), onPress: followSheet.open };
     const headerActions = isEditing ? (
-        <Button label={t('common:actions.done')} isCompact onPress={() => setIsEditing(false)} />
+        <Button label={t('common:actions.done')} isCompact onPress={stopEditing} />
     ) : (
         <SourcesHeaderActions
-            sources={data?.sources ?? []}
-            onStartEditing={() => setIsEditing(true)}
+            sources={sources}
+            onStartEditing={startEditing}
             onImport={upload.pickFile}
         />
     );
@@ -45,7 +47,7 @@ export function SourcesScreen(): ReactElement {
     return (
         <TabScreen
             title={t('sources.title')}
-            subtitle={isEditing ? t('sources.editHint') : data && formatSourceCounts(data.sources)}
+            subtitle={isEditing ? t('sources.editHint') : summary}
             actions={headerActions}
             addAction={isEditing || isEmpty ? undefined : followAction}
         >
@@ -65,12 +67,12 @@ export function SourcesScreen(): ReactElement {
                 </ScrollBody>
             ) : (
                 <QueryState query={listQuery}>
-                    {({ sources, folders }) => (
+                    {({ folders }) => (
                         <GroupedSourceList
                             sources={sources}
                             folders={folders}
                             isEditing={isEditing}
-                            onStartEditing={() => setIsEditing(true)}
+                            onStartEditing={startEditing}
                             onOpenSourceMenu={sourceMenu.open}
                             onOpenFolderMenu={folderMenu.open}
                             onRefresh={listQuery.refetch}

@@ -13,4 +13,9 @@ export function setFeedDraft(address: string): void {
     useFeedDraftStore.setState({ address });
 }
 
+/** Keeps a different address, which the user has typed since submitting `followedAddress`. */
+export function clearFeedDraft(followedAddress: string): void {
+    if (useFeedDraftStore.getState().address === followedAddress) setFeedDraft('');
+}
+
 onSessionEnd(() => setFeedDraft(''));
