@@ -1,12 +1,10 @@
-import { FlashList } from '@shopify/flash-list';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 
 import type { Issue } from '@/api/generated/schema';
 import { Box } from '@/components/Box';
-import { useContentBottomInset } from '@/components/screen/ScreenBody';
-import { useRefreshControl } from '@/components/screen/useRefreshControl';
 import { NextPageFooter } from '@/components/states/NextPageFooter';
+import { VirtualList } from '@/components/VirtualList';
 import { IssueCard } from '@/features/issues/components/IssueCard';
 import { IssueCardSkeleton } from '@/features/issues/components/IssueCardSkeleton';
 import { PushPrompt } from '@/features/push/components/PushPrompt';
@@ -19,8 +17,6 @@ interface IssueHistoryListProps {
 
 export function IssueHistoryList({ query, onOpenMenu }: IssueHistoryListProps): ReactElement {
     const { spacing } = useAppTheme();
-    const paddingBottom = useContentBottomInset();
-    const refreshControl = useRefreshControl(query.refetch);
 
     function loadNextPage(): void {
         if (query.hasNextPage && !query.isFetchingNextPage) void query.fetchNextPage();
@@ -35,7 +31,7 @@ export function IssueHistoryList({ query, onOpenMenu }: IssueHistoryListProps): 
     );
 
     return (
-        <FlashList
+        <VirtualList
             data={query.data}
             keyExtractor={({ id }) => id}
             renderItem={({ item, index }) => (
@@ -44,16 +40,10 @@ export function IssueHistoryList({ query, onOpenMenu }: IssueHistoryListProps): 
                     {index === 0 && <PushPrompt location="history" />}
                 </Box>
             )}
-            // By default FlashList would keep a new first issue above the visible area.
-            maintainVisibleContentPosition={{ disabled: true }}
             ListFooterComponent={query.hasNextPage ? nextPageFooter : null}
             onEndReached={loadNextPage}
-            refreshControl={refreshControl}
-            contentContainerStyle={{
-                paddingTop: spacing.xs,
-                paddingHorizontal: spacing.l,
-                paddingBottom,
-            }}
+            onRefresh={query.refetch}
+            contentContainerStyle={{ paddingTop: spacing.xs, paddingHorizontal: spacing.l }}
         />
     );
 }
