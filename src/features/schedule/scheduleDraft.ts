@@ -26,3 +26,8 @@ export function hasChanges(schedule: Schedule, edits: Partial<ScheduleDraft>): b
 export function isWeekdayMissing({ enabled, weekdays }: ScheduleDraft): boolean {
     return enabled && weekdays.length === 0;
 }
+
+/** Unfiled counts as a folder. */
+export function hasSelectedFolder({ folderIds, includeUnfiled }: ScheduleDraft): boolean {
+    return includeUnfiled || folderIds.length > 0;
+}

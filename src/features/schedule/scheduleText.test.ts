@@ -4,6 +4,7 @@ import { createSchedule } from '@test/fixtures/schedule';
 it.each([
     { weekdays: [6], expectedText: 'Saturdays at 07:00' },
     { weekdays: [0, 1, 3], expectedText: 'Mon, Wed and Sun at 07:00' },
+    { weekdays: [1, 2, 3, 4, 5], expectedText: 'Mon to Fri at 07:00' },
     { weekdays: [0, 1, 2, 3, 4, 5, 6], expectedText: 'Every day at 07:00' },
 ])('summarizes weekdays=$weekdays as "$expectedText"', ({ weekdays, expectedText }) => {
     expect(formatScheduleSummary(createSchedule({ weekdays }))).toContain(expectedText);

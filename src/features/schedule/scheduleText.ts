@@ -7,11 +7,17 @@ import { formatClockTime } from '@/services/timePicker/clockTime';
 
 const t = i18n.getFixedT(null, 'schedule');
 
-function formatWeekdays(weekdayIndexes: number[]): string {
-    const allWeekdays = listWeekdays();
-    const weekdays = allWeekdays.filter(({ index }) => weekdayIndexes.includes(index));
-    if (weekdays.length === allWeekdays.length) return t('summary.everyDay');
+const NAMED_WEEKDAY_SETS = [
+    { name: 'everyDay', indexes: [0, 1, 2, 3, 4, 5, 6] },
+    { name: 'mondayToFriday', indexes: [1, 2, 3, 4, 5] },
+] as const;
 
+function formatWeekdays(weekdayIndexes: number[]): string {
+    const setKey = [...weekdayIndexes].sort().join();
+    const namedSet = NAMED_WEEKDAY_SETS.find(({ indexes }) => indexes.join() === setKey);
+    if (namedSet) return t(`summary.${namedSet.name}`);
+
+    const weekdays = listWeekdays().filter(({ index }) => weekdayIndexes.includes(index));
     const nameForm = weekdays.length === 1 ? 'recurring' : 'short';
     return formatList(weekdays.map(({ name }) => t(`weekdays.${name}.${nameForm}`)));
 }

@@ -5,6 +5,7 @@ import { RowGroup } from '@/components/RowGroup';
 import { SelectableRow } from '@/components/SelectableRow';
 import { QueryFallback } from '@/components/states/QueryFallback';
 import type { ScheduleSectionProps } from '@/features/schedule/components/scheduleSectionProps';
+import { hasSelectedFolder } from '@/features/schedule/scheduleDraft';
 import { toggleValue } from '@/features/schedule/toggleValue';
 import { useFoldersQuery } from '@/features/sources/hooks/folderQueries';
 
@@ -14,12 +15,11 @@ export function FolderSection({ draft, onEdit }: ScheduleSectionProps): ReactEle
     if (!foldersQuery.data) return <QueryFallback query={foldersQuery} />;
 
     const { folderIds, includeUnfiled } = draft;
-    const hasSelection = includeUnfiled || folderIds.length > 0;
 
     return (
         <RowGroup
             label={t('folders.label')}
-            footnote={t(hasSelection ? 'folders.hint' : 'folders.emptyHint')}
+            footnote={t(hasSelectedFolder(draft) ? 'folders.hint' : 'folders.emptyHint')}
         >
             {foldersQuery.data.folders.map(({ id, name }) => (
                 <SelectableRow

@@ -52,14 +52,14 @@ export function StatusSection({
                 />
                 {lastRun && <LastRunRow run={lastRun} timeZone={timezone} />}
             </RowGroup>
-            {enabled && isPaused && (
+            {isPaused && (
                 <Notice
                     tone="error"
                     message={t('status.planEnded')}
                     action={{ label: t('status.renew'), onPress: openPaywall }}
                 />
             )}
-            {enabled && hasNoDevice && (
+            {hasNoDevice && (
                 <Notice
                     message={t('status.noDevice')}
                     action={{

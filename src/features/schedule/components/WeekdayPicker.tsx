@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import { Box } from '@/components/Box';
 import { playHaptic } from '@/components/haptics';
@@ -7,7 +8,12 @@ import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { toggleValue } from '@/features/schedule/toggleValue';
 import { listWeekdays } from '@/features/schedule/weekdays';
-import { LIMITED_FONT_SCALE, sizes } from '@/theme/theme';
+import { LIMITED_FONT_SCALE } from '@/theme/theme';
+
+/** Seven touch targets, the card's padding and the screen margins need this window width. */
+const MIN_ROW_WINDOW_WIDTH = 360;
+const ROW_LAYOUT = { columnCount: 7, markWidth: 42, nameForm: 'initial' } as const;
+const GRID_LAYOUT = { columnCount: 4, markWidth: 62, nameForm: 'short' } as const;
 
 interface WeekdayPickerProps {
     weekdays: number[];
@@ -16,6 +22,8 @@ interface WeekdayPickerProps {
 
 export function WeekdayPicker({ weekdays, onChange }: WeekdayPickerProps): ReactElement {
     const { t } = useTranslation('schedule');
+    const isGrid = useWindowDimensions().width < MIN_ROW_WINDOW_WIDTH;
+    const { columnCount, markWidth, nameForm } = isGrid ? GRID_LAYOUT : ROW_LAYOUT;
 
     function toggleWeekday(index: number): void {
         playHaptic('selection');
@@ -23,7 +31,7 @@ export function WeekdayPicker({ weekdays, onChange }: WeekdayPickerProps): React
     }
 
     return (
-        <Box flexDirection="row">
+        <Box flexDirection="row" flexWrap={isGrid ? 'wrap' : 'nowrap'} rowGap="xs">
             {listWeekdays().map(({ index, name }) => {
                 const isSelected = weekdays.includes(index);
                 return (
@@ -33,16 +41,13 @@ export function WeekdayPicker({ weekdays, onChange }: WeekdayPickerProps): React
                         aria-label={t(`weekdays.${name}.long`)}
                         aria-checked={isSelected}
                         onPress={() => toggleWeekday(index)}
-                        flex={1}
-                        // Seven targets of the minimum width do not fit the narrowest phones.
-                        minWidth={0}
+                        width={`${100 / columnCount}%`}
                         alignItems="center"
                         justifyContent="center"
                     >
                         <Box
-                            width="92%"
-                            maxWidth={sizes.touchTarget}
-                            aspectRatio={1}
+                            width={markWidth}
+                            height={ROW_LAYOUT.markWidth}
                             alignItems="center"
                             justifyContent="center"
                             borderRadius="round"
@@ -53,7 +58,7 @@ export function WeekdayPicker({ weekdays, onChange }: WeekdayPickerProps): React
                                 color={isSelected ? 'onInverseSurface' : 'onSurface'}
                                 maxFontSizeMultiplier={LIMITED_FONT_SCALE}
                             >
-                                {t(`weekdays.${name}.initial`)}
+                                {t(`weekdays.${name}.${nameForm}`)}
                             </Text>
                         </Box>
                     </Touchable>

@@ -17,7 +17,7 @@ export function WhenSection({ savedSchedule, draft, onEdit }: ScheduleSectionPro
 
     return (
         <RowGroup label={t('when.label')}>
-            <Box gap="s" padding="m">
+            <Box gap="s" paddingHorizontal="s" paddingVertical="m">
                 <WeekdayPicker
                     weekdays={draft.weekdays}
                     onChange={(weekdays) => onEdit({ weekdays })}

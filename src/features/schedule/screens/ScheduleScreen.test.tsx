@@ -9,6 +9,8 @@ import { createSchedule } from '@test/fixtures/schedule';
 import { getCurrentRouteName, renderApp } from '@test/renderApp';
 import { pressButton } from '@test/userActions';
 
+const disabledSchedule = createSchedule({ enabled: false, nextRunAt: null });
+
 function TimePicker({ accessibilityLabel, time, onChange }: TimePickerProps): ReactElement {
     return <TextInput aria-label={accessibilityLabel} value={time} onChangeText={onChange} />;
 }
@@ -37,7 +39,7 @@ it('saves every edited field', async () => {
 
     await toggleCheckbox('Sunday');
     fireEvent.changeText(screen.getByLabelText('Time'), '18:30');
-    fireEvent(screen.getByLabelText('Longest issue, in minutes'), 'valueChange', 90);
+    fireEvent(screen.getByLabelText('Longest issue, in minutes'), 'change', 90);
     await toggleCheckbox('Long reads');
     await toggleCheckbox('Unfiled');
     await pressButton('Save schedule');
@@ -53,9 +55,7 @@ it('saves every edited field', async () => {
 });
 
 it("shows the server's next run after saving", async () => {
-    await renderSchedule(
-        createIssueApi({ schedule: createSchedule({ enabled: false, nextRunAt: null }) }),
-    );
+    await renderSchedule(createIssueApi({ schedule: disabledSchedule }));
 
     await userEvent.press(screen.getByRole('switch'));
     await pressButton('Save schedule');
@@ -64,8 +64,7 @@ it("shows the server's next run after saving", async () => {
 });
 
 it('enables a schedule that was saved as disabled from the toast action', async () => {
-    const schedule = createSchedule({ enabled: false, nextRunAt: null });
-    const api = await renderSchedule(createIssueApi({ schedule }));
+    const api = await renderSchedule(createIssueApi({ schedule: disabledSchedule }));
     await pressButton('Save schedule');
 
     await pressButton('Turn on');
@@ -83,6 +82,14 @@ it('shows why the last run was skipped', async () => {
     await renderSchedule(createIssueApi({ schedule }));
 
     expect(screen.getByText('Skipped: nothing to send')).toBeOnTheScreen();
+});
+
+it('offers to link a device before the schedule is enabled', async () => {
+    await renderSchedule(createIssueApi({ schedule: disabledSchedule }));
+
+    await pressButton('Link one');
+
+    expect(getCurrentRouteName()).toBe('Devices');
 });
 
 it('refuses an enabled schedule without a weekday', async () => {

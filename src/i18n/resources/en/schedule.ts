@@ -11,6 +11,7 @@ export const schedule = {
         off: 'Off · Pick a day and time',
         paused: 'Paused until you renew your plan',
         everyDay: 'Every day',
+        mondayToFriday: 'Mon to Fri',
     },
     status: {
         label: 'Send automatically',
@@ -20,7 +21,7 @@ export const schedule = {
         paused: 'Paused',
         planEnded: 'Your plan has ended.',
         renew: 'Renew',
-        noDevice: 'No e-reader is linked, so issues will wait for you in the app.',
+        noDevice: 'With no e\u2011reader linked, issues wait in the app.',
         linkDevice: 'Link one',
     },
     runTime: { long: '{{weekday}}, {{date}} at {{time}}', short: '{{weekday}},\u00A0{{time}}' },
