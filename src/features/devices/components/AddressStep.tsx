@@ -7,6 +7,7 @@ import { getErrorMessage } from '@/api/getErrorMessage';
 import { Button } from '@/components/Button';
 import { InstructionList } from '@/components/InstructionList';
 import { TextField } from '@/components/TextField';
+import { useFormError } from '@/components/useFormError';
 import { MailInStep } from '@/features/devices/components/MailInStep';
 import { useDevicesQuery, useLinkDeviceMutation } from '@/features/devices/hooks/deviceQueries';
 import { AMAZON_DEVICES_URL } from '@/features/devices/vendorUrls';
@@ -19,20 +20,23 @@ export function AddressStep({ onLinked }: AddressStepProps): ReactElement {
     const { t } = useTranslation('devices');
     const linkedDevice = useDevicesQuery().data?.devices.find(({ kind }) => kind === 'mailin');
     const linkMutation = useLinkDeviceMutation();
+    const [errorMessage, setErrorMessage] = useFormError();
     const [typedAddress, setTypedAddress] = useState<string | null>(null);
     const address = typedAddress ?? linkedDevice?.address ?? '';
 
     function changeAddress(nextAddress: string): void {
-        if (linkMutation.isError) linkMutation.reset();
+        setErrorMessage(null);
         setTypedAddress(nextAddress);
     }
 
     function submitAddress(): void {
         if (linkMutation.isPending) return;
-        linkMutation.mutate(
-            { kind: 'mailin', address },
-            { onSuccess: (device) => onLinked(device) },
-        );
+        if (!address.trim()) return setErrorMessage(t('address.required'));
+
+        setErrorMessage(null);
+        linkMutation
+            .mutateAsync({ kind: 'mailin', address }, { onSuccess: onLinked })
+            .catch((error) => setErrorMessage(getErrorMessage(error)));
     }
 
     return (
@@ -54,7 +58,7 @@ export function AddressStep({ onLinked }: AddressStepProps): ReactElement {
                 icon={Mail}
                 placeholder={t('address.placeholder')}
                 hint={t('address.hint')}
-                errorMessage={linkMutation.error && getErrorMessage(linkMutation.error)}
+                errorMessage={errorMessage}
                 value={address}
                 onChangeText={changeAddress}
                 inputMode="email"

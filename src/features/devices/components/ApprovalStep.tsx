@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -19,15 +18,16 @@ interface ApprovalStepProps {
     device: Device;
     onChangeAddress: () => void;
     onTestPageSent: () => void;
+    onSkip: () => void;
 }
 
 export function ApprovalStep({
     device,
     onChangeAddress,
     onTestPageSent,
+    onSkip,
 }: ApprovalStepProps): ReactElement {
     const { t } = useTranslation('devices');
-    const navigation = useNavigation();
     const accountQuery = useAccountQuery();
     const testMutation = useSendTestPageMutation();
     const vendor = device.name === 'Kindle' ? 'amazon' : 'other';
@@ -62,12 +62,7 @@ export function ApprovalStep({
                 message={t('approval.recipient', { address: device.address ?? device.name })}
                 action={{ label: t('approval.changeAddress'), onPress: onChangeAddress }}
             />
-            <Button
-                label={t('approval.skip')}
-                variant="text"
-                isCompact
-                onPress={navigation.goBack}
-            />
+            <Button label={t('approval.skip')} variant="text" isCompact onPress={onSkip} />
         </MailInStep>
     );
 }

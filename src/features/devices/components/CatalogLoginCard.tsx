@@ -1,10 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Box } from '@/components/Box';
-import { Card } from '@/components/Card';
-import { CopyField } from '@/components/CopyField';
-import { Text } from '@/components/Text';
+import { RowGroup } from '@/components/RowGroup';
+import { CatalogLoginRow } from '@/features/devices/components/CatalogLoginRow';
 
 interface CatalogLoginCardProps {
     url: string;
@@ -17,28 +15,20 @@ export function CatalogLoginCard({ url, username, password }: CatalogLoginCardPr
     const { t } = useTranslation('devices');
 
     return (
-        <Card gap="m">
-            <Box gap="xs">
-                <Text variant="controlLabel">{t('catalogLogin.url')}</Text>
-                <CopyField label={t('catalogLogin.url')} value={url} />
-            </Box>
-            <Box gap="xs">
-                <Text variant="controlLabel">{t('catalogLogin.username')}</Text>
-                <CopyField label={t('catalogLogin.username')} value={username} />
-            </Box>
-            <Box gap="xs">
-                <Text variant="controlLabel">{t('catalogLogin.password')}</Text>
-                {password ? (
-                    <CopyField
-                        label={t('catalogLogin.password')}
-                        value={formatPassword(password)}
-                    />
-                ) : null}
-                <Text variant="metadata" color={password ? 'accent' : 'onSurfaceVariant'}>
-                    {t(password ? 'catalogLogin.passwordShownOnce' : 'catalogLogin.passwordHidden')}
-                </Text>
-            </Box>
-        </Card>
+        <RowGroup
+            footnote={t(
+                password ? 'catalogLogin.passwordShownOnce' : 'catalogLogin.passwordHidden',
+            )}
+        >
+            <CatalogLoginRow label={t('catalogLogin.url')} value={url} />
+            <CatalogLoginRow label={t('catalogLogin.username')} value={username} />
+            {password ? (
+                <CatalogLoginRow
+                    label={t('catalogLogin.password')}
+                    value={formatPassword(password)}
+                />
+            ) : null}
+        </RowGroup>
     );
 }
 

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import MailCheck from 'lucide-react-native/icons/mail-check';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Wifi from 'lucide-react-native/icons/wifi';
@@ -14,14 +13,15 @@ import { MailInStep } from '@/features/devices/components/MailInStep';
 interface ConfirmationStepProps {
     device: Device;
     onRepeatApproval: () => void;
+    onDone: () => void;
 }
 
 export function ConfirmationStep({
     device: { name, address },
     onRepeatApproval,
+    onDone,
 }: ConfirmationStepProps): ReactElement {
     const { t } = useTranslation(['devices', 'common']);
-    const navigation = useNavigation();
     const tips = t('confirmation.tips', { returnObjects: true });
 
     return (
@@ -30,7 +30,7 @@ export function ConfirmationStep({
             deviceName={name}
             title={t('confirmation.title', { name })}
             message={t('confirmation.message', { address: address ?? name })}
-            footer={<Button label={t('common:actions.done')} onPress={navigation.goBack} />}
+            footer={<Button label={t('common:actions.done')} onPress={onDone} />}
         >
             <RowGroup label={tips.label}>
                 <Row {...tips.network} tile={Wifi} />

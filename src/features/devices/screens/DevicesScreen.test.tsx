@@ -1,5 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { createDeferredResponse } from '@test/deferredResponse';
 import { createErrorResponse, type FakeApi } from '@test/fakeApi';
 import { createAccount } from '@test/fixtures/account';
 import { createKindle, createTablet } from '@test/fixtures/device';
@@ -59,6 +60,36 @@ describe('mail-in device', () => {
         expect(screen.getByDisplayValue('ana')).toBeOnTheScreen();
     });
 
+    it('rejects a blank address', async () => {
+        await renderDevices();
+
+        await submitAddress(' ');
+
+        expect(screen.getByRole('alert')).toHaveTextContent('Enter your e-reader’s address.');
+    });
+
+    it('returns to the address step on Back', async () => {
+        await renderDevices();
+        await submitAddress('ana@kindle.com');
+        await screen.findByText('Step 2 of 3');
+
+        await pressButton('Back');
+
+        expect(await screen.findByDisplayValue('ana@kindle.com')).toBeOnTheScreen();
+    });
+
+    it.each([{ labels: ['Skip the test'] }, { labels: ['Send a test page', 'Done'] }])(
+        'returns to Devices after $labels',
+        async ({ labels }) => {
+            await renderDevices();
+            await submitAddress('ana@kindle.com');
+
+            for (const label of labels) await pressButton(label);
+
+            expect(getCurrentRouteName()).toBe('Devices');
+        },
+    );
+
     it('advances to the last step once the test page is sent', async () => {
         await renderDevices();
         await submitAddress('ana@kindle.com');
@@ -94,6 +125,33 @@ describe('tablet', () => {
             kind: 'tablet',
             code: 'abcdefgh',
         });
+    });
+
+    it('rejects a blank pairing code', async () => {
+        await renderDevices();
+
+        await pressButton('reMarkable');
+        await submitPairingCode(' ');
+
+        expect(screen.getByRole('alert')).toHaveTextContent('Enter the 8-letter code.');
+    });
+
+    it('shows an error that arrives after Back as a toast', async () => {
+        const { response, sendResponse } = createDeferredResponse();
+        const api = await renderDevices();
+        api.setHandler('post', '/devices', () => response);
+        await pressButton('reMarkable');
+        await submitPairingCode('abcdefgh');
+        await pressButton('Back');
+        await waitFor(() =>
+            expect(
+                screen.queryByText('Get your code', { includeHiddenElements: true }),
+            ).not.toBeOnTheScreen(),
+        );
+
+        sendResponse(createErrorResponse(502, 'tablet_unavailable'));
+
+        expect(await screen.findByText(/reMarkable isn’t answering/)).toBeOnTheScreen();
     });
 
     it('shows the error of a refused pairing code', async () => {

@@ -56,7 +56,7 @@ export function DevicesScreen(): ReactElement {
                         ))}
                     </RowGroup>
                 )}
-                <RowGroup label={t('linkCatalog.title')}>
+                <RowGroup label={t('devices.others')}>
                     <CatalogRow />
                 </RowGroup>
             </ScrollBody>

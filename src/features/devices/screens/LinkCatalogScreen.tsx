@@ -81,7 +81,7 @@ export function LinkCatalogScreen(): ReactElement {
 
     return (
         <StackScreen
-            title={t('linkCatalog.title')}
+            title={t('catalog.title')}
             footer={
                 catalogQuery.data &&
                 !username && (

@@ -11,6 +11,7 @@ import { ScrollBody } from '@/components/screen/ScrollBody';
 import { StackScreen } from '@/components/screen/StackScreen';
 import { TextField } from '@/components/TextField';
 import { showToast } from '@/components/toast/showToast';
+import { useFormError } from '@/components/useFormError';
 import { useLinkDeviceMutation } from '@/features/devices/hooks/deviceQueries';
 import { REMARKABLE_PAIRING_URL } from '@/features/devices/vendorUrls';
 
@@ -18,22 +19,28 @@ export function LinkTabletScreen(): ReactElement {
     const { t } = useTranslation('devices');
     const navigation = useNavigation();
     const linkMutation = useLinkDeviceMutation();
+    const [errorMessage, setErrorMessage] = useFormError();
     const [code, setCode] = useState('');
 
     function changeCode(nextCode: string): void {
-        if (linkMutation.isError) linkMutation.reset();
+        setErrorMessage(null);
         setCode(nextCode);
     }
 
     function confirmLink(): void {
         showToast({ message: t('linkTablet.linked'), tone: 'success' });
-        navigation.goBack();
+        if (navigation.isFocused()) navigation.goBack();
     }
 
     function submitCode(): void {
         // A code works once, so a second request would report a failure after a successful link.
         if (linkMutation.isPending) return;
-        linkMutation.mutate({ kind: 'tablet', code }, { onSuccess: confirmLink });
+        if (!code.trim()) return setErrorMessage(t('linkTablet.codeRequired'));
+
+        setErrorMessage(null);
+        linkMutation
+            .mutateAsync({ kind: 'tablet', code }, { onSuccess: confirmLink })
+            .catch((error) => setErrorMessage(getErrorMessage(error)));
     }
 
     return (
@@ -53,7 +60,7 @@ export function LinkTabletScreen(): ReactElement {
                     label={t('linkTablet.codeLabel')}
                     icon={KeyRound}
                     placeholder={t('linkTablet.codePlaceholder')}
-                    errorMessage={linkMutation.error && getErrorMessage(linkMutation.error)}
+                    errorMessage={errorMessage}
                     value={code}
                     onChangeText={changeCode}
                     autoComplete="off"

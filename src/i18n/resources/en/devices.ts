@@ -4,6 +4,7 @@ export const devices = {
         emptyTitle: 'Where do you read?',
         emptyMessage: 'Link your e-reader once, and every issue finds its way there.',
         link: 'Link an e-reader',
+        others: 'Other e-readers',
     },
     kinds: {
         mailin: {
@@ -38,12 +39,13 @@ export const devices = {
         label: 'E-reader’s address',
         placeholder: 'name@kindle.com',
         hint: 'PocketBook and others work too.',
+        required: 'Enter your e-reader’s address.',
         submit: 'Continue',
         instructions: {
             label: 'Find it on Amazon’s website',
             steps: [
-                { title: 'Open Content & Devices', subtitle: 'Then choose Devices' },
-                { title: 'Select your Kindle', subtitle: 'Its address ends in @kindle.com' },
+                { title: 'Open Content & Devices', subtitle: 'Then choose Preferences' },
+                { title: 'Personal Document Settings', subtitle: 'It ends in @kindle.com' },
             ],
         },
     },
@@ -61,9 +63,12 @@ export const devices = {
                     { title: 'Open Content & Devices', subtitle: 'Then choose Preferences' },
                     {
                         title: 'Personal Document Settings',
-                        subtitle: 'Find the approved e-mail list',
+                        subtitle: 'Scroll to Approved Personal Document E\u2011mail List',
                     },
-                    { title: 'Add the address above' },
+                    {
+                        title: 'Add a new approved e\u2011mail address',
+                        subtitle: 'Paste the one above',
+                    },
                 ],
             },
         },
@@ -95,18 +100,19 @@ export const devices = {
         },
     },
     linkTablet: {
-        title: 'Link your reMarkable',
+        title: 'Link your tablet',
         heading: 'One code, just once',
         message: 'Enter a code from reMarkable’s website, and every issue will appear in My files.',
         codeLabel: 'One-time code',
         codePlaceholder: '8 letters',
+        codeRequired: 'Enter the 8-letter code.',
         submit: 'Link reMarkable',
         linked: 'Your reMarkable is linked',
         instructions: {
             label: 'Get your code',
             steps: [
-                { title: 'Open my.remarkable.com', subtitle: 'Sign in to your account' },
-                { title: 'Copy the code it shows', subtitle: 'It works for a few minutes' },
+                { title: 'Open the code page', subtitle: 'Sign in to reMarkable' },
+                { title: 'Copy the code it shows', subtitle: 'Use it right away' },
                 { title: 'Enter it above' },
             ],
         },
@@ -119,8 +125,7 @@ export const devices = {
         lastUsed: 'Last opened {{date}}',
     },
     linkCatalog: {
-        title: 'Other e-readers',
-        heading: 'Your issues in KOReader',
+        heading: 'A shelf of your issues',
         message:
             'Add Inkfold as a catalogue on your Kobo, Boox or PocketBook, and download any issue there.',
         create: 'Create a password',
@@ -130,7 +135,10 @@ export const devices = {
             label: 'In KOReader',
             steps: [
                 { title: 'Open OPDS catalog', subtitle: 'In the file browser’s search menu' },
-                { title: 'Add a catalog', subtitle: 'Name it Inkfold and enter the details above' },
+                {
+                    title: 'Choose Add catalog',
+                    subtitle: 'Name it Inkfold and enter the details above',
+                },
                 { title: 'Tap an issue to download it' },
             ],
         },
@@ -139,8 +147,8 @@ export const devices = {
         url: 'Catalogue address',
         username: 'Username',
         password: 'Password',
-        passwordShownOnce: 'Shown only this once. The hyphens are optional.',
-        passwordHidden: 'It was shown only once. If you’ve lost it, replace it below.',
+        passwordShownOnce: 'The password is shown only this once. Its hyphens are optional.',
+        passwordHidden: 'The password was shown only once. If you’ve lost it, replace it below.',
     },
     replacePassword: {
         title: 'Replace the password?',
