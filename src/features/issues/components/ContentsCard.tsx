@@ -16,8 +16,10 @@ import { useHasLargeText } from '@/theme/useHasLargeText';
 /** The height at the default text size, for the skeleton. */
 export const CONTENTS_CARD_HEIGHT = 190;
 
-const MAX_SECTION_COUNT = 3;
-const MAX_COVER_WIDTH = 116;
+const REGULAR_LAYOUT = { maxSectionCount: 3, maxTitleLineCount: 2, maxCoverWidth: 116 };
+/** Keeps the first row of the queue visible in a short window. */
+const COMPACT_LAYOUT = { maxSectionCount: 1, maxTitleLineCount: 1, maxCoverWidth: 56 };
+const MIN_REGULAR_WINDOW_HEIGHT = 700;
 const COVER_WIDTH_RATIO = 0.3;
 
 interface ContentsCardProps {
@@ -29,9 +31,11 @@ export function ContentsCard({ preview }: ContentsCardProps): ReactElement {
     const navigation = useNavigation();
     const { colors, spacing, borderRadii } = useAppTheme();
     const hasLargeText = useHasLargeText();
-    const coverWidth = Math.min(MAX_COVER_WIDTH, useWindowDimensions().width * COVER_WIDTH_RATIO);
+    const { width, height } = useWindowDimensions();
+    const layout = height < MIN_REGULAR_WINDOW_HEIGHT ? COMPACT_LAYOUT : REGULAR_LAYOUT;
+    const coverWidth = Math.min(layout.maxCoverWidth, width * COVER_WIDTH_RATIO);
     const { sections, title } = preview;
-    const hiddenSectionCount = sections.length - MAX_SECTION_COUNT;
+    const hiddenSectionCount = sections.length - layout.maxSectionCount;
 
     return (
         <Touchable
@@ -60,7 +64,7 @@ export function ContentsCard({ preview }: ContentsCardProps): ReactElement {
                                 {t('contents.empty')}
                             </Text>
                         )}
-                        {sections.slice(0, MAX_SECTION_COUNT).map((section, index) => (
+                        {sections.slice(0, layout.maxSectionCount).map((section, index) => (
                             <Box
                                 key={index}
                                 flexDirection="row"
@@ -75,7 +79,7 @@ export function ContentsCard({ preview }: ContentsCardProps): ReactElement {
                                     fontSize={14}
                                     flex={1}
                                     textAlign="left"
-                                    numberOfLines={2}
+                                    numberOfLines={layout.maxTitleLineCount}
                                 >
                                     {section.title}
                                 </Text>

@@ -39,6 +39,7 @@ export function IssueDraft({ items, onRefreshItems }: IssueDraftProps): ReactEle
     const refreshControl = useRefreshControl(() =>
         Promise.all([onRefreshItems(), previewQuery.refetch(), invalidateSchedule(queryClient)]),
     );
+    const hasItems = items.length > 0;
 
     function listMenuActions(item: Item): SheetAction[] {
         const openReader = (): void => navigation.navigate('Reader', { itemId: item.id });
@@ -60,12 +61,12 @@ export function IssueDraft({ items, onRefreshItems }: IssueDraftProps): ReactEle
                     paddingBottom,
                 }}
             >
-                {previewQuery.isLoading && (
+                {hasItems && previewQuery.isLoading && (
                     <Skeleton height={CONTENTS_CARD_HEIGHT} borderRadius="card" />
                 )}
-                {previewQuery.data && <ContentsCard preview={previewQuery.data} />}
+                {hasItems && previewQuery.data && <ContentsCard preview={previewQuery.data} />}
                 <ScheduleRow />
-                {items.length > 0 ? (
+                {hasItems ? (
                     <QueueList
                         items={items}
                         scrollViewRef={scrollViewRef}

@@ -8,6 +8,7 @@ import { createSchedule } from '@test/fixtures/schedule';
 import { renderScreen } from '@test/renderScreen';
 
 const queuedItems = [createItem({ state: 'queued', minutes: 47 })];
+const disabledSchedule = createSchedule({ enabled: false, nextRunAt: null });
 
 it('shows the next run and the queued minutes against maxMinutes', async () => {
     await renderScreen(<NextIssueCard />, { api: createIssueApi({ queuedItems }) });
@@ -25,10 +26,20 @@ it('shows no run time when the subscription has expired', async () => {
     expect(await screen.findByText('Issue 12 is taking shape')).toBeOnTheScreen();
 });
 
+it('omits the minutes while no queued item has a reading time', async () => {
+    const failedItem = createItem({ state: 'queued', status: 'failed', minutes: 0 });
+
+    await renderScreen(<NextIssueCard />, {
+        api: createIssueApi({ queuedItems: [failedItem], schedule: disabledSchedule }),
+    });
+
+    expect(await screen.findByText('1 queued')).toBeOnTheScreen();
+});
+
 it('shows the queue hint while the first issue is empty and unscheduled', async () => {
     const api = createIssueApi({
         preview: createIssuePreview({ number: 1 }),
-        schedule: createSchedule({ enabled: false, nextRunAt: null }),
+        schedule: disabledSchedule,
     });
 
     await renderScreen(<NextIssueCard />, { api });

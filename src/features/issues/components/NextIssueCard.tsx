@@ -47,7 +47,9 @@ export function NextIssueCard({ isListEmpty = false }: NextIssueCardProps): Reac
         : t(isUnstarted ? 'nextIssue.unstarted' : 'nextIssue.unscheduled', { title });
     const queueSummary = joinMetadata([
         t('nextIssue.queuedCount', { count: queue.items.length }),
-        nextRunAt ? t('nextIssue.minutes', { minutes, maxMinutes }) : formatMinutes(minutes),
+        nextRunAt
+            ? t('nextIssue.minutes', { minutes, maxMinutes })
+            : minutes > 0 && formatMinutes(minutes),
     ]);
     const details = isUnstarted ? t('nextIssue.queueHint') : queueSummary;
 

@@ -3,6 +3,7 @@ import Smartphone from 'lucide-react-native/icons/smartphone';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useIsOnline } from '@/api/connectivity';
 import type { DeliveryTarget, Device, DeviceKind } from '@/api/generated/schema';
 import { Box } from '@/components/Box';
 import { Button } from '@/components/Button';
@@ -10,6 +11,7 @@ import { FieldError } from '@/components/FieldError';
 import { Row } from '@/components/Row';
 import { RowGroup } from '@/components/RowGroup';
 import { SelectableRow } from '@/components/SelectableRow';
+import { Text } from '@/components/Text';
 import { DEVICE_ICONS, getDeviceSubtitle } from '@/features/devices/deviceKinds';
 import { toggleValue } from '@/features/schedule/toggleValue';
 
@@ -28,7 +30,8 @@ export function TargetForm({
     onSubmit,
     onOpenDevices,
 }: TargetFormProps): ReactElement {
-    const { t } = useTranslation('issues');
+    const { t } = useTranslation(['issues', 'common']);
+    const isOnline = useIsOnline();
     const [excludedKinds, setExcludedKinds] = useState<DeviceKind[]>([]);
     const kinds = devices.map(({ kind }) => kind);
     const selectedKinds = kinds.filter((kind) => !excludedKinds.includes(kind));
@@ -69,10 +72,16 @@ export function TargetForm({
             </RowGroup>
             {errorMessage ? <FieldError message={errorMessage} /> : null}
             <Box gap="xs">
+                {!isOnline && (
+                    <Text variant="metadata" textAlign="center">
+                        {t('common:offline.needsConnection')}
+                    </Text>
+                )}
                 <Button
                     label={t(isAppOnly ? 'targets.build' : 'targets.send')}
                     icon={isAppOnly ? undefined : Send}
                     isLoading={isSubmitting}
+                    isDisabled={!isOnline}
                     onPress={() => onSubmit(isAppOnly ? ['app'] : selectedKinds)}
                 />
                 {devices.length > 0 && (

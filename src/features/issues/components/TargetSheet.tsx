@@ -9,6 +9,7 @@ import { playHaptic } from '@/components/haptics';
 import { BottomSheet } from '@/components/sheets/BottomSheet';
 import type { SheetProps } from '@/components/sheets/useSheet';
 import { QueryFallback } from '@/components/states/QueryFallback';
+import { useFormError } from '@/components/useFormError';
 import { useDevicesQuery } from '@/features/devices/hooks/deviceQueries';
 import { TargetForm } from '@/features/issues/components/TargetForm';
 import { formatIssueLength } from '@/features/issues/formatIssueLength';
@@ -23,9 +24,10 @@ export function TargetSheet({ isOpen, onClose }: SheetProps): ReactElement {
     const { data: preview } = useIssuePreviewQuery();
     const devicesQuery = useDevicesQuery();
     const createMutation = useCreateIssueMutation();
+    const [errorMessage, setErrorMessage] = useFormError(isOpen);
 
     function closeSheet(): void {
-        if (createMutation.isError) createMutation.reset();
+        setErrorMessage(null);
         onClose();
     }
 
@@ -34,19 +36,21 @@ export function TargetSheet({ isOpen, onClose }: SheetProps): ReactElement {
         navigation.navigate(routeName);
     }
 
+    function confirmIssue(): void {
+        playHaptic('success');
+        openScreen('IssueHistory');
+    }
+
+    function showError(error: unknown): void {
+        // The API client has opened Paywall, which the sheet would cover.
+        if (hasErrorCode(error, 'subscription_required')) onClose();
+        else if (error instanceof UnsyncedQueueError) setErrorMessage(t('targets.unsyncedQueue'));
+        else setErrorMessage(getErrorMessage(error));
+    }
+
     function createIssue(targets: DeliveryTarget[]): void {
-        createMutation.mutate(targets, {
-            onSuccess: () => {
-                playHaptic('success');
-                openScreen('IssueHistory');
-            },
-            onError: (error) => {
-                if (!hasErrorCode(error, 'subscription_required')) return;
-                // The API client has opened Paywall, which the sheet would cover.
-                createMutation.reset();
-                onClose();
-            },
-        });
+        setErrorMessage(null);
+        createMutation.mutateAsync(targets, { onSuccess: confirmIssue }).catch(showError);
     }
 
     function describeIssue({ title, itemCount, totalMinutes, omittedItems }: IssuePreview): string {
@@ -55,12 +59,6 @@ export function TargetSheet({ isOpen, onClose }: SheetProps): ReactElement {
             formatIssueLength(itemCount, totalMinutes),
             omittedItems.length > 0 && t('targets.omittedCount', { count: omittedItems.length }),
         ]);
-    }
-
-    function describeError(error: Error): string {
-        return error instanceof UnsyncedQueueError
-            ? t('targets.unsyncedQueue')
-            : getErrorMessage(error);
     }
 
     return (
@@ -74,7 +72,7 @@ export function TargetSheet({ isOpen, onClose }: SheetProps): ReactElement {
                 <TargetForm
                     devices={devicesQuery.data.devices}
                     isSubmitting={createMutation.isPending}
-                    errorMessage={createMutation.error && describeError(createMutation.error)}
+                    errorMessage={errorMessage}
                     onSubmit={createIssue}
                     onOpenDevices={() => openScreen('Devices')}
                 />

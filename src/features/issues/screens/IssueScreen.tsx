@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Box } from '@/components/Box';
+import { Button } from '@/components/Button';
 import { IconButton } from '@/components/IconButton';
 import { TabScreen } from '@/components/screen/TabScreen';
 import { useSheet } from '@/components/sheets/useSheet';
@@ -51,7 +52,14 @@ export function IssueScreen(): ReactElement {
                 />
             }
             footer={
-                hasItems && <BuildButton hasReadyItem={hasReadyItem} onPress={targetSheet.open} />
+                hasItems ? (
+                    <BuildButton hasReadyItem={hasReadyItem} onPress={targetSheet.open} />
+                ) : (
+                    <Button
+                        label={t('queue.emptyAction')}
+                        onPress={() => navigation.navigate('Tabs', { screen: 'Inbox' })}
+                    />
+                )
             }
         >
             <QueryState query={queueQuery} skeleton={skeleton}>

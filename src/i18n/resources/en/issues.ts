@@ -25,6 +25,8 @@ export const issues = {
     queue: {
         emptyTitle: 'What goes in this issue?',
         emptyMessage: 'Swipe right on an article in your inbox to add it to the queue.',
+        emptyScheduledMessage:
+            'Your schedule fills it with unread articles. Any you queue go first.',
         emptyAction: 'Choose articles',
         read: 'Read',
         moveToTop: 'Move to top',
