@@ -17,7 +17,7 @@ export async function runMaintenanceQueries(
 }
 
 /** Creates the database `name` unless it exists, and returns its URL. */
-export async function createLocalDatabase(name: string): Promise<string> {
+export async function createLocalDatabase(name: string, encoding = 'UTF8'): Promise<string> {
     await runMaintenanceQueries(async (database) => {
         const { rowCount } = await database.execute(
             sql`select from pg_database where datname = ${name}`,
@@ -25,7 +25,7 @@ export async function createLocalDatabase(name: string): Promise<string> {
         if (rowCount) return;
         await database
             .execute(
-                sql`create database ${sql.identifier(name)} template template0 encoding 'UTF8'`,
+                sql`create database ${sql.identifier(name)} template template0 encoding ${sql.identifier(encoding)}`,
             )
             .catch((error: Error) => {
                 throw new ConfigurationError(

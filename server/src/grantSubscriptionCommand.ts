@@ -5,6 +5,7 @@ import { ConfigurationError, parseEnvironment } from './config/environment.js';
 import { runEntryPoint } from './config/runEntryPoint.js';
 import { databaseVariablesSchema } from './config/serverConfig.js';
 import { connectToDatabase } from './database/database.js';
+import { migrateDatabase } from './database/migrateDatabase.js';
 import { createLogger } from './logger.js';
 import { grantSubscription } from './subscriptions/grantSubscription.js';
 
@@ -22,6 +23,7 @@ await runEntryPoint(async () => {
 
     const { DATABASE_URL } = parseEnvironment(databaseVariablesSchema, process.env);
     const database = await connectToDatabase(DATABASE_URL, createLogger('error'));
+    await migrateDatabase(database);
     const [user] = await database.select().from(users).where(eq(users.email, email));
     if (!user) {
         throw new ConfigurationError(`No account with email=${email}; it must sign in once first`);

@@ -11,6 +11,7 @@ import {
     type ServerContext,
     type ServerDependencies,
 } from './serverContext.js';
+import { createDataDirectory } from './storage/dataFiles.js';
 
 export interface RunningServer {
     context: ServerContext;
@@ -24,6 +25,7 @@ export async function startServer(
     config: ServerConfig,
     dependencies: ServerDependencies,
 ): Promise<RunningServer> {
+    await createDataDirectory(config);
     const context = await openServerContext(config, dependencies);
     await migrateDatabase(context.database);
     const smtpListener = await startSmtpListener(context);

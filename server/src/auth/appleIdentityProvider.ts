@@ -1,5 +1,6 @@
 import { SignJWT } from 'jose';
 import { z } from 'zod';
+import { baseUrlSchema } from '../config/environment.js';
 import { privateKeyFileSchema } from '../config/fileVariables.js';
 import { EXTERNAL_SERVICE_TIMEOUT_MS } from '../externalServices.js';
 import { ApiError } from '../http/apiError.js';
@@ -21,7 +22,7 @@ export const appleSignInVariablesSchema = z.object({
     APPLE_SIGN_IN_TEAM_ID: z.string(),
     APPLE_SIGN_IN_KEY_ID: z.string(),
     APPLE_SIGN_IN_KEY_FILE: privateKeyFileSchema,
-    APPLE_SIGN_IN_URL: z.url().default(APPLE_ISSUER),
+    APPLE_SIGN_IN_URL: baseUrlSchema.default(APPLE_ISSUER),
 });
 
 type AppleSignInVariables = z.output<typeof appleSignInVariablesSchema>;

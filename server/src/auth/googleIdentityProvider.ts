@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { createListSchema } from '../config/environment.js';
 import { emailSchema } from './authSchemas.js';
 import type { GoogleIdentityProvider } from './identityProvider.js';
 import { createClaimsVerifier, getEmailDomain } from './identityTokens.js';
@@ -7,10 +8,7 @@ const GOOGLE_ISSUERS = ['https://accounts.google.com', 'accounts.google.com'];
 const GMAIL_DOMAINS = ['gmail.com', 'googlemail.com'];
 
 export const googleSignInVariablesSchema = z.object({
-    GOOGLE_SIGN_IN_CLIENT_IDS: z
-        .string()
-        .transform((list) => list.split(','))
-        .pipe(z.array(z.string().trim().min(1))),
+    GOOGLE_SIGN_IN_CLIENT_IDS: createListSchema(z.string().min(1)),
     GOOGLE_SIGN_IN_JWKS_URL: z.url().default('https://www.googleapis.com/oauth2/v3/certs'),
 });
 

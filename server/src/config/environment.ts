@@ -1,10 +1,25 @@
 import type { Logger } from 'pino';
-import type { z } from 'zod';
+import { z } from 'zod';
 
 export type Environment = Record<string, string | undefined>;
 
 /** An error that the operator must fix; entry points print its message without a stack trace. */
 export class ConfigurationError extends Error {}
+
+/** A variable that holds a URL to which paths are appended. */
+export const baseUrlSchema = z
+    .url({ protocol: /^https?$/, error: 'must be set to an http:// or https:// URL' })
+    .transform((url) => url.replace(/\/$/, ''));
+
+/** A variable that holds a comma-separated list. */
+export function createListSchema(
+    elementSchema: z.ZodType<string, string>,
+): z.ZodType<string[], string> {
+    return z
+        .string()
+        .transform((list) => list.split(',').map((element) => element.trim()))
+        .pipe(z.array(elementSchema));
+}
 
 /** Validates `environment`, in which an empty variable counts as unset. */
 export function parseEnvironment<Schema extends z.ZodType>(

@@ -21,8 +21,28 @@ describe('readServerConfig', () => {
         ['ENCRYPTION_KEY', 'c2hvcnQ='],
         ['FETCH_ALLOWED_CIDRS', '10.0.0.0'],
         ['PORT', 'http'],
+        ['PUBLIC_URL', 'api.example.org'],
+        ['TRUSTED_PROXIES', 'proxy.internal'],
     ])('names %s when its value is %s', (name, value) => {
         expect(() => readServerConfig({ ...REQUIRED_VARIABLES, [name]: value })).toThrow(name);
+    });
+
+    it('reads a list of proxy names, addresses and ranges', () => {
+        const config = readServerConfig({
+            ...REQUIRED_VARIABLES,
+            TRUSTED_PROXIES: 'loopback, 10.0.0.1,fd00::/8',
+        });
+
+        expect(config.trustedProxies).toEqual(['loopback', '10.0.0.1', 'fd00::/8']);
+    });
+
+    it('removes the trailing slash of a base URL', () => {
+        const config = readServerConfig({
+            ...REQUIRED_VARIABLES,
+            PUBLIC_URL: 'https://example.org/api/',
+        });
+
+        expect(config.publicUrl).toBe('https://example.org/api');
     });
 
     it('allows no non-public range by default', () => {

@@ -14,3 +14,9 @@ it('removes a connection from the pool when it closes before its transaction beg
 
     expect(database.$client.totalCount).toBe(0);
 });
+
+it('names DATABASE_URL when an unescaped password makes it unparsable', async () => {
+    const connection = connectToDatabase('postgres://inkfold:p#ss@localhost/inkfold', logger);
+
+    await expect(connection).rejects.toThrow('set DATABASE_URL');
+});

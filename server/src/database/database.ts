@@ -40,11 +40,14 @@ export async function connectToDatabase(
     pool.on('error', logConnectionError);
     pool.on('connect', (client) => client.on('error', logConnectionError));
 
-    await pool.query('select 1').catch((error: NodeJS.ErrnoException) => {
+    try {
+        await pool.query('select 1');
+    } catch (error) {
+        const { message, code } = error as NodeJS.ErrnoException;
         throw new ConfigurationError(
-            `Cannot connect to PostgreSQL (${error.message || error.code}). Start it, or set DATABASE_URL=postgres://user:password@host:5432/database`,
+            `Cannot connect to PostgreSQL (${message || code}). Start it, or set DATABASE_URL=postgres://user:password@host:5432/database`,
         );
-    });
+    }
     return createPooledDatabase(pool);
 }
 

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { z } from 'zod';
-import { parseEnvironment, type Environment } from '../config/environment.js';
+import { baseUrlSchema, parseEnvironment, type Environment } from '../config/environment.js';
 import { EXTERNAL_SERVICE_TIMEOUT_MS } from '../externalServices.js';
 import { DeviceError, type DeviceFailureCause } from './deviceError.js';
 import type { TabletClient, TabletDocument } from './tabletClient.js';
@@ -8,8 +8,6 @@ import type { TabletClient, TabletDocument } from './tabletClient.js';
 const UPLOAD_TIMEOUT_MS = 180_000;
 /** The API is unofficial, and the status of a refused pairing code is not documented. */
 const REFUSED_CODE_STATUSES = [400, 401, 403];
-
-const baseUrlSchema = z.url({ protocol: /^https?$/ }).transform((url) => url.replace(/\/$/, ''));
 
 const remarkableVariablesSchema = z.object({
     REMARKABLE_AUTH_URL: baseUrlSchema.default('https://webapp-prod.cloud.remarkable.engineering'),

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { baseUrlSchema } from '../config/environment.js';
 import { EXTERNAL_SERVICE_TIMEOUT_MS } from '../externalServices.js';
 import { createAccessTokenProvider } from '../google/accessTokens.js';
 import { serviceAccountFileSchema } from '../google/serviceAccount.js';
@@ -10,7 +11,7 @@ const CHANNEL_ID = 'deliveries';
 
 export const fcmVariablesSchema = z.object({
     FCM_SERVICE_ACCOUNT_FILE: serviceAccountFileSchema,
-    FCM_URL: z.url({ protocol: /^https?$/ }).default('https://fcm.googleapis.com'),
+    FCM_URL: baseUrlSchema.default('https://fcm.googleapis.com'),
 });
 
 const errorResponseSchema = z.object({

@@ -1,10 +1,17 @@
 import { mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
+import { ConfigurationError } from '../config/environment.js';
 import type { ServerConfig } from '../config/serverConfig.js';
 
 /** Holds the files of the requests in progress. */
 export function getUploadDirectory(config: ServerConfig): string {
     return path.join(config.dataDirectory, 'uploads');
+}
+
+export async function createDataDirectory(config: ServerConfig): Promise<void> {
+    await mkdir(getUploadDirectory(config), { recursive: true }).catch((error: Error) => {
+        throw new ConfigurationError(`DATA_DIRECTORY must be writable (${error.message})`);
+    });
 }
 
 /** Every file of a user is below this directory, so deleting it deletes them all. */

@@ -2,6 +2,7 @@ import { X509Certificate } from 'node:crypto';
 import { AppStoreServerAPIClient, Environment } from '@apple/app-store-server-library';
 import fetch, { type Response } from 'node-fetch';
 import { z } from 'zod';
+import { baseUrlSchema } from '../config/environment.js';
 import { createFileSchema, privateKeyFileSchema } from '../config/fileVariables.js';
 import { EXTERNAL_SERVICE_TIMEOUT_MS } from '../externalServices.js';
 
@@ -15,8 +16,8 @@ export const appStoreVariablesSchema = z.object({
         'an X.509 certificate',
         (bytes) => new X509Certificate(bytes).raw,
     ),
-    APP_STORE_API_URL: z.url().default('https://api.storekit.apple.com'),
-    APP_STORE_SANDBOX_API_URL: z.url().default('https://api.storekit-sandbox.apple.com'),
+    APP_STORE_API_URL: baseUrlSchema.default('https://api.storekit.apple.com'),
+    APP_STORE_SANDBOX_API_URL: baseUrlSchema.default('https://api.storekit-sandbox.apple.com'),
 });
 
 export type AppStoreVariables = z.output<typeof appStoreVariablesSchema>;

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { baseUrlSchema } from '../config/environment.js';
 import { EXTERNAL_SERVICE_TIMEOUT_MS } from '../externalServices.js';
 import { createAccessTokenProvider } from '../google/accessTokens.js';
 import { serviceAccountFileSchema } from '../google/serviceAccount.js';
@@ -14,7 +15,7 @@ const INVALID_TOKEN_STATUSES = [400, 404, 410];
 export const googlePlayVariablesSchema = z.object({
     GOOGLE_PLAY_PACKAGE_NAME: z.string(),
     GOOGLE_PLAY_SERVICE_ACCOUNT_FILE: serviceAccountFileSchema,
-    GOOGLE_PLAY_API_URL: z.url().default('https://androidpublisher.googleapis.com'),
+    GOOGLE_PLAY_API_URL: baseUrlSchema.default('https://androidpublisher.googleapis.com'),
 });
 
 const lineItemSchema = z.object({
