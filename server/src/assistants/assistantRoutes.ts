@@ -12,7 +12,7 @@ export const assistantRoutes: Route[] = [
     defineRoute(
         {
             operationId: 'listAssistantTokens',
-            summary: 'List the assistant tokens in force, newest first, and the URLs they work at',
+            summary: 'List the unrevoked assistant tokens, newest first, and the server URLs',
             method: 'get',
             path: '/assistant-tokens',
             access: 'user',

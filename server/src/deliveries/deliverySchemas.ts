@@ -28,6 +28,6 @@ export const deliverySchema = z
     })
     .meta({ id: 'Delivery' });
 
-export const resendIssueBodySchema = z.object({
+export const resendIssueBodySchema = z.strictObject({
     targets: z.array(deviceKindSchema).min(1).optional().describe('Default: all devices'),
 });

@@ -5,6 +5,7 @@ import { authenticateRequest, type Caller } from '../auth/authenticateRequest.js
 import type { ServerContext } from '../serverContext.js';
 import { requireEntitlement } from '../subscriptions/entitlement.js';
 import { ApiError } from './apiError.js';
+import { receiveJsonBody } from './jsonBody.js';
 import { receiveUpload, type UploadedFile } from './uploads.js';
 
 /** `user` accepts session tokens; `assistant` accepts assistant tokens too. */
@@ -51,9 +52,9 @@ export interface Route extends RouteContract {
     handleRequest: (context: ServerContext, request: Request, response: Response) => Promise<void>;
 }
 
-function parseInput(location: string, schema: z.ZodType | undefined, value: unknown): unknown {
-    const result = schema?.safeParse(value);
-    if (!result?.error) return result?.data;
+function parseInput(location: string, schema: z.ZodType, value: unknown): unknown {
+    const result = schema.safeParse(value);
+    if (result.success) return result.data;
     const problems = result.error.issues.map(
         (issue) => `${[location, ...issue.path].join('.')}: ${issue.message}`,
     );
@@ -94,9 +95,11 @@ export function defineRoute<const Contract extends RouteContract>(
         // A phone's HTTP cache would keep the response on disk after sign-out.
         response.set('Cache-Control', 'no-store');
         const caller = await authorizeRequest(context, contract, request);
-        const params = parseInput('path', contract.params, request.params);
-        const query = parseInput('query', contract.query, request.query);
-        const body = parseInput('body', contract.body, request.body ?? {});
+        const params = contract.params && parseInput('path', contract.params, request.params);
+        const query = contract.query && parseInput('query', contract.query, request.query);
+        const body =
+            contract.body &&
+            parseInput('body', contract.body, await receiveJsonBody(request, response));
         const file = contract.maxUploadMegabytes
             ? await receiveUpload(context.config, request, response, contract.maxUploadMegabytes)
             : undefined;

@@ -11,10 +11,13 @@ describe('error responses', () => {
         expect(response).toMatchObject({ status: 400, body: { code: 'invalid_request' } });
     });
 
-    it('reports an oversized JSON body as request_too_large', async () => {
+    it('names the limit that a JSON body exceeds', async () => {
         const response = await user.api.post('/items').send({ url: 'a'.repeat(2_000_000) });
 
-        expect(response).toMatchObject({ status: 413, body: { code: 'request_too_large' } });
+        expect(response).toMatchObject({
+            status: 413,
+            body: { code: 'request_too_large', message: expect.stringContaining('1 MB') },
+        });
     });
 
     it('names the field that fails validation', async () => {

@@ -6,12 +6,8 @@ import { ApiError, HTTP_STATUS_BY_ERROR_CODE } from './apiError.js';
 function convertToApiError(error: unknown): ApiError {
     if (error instanceof ApiError) return error;
     // Express and its body parser report a malformed request with these two types.
-    if (error instanceof URIError) return new ApiError('invalid_request', error.message);
-    if (createHttpError.isHttpError(error) && error.expose) {
-        return new ApiError(
-            error.status === 413 ? 'request_too_large' : 'invalid_request',
-            error.message,
-        );
+    if (error instanceof URIError || (createHttpError.isHttpError(error) && error.expose)) {
+        return new ApiError('invalid_request', error.message);
     }
     return new ApiError('internal_error', 'The server failed to handle the request');
 }

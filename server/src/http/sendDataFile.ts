@@ -11,13 +11,8 @@ export function sendDataFile(
     return new Promise((resolve, reject) => {
         response.sendFile(filePath, { dotfiles: 'allow' }, (error?: NodeJS.ErrnoException) => {
             if (!error || error.code === 'ECONNABORTED') resolve();
-            else {
-                reject(
-                    error.code === 'ENOENT'
-                        ? new ApiError('not_found', 'The file does not exist')
-                        : error,
-                );
-            }
+            else if (error.code !== 'ENOENT') reject(error);
+            else reject(new ApiError('not_found', 'The file does not exist'));
         });
     });
 }

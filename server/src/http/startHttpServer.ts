@@ -23,7 +23,7 @@ function createApp(context: ServerContext, routes: Route[]): Express {
     const app = express();
     app.set('trust proxy', context.config.trustedProxies);
     app.use(pinoHttp({ logger: context.logger, serializers: REQUEST_LOG_SERIALIZERS }));
-    app.use(helmet(), express.json({ limit: '1mb' }), ...context.httpMiddleware);
+    app.use(helmet(), ...context.httpMiddleware);
 
     for (const route of routes) {
         const expressPath = route.path.replace(/\{(\w+)\}/g, ':$1');

@@ -41,7 +41,8 @@ export const listIssuesQuerySchema = z.object({
         .optional(),
 });
 
-export const createIssueBodySchema = z.object({
+/** Strict, because a misspelled `targets` would send the issue to every device. */
+export const createIssueBodySchema = z.strictObject({
     targets: z
         .array(deliveryTargetSchema)
         .optional()
