@@ -3,7 +3,14 @@ import { timezoneSchema } from '../accounts/accountSchemas.js';
 
 const MAX_CREDENTIAL_LENGTH = 8192;
 
-export const emailSchema = z.string().trim().toLowerCase().max(254).check(z.email());
+/** Zod's default pattern refuses valid addresses, such as r&d@example.org. */
+export const emailSchema = z
+    .string()
+    .trim()
+    .toLowerCase()
+    .max(254)
+    .check(z.email({ pattern: z.regexes.html5Email }))
+    .refine((email) => /@.+\./.test(email), 'must have a top-level domain');
 
 const credentialSchema = z.string().min(1).max(MAX_CREDENTIAL_LENGTH);
 /** A phone can report a zone that is newer than the server's time zone data. */

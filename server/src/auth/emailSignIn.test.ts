@@ -1,6 +1,7 @@
 import { eq } from 'drizzle-orm';
-import type { Response } from 'supertest';
+import type { Response, Test } from 'supertest';
 import { describe, expect, it, vi } from 'vitest';
+import { refuseMail } from '../../test/fixtures/deviceFixtures.js';
 import {
     createBearerAgent,
     createEmailAddress,
@@ -13,6 +14,10 @@ import { signInCodes, sessions } from './authTables.js';
 
 const server = await startTestServer();
 
+function postCodeRequest(email: string): Test {
+    return server.api.post('/auth/email/code').send({ email });
+}
+
 function verifyCode(email: string, code: string): Promise<Response> {
     return server.api.post('/auth/email/verify').send({ email, code, timezone: 'UTC' });
 }
@@ -21,7 +26,7 @@ function createIncorrectCode(code: string): string {
     return code === '000000' ? '000001' : '000000';
 }
 
-async function getAccount(session: Response): Promise<unknown> {
+async function fetchAccount(session: Response): Promise<unknown> {
     return (await createBearerAgent(server, session.body.token).get('/account')).body;
 }
 
@@ -32,6 +37,16 @@ describe('POST /auth/email/code', () => {
         await requestSignInCode(server, ` ${email.toUpperCase()} `);
 
         expect(server.sink.messages.at(-1)?.recipients).toEqual([email]);
+    });
+
+    it.each([
+        ['r&d@example.org', 204],
+        ['ada@example.xn--p1ai', 204],
+        ['ada@example', 400],
+    ])('answers the address %s with %i', async (email, expectedStatus) => {
+        const response = await postCodeRequest(email);
+
+        expect(response.status).toBe(expectedStatus);
     });
 
     it('stores a hash of the code', async () => {
@@ -50,17 +65,15 @@ describe('POST /auth/email/code', () => {
         const email = createEmailAddress();
         await Promise.all(Array.from({ length: 5 }, () => requestSignInCode(server, email)));
 
-        const response = await server.api.post('/auth/email/code').send({ email });
+        const response = await postCodeRequest(email);
 
         expect(response).toMatchObject({ status: 429, body: { code: 'too_many_codes' } });
     });
 
     it('refuses the 101st code for one client address in an hour', async () => {
+        vi.spyOn(server.context.mailTransport, 'sendMail').mockResolvedValue(undefined);
         const requestCode = (): Promise<Response> =>
-            server.api
-                .post('/auth/email/code')
-                .set('X-Forwarded-For', '192.0.2.1')
-                .send({ email: createEmailAddress() });
+            postCodeRequest(createEmailAddress()).set('X-Forwarded-For', '192.0.2.1');
 
         const responses = await Promise.all(Array.from({ length: 101 }, requestCode));
 
@@ -69,13 +82,32 @@ describe('POST /auth/email/code', () => {
     });
 
     it('reports a relay that refuses the message', async () => {
-        vi.spyOn(server.sink, 'onMessage').mockRejectedValueOnce(new Error('Mailbox unavailable'));
+        refuseMail(server, 451);
 
-        const response = await server.api
-            .post('/auth/email/code')
-            .send({ email: createEmailAddress() });
+        const response = await postCodeRequest(createEmailAddress());
 
         expect(response).toMatchObject({ status: 502, body: { code: 'mail_unavailable' } });
+    });
+
+    it('does not count a code that the relay refused', async () => {
+        const email = createEmailAddress();
+        const { acceptMail } = refuseMail(server, 451);
+        await Promise.all(Array.from({ length: 5 }, () => postCodeRequest(email).expect(502)));
+        acceptMail();
+
+        const response = await postCodeRequest(email);
+
+        expect(response.status).toBe(204);
+    });
+
+    it('keeps the previous code when the relay refuses a new one', async () => {
+        const email = createEmailAddress();
+        const code = await requestSignInCode(server, email);
+        refuseMail(server, 451);
+
+        await postCodeRequest(email).expect(502);
+
+        expect((await verifyCode(email, code)).status).toBe(200);
     });
 });
 
@@ -85,7 +117,7 @@ describe('POST /auth/email/verify', () => {
 
         const session = await signInByEmail(server, email, { timezone: 'Europe/Lisbon' });
 
-        expect(await getAccount(session)).toMatchObject({
+        expect(await fetchAccount(session)).toMatchObject({
             email,
             authProvider: 'email',
             timezone: 'Europe/Lisbon',
@@ -107,7 +139,7 @@ describe('POST /auth/email/verify', () => {
             timezone: 'Mars/Gale',
         });
 
-        expect(await getAccount(session)).toMatchObject({ timezone: 'UTC' });
+        expect(await fetchAccount(session)).toMatchObject({ timezone: 'UTC' });
     });
 
     it('refuses an incorrect code', async () => {
@@ -182,6 +214,6 @@ describe('sessions', () => {
 
         await user.api.delete('/auth/session');
 
-        expect(await getAccount(otherSession)).toMatchObject({ id: user.id });
+        expect(await fetchAccount(otherSession)).toMatchObject({ id: user.id });
     });
 });

@@ -1,7 +1,7 @@
 import { randomInt } from 'node:crypto';
 import { and, eq, gt, lte, sql } from 'drizzle-orm';
 import { ApiError } from '../http/apiError.js';
-import { consumeRateLimit, type RateLimit } from '../http/rateLimits.js';
+import { consumeRateLimit, refundRateLimit, type RateLimit } from '../http/rateLimits.js';
 import { computeHmac } from '../security/secrets.js';
 import type { ServerContext } from '../serverContext.js';
 import { MS_PER_MINUTE } from '../units.js';
@@ -27,11 +27,8 @@ function hashCode(context: ServerContext, email: string, code: string): string {
     return computeHmac(`${email}:${code}`, context.config.encryptionKey);
 }
 
-async function mailCode(
-    { config, logger, mailTransport }: ServerContext,
-    email: string,
-    code: string,
-): Promise<void> {
+async function mailCode(context: ServerContext, email: string, code: string): Promise<void> {
+    const { config, logger, mailTransport } = context;
     try {
         await mailTransport.sendMail({
             from: { name: 'Inkfold', address: `sign-in@${config.mailDomain}` },
@@ -41,6 +38,7 @@ async function mailCode(
         });
     } catch (error) {
         logger.error({ error }, 'Sending a sign-in code failed');
+        await refundRateLimit(context, CODES_PER_EMAIL, email);
         throw new ApiError('mail_unavailable', 'The mail relay did not accept the sign-in code');
     }
 }
@@ -54,6 +52,9 @@ export async function sendSignInCode(
     await consumeRateLimit(context, CODES_PER_EMAIL, email);
 
     const code = String(randomInt(1_000_000)).padStart(6, '0');
+    // Mailing comes first, so that a failure leaves the previous code and its attempts unchanged.
+    await mailCode(context, email, code);
+
     const values = {
         codeHash: hashCode(context, email, code),
         attemptCount: 0,
@@ -64,7 +65,6 @@ export async function sendSignInCode(
         .insert(signInCodes)
         .values({ email, ...values })
         .onConflictDoUpdate({ target: signInCodes.email, set: values });
-    await mailCode(context, email, code);
 }
 
 /** Throws unless `code` is the current code of `email`, which then becomes invalid. */

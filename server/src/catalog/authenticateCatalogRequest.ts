@@ -2,8 +2,9 @@ import { eq } from 'drizzle-orm';
 import type { Request } from 'express';
 import { toStorableText } from '../database/storableText.js';
 import { ApiError } from '../http/apiError.js';
+import { createRetryAfterHeader } from '../http/rateLimits.js';
 import type { ServerContext } from '../serverContext.js';
-import { MS_PER_MINUTE, MS_PER_SECOND } from '../units.js';
+import { MS_PER_MINUTE } from '../units.js';
 import { hashPassword, type CatalogLogin } from './catalogCredentials.js';
 import { catalogCredentials, type CatalogCredential } from './catalogTables.js';
 
@@ -28,9 +29,7 @@ function enforceLockout({ lockedUntil }: CatalogCredential): void {
     throw new ApiError(
         'rate_limited',
         `The login is locked after ${MAX_FAILED_LOGIN_COUNT} failed attempts`,
-        {
-            'Retry-After': String(Math.ceil(remainingMs / MS_PER_SECOND)),
-        },
+        createRetryAfterHeader(remainingMs),
     );
 }
 
@@ -75,9 +74,7 @@ export async function authenticateCatalogRequest(
         throw new ApiError(
             'unauthorized',
             'The username or password is missing, wrong or revoked',
-            {
-                'WWW-Authenticate': 'Basic realm="Inkfold"',
-            },
+            { 'WWW-Authenticate': 'Basic realm="Inkfold"' },
         );
     }
     return userId;

@@ -15,13 +15,8 @@ export interface RateLimit {
     errorCode: ErrorCode;
 }
 
-/** Counts one use of `limit` by `subject`, across server processes, and throws above the limit. */
-export async function consumeRateLimit(
-    { database }: ServerContext,
-    limit: RateLimit,
-    subject: string,
-): Promise<void> {
-    const limiter = new RateLimiterPostgres({
+function createLimiter({ database }: ServerContext, limit: RateLimit): RateLimiterPostgres {
+    return new RateLimiterPostgres({
         storeClient: database.$client,
         storeType: 'pool',
         tableName: getTableName(rateLimits),
@@ -31,18 +26,37 @@ export async function consumeRateLimit(
         points: limit.maxCount,
         duration: limit.windowSeconds,
     });
+}
+
+export function createRetryAfterHeader(delayMs: number): Record<string, string> {
+    return { 'Retry-After': String(Math.ceil(delayMs / MS_PER_SECOND)) };
+}
+
+/** Counts one use of `limit` by `subject`, across server processes, and throws above the limit. */
+export async function consumeRateLimit(
+    context: ServerContext,
+    limit: RateLimit,
+    subject: string,
+): Promise<void> {
     try {
-        await limiter.consume(computeSha256(subject));
+        await createLimiter(context, limit).consume(computeSha256(subject));
     } catch (rejection) {
         if (!(rejection instanceof RateLimiterRes)) throw rejection;
         throw new ApiError(
             limit.errorCode,
             `The limit is ${limit.maxCount} ${limit.name} in ${limit.windowSeconds} seconds`,
-            {
-                'Retry-After': String(Math.ceil(rejection.msBeforeNext / MS_PER_SECOND)),
-            },
+            createRetryAfterHeader(rejection.msBeforeNext),
         );
     }
+}
+
+/** Takes back a use that an outage made fail, so that retrying does not lock `subject` out. */
+export async function refundRateLimit(
+    context: ServerContext,
+    limit: RateLimit,
+    subject: string,
+): Promise<void> {
+    await createLimiter(context, limit).reward(computeSha256(subject));
 }
 
 export const deleteExpiredRateLimitsTask: CronTask = {
