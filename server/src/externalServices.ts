@@ -1,5 +1,5 @@
 import type { Logger } from 'pino';
-import { ApiError } from './http/apiError.js';
+import { ApiError, type ErrorCode } from './http/apiError.js';
 
 export const EXTERNAL_SERVICE_TIMEOUT_MS = 10_000;
 
@@ -14,7 +14,7 @@ export function requireConfigured<Client>(client: Client | null, serviceName: st
 /** Passes on an `ApiError`, which is a refusal of the input; reports any other as `errorCode`. */
 export async function callExternalService<Result>(
     logger: Logger,
-    errorCode: 'provider_unavailable' | 'store_unavailable',
+    errorCode: Extract<ErrorCode, `${string}_unavailable`>,
     sendRequest: () => Promise<Result>,
 ): Promise<Result> {
     try {

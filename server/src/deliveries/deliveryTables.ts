@@ -29,7 +29,7 @@ export const deliveries = pgTable(
         attempts: integer().notNull().default(0),
         /** Set only while the delivery waits for a retry, never during an attempt. */
         nextAttemptAt: timestamp(INSTANT),
-        /** How many EPUB parts the relay has accepted; a retry skips them. */
+        /** How many files the target has accepted; a retry skips them. */
         sentPartCount: integer().notNull().default(0),
         sentAt: timestamp(INSTANT),
     },

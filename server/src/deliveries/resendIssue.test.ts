@@ -25,6 +25,17 @@ describe('POST /issues/{id}/deliveries', () => {
         expect(server.dependencies.tabletClient.listDocuments(tablet.deviceToken)).toHaveLength(1);
     });
 
+    it('uses a new Message-ID, so that the recipient does not discard the message', async () => {
+        const user = await createSubscriberWithQueue(server);
+        const kindle = await linkKindle(server, user);
+        const { id } = await buildAndSend(server, user);
+
+        await user.api.post(`/issues/${id}/deliveries`);
+        await server.runDueJobs();
+
+        expect(new Set(kindle.listMessages().map(({ messageId }) => messageId)).size).toBe(2);
+    });
+
     it('sends once for two concurrent requests', async () => {
         const user = await createSubscriberWithQueue(server);
         const path = `/issues/${(await buildAndSend(server, user)).id}/deliveries`;

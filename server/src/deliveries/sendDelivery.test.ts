@@ -1,5 +1,5 @@
 import { unzipSync } from 'fflate';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
 import {
     linkKindle,
     linkRevokedTablet,
@@ -14,10 +14,12 @@ import {
     listQueuedIds,
     queueItems,
 } from '../../test/fixtures/issueFixtures.js';
-import { runJobsAfter, setClock } from '../../test/testClock.js';
+import { advanceClock, runJobsAfter, runJobsAfterDays, setClock } from '../../test/testClock.js';
 import { startTestServer, type TestUser } from '../../test/testServer.js';
 import { getOnlyRow } from '../database/database.js';
 import type { Device } from '../devices/deviceTables.js';
+import { linkDevice } from '../devices/linkDevice.js';
+import { buildIssue } from '../issues/buildIssue.js';
 import { MS_PER_MINUTE } from '../units.js';
 import { sendDelivery } from './sendDelivery.js';
 
@@ -30,6 +32,13 @@ async function fetchOnlyDevice(user: TestUser): Promise<Device> {
 
 async function countArchivedItems(user: TestUser): Promise<number> {
     return (await user.api.get('/items').query({ filter: 'archived' })).body.items.length;
+}
+
+/** Returns the id of the issue's only delivery. */
+async function buildWithoutSending(user: TestUser): Promise<string> {
+    const { id } = (await user.api.post('/issues').expect(201)).body;
+    await buildIssue(server.context, id, 1);
+    return getOnlyRow((await fetchIssue(user, id)).deliveries).id;
 }
 
 describe('a successful delivery', () => {
@@ -167,6 +176,19 @@ describe('a failing delivery', () => {
         expect(await fetchOnlyDevice(user)).toMatchObject({ status: 'error' });
     });
 
+    it('reports a tablet token from a previous encryption key as link_revoked', async () => {
+        const user = await createSubscriberWithQueue(server);
+        const config = { ...server.context.config, encryptionKey: Buffer.alloc(32, 'previous') };
+        await linkDevice({ ...server.context, config }, user.id, {
+            kind: 'tablet',
+            code: 'abcdefgh',
+        });
+
+        const { deliveries } = await buildAndSend(server, user);
+
+        expect(deliveries).toMatchObject([{ error: 'link_revoked' }]);
+    });
+
     it('keeps the device linked while the relay is unavailable', async () => {
         const user = await createSubscriberWithQueue(server);
         await linkKindle(server, user);
@@ -235,9 +257,40 @@ describe('a failing delivery', () => {
         await buildAndSend(server, user);
         acceptMail();
 
-        setClock(Date.now() + 400 * 86_400_000);
-        await server.runDueJobs();
+        await runJobsAfterDays(server, 400);
 
         expect(kindle.listMessages()).toHaveLength(1);
+    });
+});
+
+describe('an interrupted delivery', () => {
+    it('repeats an unconfirmed message with the same Message-ID', async () => {
+        const user = await createSubscriberWithQueue(server);
+        await linkKindle(server, user);
+        const deliveryId = await buildWithoutSending(user);
+        const onMessage = vi
+            .spyOn(server.sink, 'onMessage')
+            .mockRejectedValueOnce(new Error('Timeout'));
+        await sendDelivery(server.context, deliveryId);
+        advanceClock({ minutes: 5 });
+
+        await sendDelivery(server.context, deliveryId);
+
+        const messageIds = onMessage.mock.calls.map(([message]) => message.messageId);
+        expect(messageIds).toEqual([expect.any(String), messageIds[0]]);
+    });
+
+    it('does not upload again when recording the outcome failed', async () => {
+        const user = await createSubscriberWithQueue(server);
+        const tablet = await linkTablet(server, user);
+        const deliveryId = await buildWithoutSending(user);
+        vi.spyOn(server.context.database, 'transaction').mockRejectedValueOnce(
+            new Error('ECONNRESET'),
+        );
+        await expect(sendDelivery(server.context, deliveryId)).rejects.toThrow('ECONNRESET');
+
+        await sendDelivery(server.context, deliveryId);
+
+        expect(tabletClient.listDocuments(tablet.deviceToken)).toHaveLength(1);
     });
 });

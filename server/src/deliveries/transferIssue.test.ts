@@ -45,6 +45,15 @@ describe('an issue above the message size limit', () => {
         expect(Math.max(...partSizes) * BASE64_BYTES_PER_FILE_BYTE).toBeLessThan(MAX_MESSAGE_BYTES);
     });
 
+    it('gives each part its own Message-ID', async () => {
+        const user = await createSubscriberWithLargeQueue();
+        const kindle = await linkKindle(server, user);
+
+        await buildAndSend(server, user);
+
+        expect(new Set(kindle.listMessages().map(({ messageId }) => messageId)).size).toBe(3);
+    });
+
     it('retries only the unsent parts', async () => {
         const user = await createSubscriberWithLargeQueue();
         const kindle = await linkKindle(server, user);

@@ -9,38 +9,27 @@ import type { ServerContext } from '../serverContext.js';
 import { updateDelivery } from './deliveryQueries.js';
 import type { Delivery } from './deliveryTables.js';
 
-interface Transfer {
-    issue: Issue;
-    delivery: Delivery;
-    device: Device;
-}
-
-async function mailUnsentParts(
+/** Sends the EPUB parts to a mail-in device, or the PDF to a tablet, except those already sent. */
+export async function transferIssue(
     context: ServerContext,
-    { issue, delivery, device }: Transfer,
+    { issue, delivery, device }: { issue: Issue; delivery: Delivery; device: Device },
 ): Promise<void> {
-    for (const [index, fileName] of requireFileNames(issue).epubParts.entries()) {
+    const { config, database, tabletClient } = context;
+    const { epubParts, pdf } = requireFileNames(issue);
+    const fileNames = device.kind === 'mailin' ? epubParts : [pdf];
+
+    for (const [index, fileName] of fileNames.entries()) {
         if (index < delivery.sentPartCount) continue;
-        const bytes = await readFile(getIssueFilePath(context.config, issue, fileName));
-        await mailEpub(context, device, { fileName, bytes });
-        await updateDelivery(context.database, delivery.id, { sentPartCount: index + 1 });
+        const filePath = getIssueFilePath(config, issue, fileName);
+        if (device.kind === 'mailin') {
+            const messageKey = `${delivery.id}.${index}`;
+            await mailEpub(context, device, { messageKey, fileName, source: { path: filePath } });
+        } else {
+            await tabletClient.uploadPdf(await decryptLinkToken(config, device), {
+                title: path.parse(fileName).name,
+                bytes: await readFile(filePath),
+            });
+        }
+        await updateDelivery(database, delivery.id, { sentPartCount: index + 1 });
     }
-}
-
-async function uploadToTablet(
-    { config, tabletClient }: ServerContext,
-    { issue, device }: Transfer,
-): Promise<void> {
-    const fileName = requireFileNames(issue).pdf;
-    await tabletClient.uploadPdf(await decryptLinkToken(config, device), {
-        title: path.parse(fileName).name,
-        bytes: await readFile(getIssueFilePath(config, issue, fileName)),
-    });
-}
-
-/** Sends the EPUB to a mail-in device, or the PDF to a tablet. */
-export function transferIssue(context: ServerContext, transfer: Transfer): Promise<void> {
-    return transfer.device.kind === 'mailin'
-        ? mailUnsentParts(context, transfer)
-        : uploadToTablet(context, transfer);
 }

@@ -41,9 +41,13 @@ describe('mailEpub', () => {
             address: 'ada@example.org',
         });
         const mailTransport = await startRefusingRelay(command, responseCode);
-        const file = { fileName: 'Inkfold 1.epub', bytes: Buffer.from('PK') };
+        const message = {
+            messageKey: 'key',
+            fileName: 'Inkfold 1.epub',
+            source: { content: Buffer.from('PK') },
+        };
 
-        const result = mailEpub({ ...server.context, mailTransport }, device, file);
+        const result = mailEpub({ ...server.context, mailTransport }, device, message);
 
         await expect(result).rejects.toMatchObject({ failureCause });
     });

@@ -11,6 +11,15 @@ const SMTP_SIZE_EXCEEDED_CODE = 552;
 /** The properties of a Nodemailer error that the relay's reply caused. */
 const smtpReplySchema = z.object({ command: z.string(), responseCode: z.number() });
 
+interface EpubMessage {
+    /** Determines the `Message-ID`, by which a recipient can discard a repeated message. */
+    messageKey: string;
+    /** Kindle shows it as the title. */
+    fileName: string;
+    /** A file at `path` is streamed; encoding `content` takes several times its size in memory. */
+    source: { path: string } | { content: Buffer };
+}
+
 function getFailureCause(error: unknown): DeviceFailureCause {
     const { data: reply } = smtpReplySchema.safeParse(error);
     if (!reply || reply.responseCode < SMTP_FIRST_PERMANENT_FAILURE_CODE) return 'mail_unavailable';
@@ -18,24 +27,23 @@ function getFailureCause(error: unknown): DeviceFailureCause {
     return reply.responseCode === SMTP_SIZE_EXCEEDED_CODE ? 'too_large' : 'mail_unavailable';
 }
 
-/** Mails an EPUB from the user's own sender address. Kindle shows `fileName` as the title. */
+/** Mails an EPUB from the user's own sender address. */
 export async function mailEpub(
-    { database, mailTransport }: ServerContext,
+    { config, database, mailTransport }: ServerContext,
     { id, userId, address }: Device,
-    { fileName, bytes }: { fileName: string; bytes: Buffer },
+    { messageKey, fileName, source }: EpubMessage,
 ): Promise<void> {
     if (!address) throw new Error(`Device id=${id} has no address`);
     const { senderAddress } = await getUser(database, userId);
     const title = path.parse(fileName).name;
     try {
         await mailTransport.sendMail({
+            messageId: `<${messageKey}@${config.mailDomain}>`,
             from: { name: 'Inkfold', address: senderAddress },
             to: address,
             subject: title,
             text: `${title} is attached.`,
-            attachments: [
-                { filename: fileName, content: bytes, contentType: 'application/epub+zip' },
-            ],
+            attachments: [{ ...source, filename: fileName, contentType: 'application/epub+zip' }],
         });
     } catch (error) {
         throw new DeviceError(

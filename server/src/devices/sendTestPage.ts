@@ -1,5 +1,6 @@
+import { randomUUID } from 'node:crypto';
 import { ApiError } from '../http/apiError.js';
-import { consumeRateLimit, type RateLimit } from '../http/rateLimits.js';
+import { consumeRateLimit, refundRateLimit, type RateLimit } from '../http/rateLimits.js';
 import type { ServerContext } from '../serverContext.js';
 import { DeviceError } from './deviceError.js';
 import type { Device } from './deviceTables.js';
@@ -24,16 +25,22 @@ export async function sendTestPage(context: ServerContext, device: Device): Prom
     }
     await consumeRateLimit(context, TEST_PAGES_PER_USER, device.userId);
 
-    const bytes = Buffer.from(await context.typesettingPool.runTask('typesetTestPage'));
+    const content = Buffer.from(await context.typesettingPool.runTask('typesetTestPage'));
     try {
         await trackDeviceStatus(context.database, device, () =>
-            mailEpub(context, device, { fileName: TEST_PAGE_FILE_NAME, bytes }),
+            mailEpub(context, device, {
+                messageKey: randomUUID(),
+                fileName: TEST_PAGE_FILE_NAME,
+                source: { content },
+            }),
         );
     } catch (error) {
         if (!(error instanceof DeviceError)) throw error;
         context.logger.warn({ error, deviceId: device.id }, 'Sending a test page failed');
-        throw error.failureCause === 'address_rejected'
-            ? new ApiError('invalid_device_address', 'The mail relay rejected the address')
-            : new ApiError('mail_unavailable', 'The mail relay did not accept the test page');
+        if (error.failureCause === 'address_rejected') {
+            throw new ApiError('invalid_device_address', 'The mail relay rejected the address');
+        }
+        await refundRateLimit(context, TEST_PAGES_PER_USER, device.userId);
+        throw new ApiError('mail_unavailable', 'The mail relay did not accept the test page');
     }
 }

@@ -1,8 +1,10 @@
 import type { ServerConfig } from '../config/serverConfig.js';
+import { callExternalService } from '../externalServices.js';
 import { ApiError } from '../http/apiError.js';
 import { consumeRateLimit, type RateLimit } from '../http/rateLimits.js';
 import { decryptText, encryptText } from '../security/encryption.js';
 import type { ServerContext } from '../serverContext.js';
+import { DeviceError } from './deviceError.js';
 import { findDevice } from './deviceQueries.js';
 import type { Device } from './deviceTables.js';
 
@@ -27,19 +29,23 @@ export async function pairTablet(
     }
     await consumeRateLimit(context, PAIRING_ATTEMPTS_PER_USER, userId);
 
-    const deviceToken = await context.tabletClient.pairDevice(code).catch((error: unknown) => {
-        context.logger.warn({ error }, 'Pairing a tablet failed');
-        throw new ApiError('tablet_unavailable', 'The reMarkable service is unavailable');
-    });
+    const deviceToken = await callExternalService(context.logger, 'tablet_unavailable', () =>
+        context.tabletClient.pairDevice(code),
+    );
     if (!deviceToken) {
         throw new ApiError('invalid_pairing_code', 'code is wrong, expired or already used');
     }
     return encryptText(deviceToken, context.config.encryptionKey);
 }
 
+/** A token encrypted with a previous key counts as revoked: only linking again replaces it. */
 export function decryptLinkToken(config: ServerConfig, { id, linkToken }: Device): Promise<string> {
     if (!linkToken) throw new Error(`Device id=${id} has no linkToken`);
-    return decryptText(linkToken, config.encryptionKey);
+    return decryptText(linkToken, config.encryptionKey).catch((cause: unknown) => {
+        throw new DeviceError('link_revoked', `Cannot decrypt linkToken of device id=${id}`, {
+            cause,
+        });
+    });
 }
 
 /** Asks the service to revoke the token. A failure is only logged, so it never blocks unlinking. */
