@@ -40,6 +40,7 @@ export function createApnsSender(variables: z.output<typeof apnsVariablesSchema>
             topic: variables.APNS_BUNDLE_ID,
             pushType: 'alert',
             alert: { title, body },
+            sound: 'default',
             // expo-notifications reads custom data from the top-level `body` key.
             payload: { body: data },
         });

@@ -61,7 +61,7 @@ describe('createPushSender', () => {
 describe('the APNs sender', () => {
     const sender = createPushSender(apns.environment, logger);
 
-    it('posts an alert with the custom data under body', async () => {
+    it('posts an audible alert with the custom data under body', async () => {
         const result = await sender.ios?.('aa01', MESSAGE);
 
         expect(result).toBe('sent');
@@ -72,7 +72,7 @@ describe('the APNs sender', () => {
                 'apns-push-type': 'alert',
             },
             payload: {
-                aps: { alert: { title: MESSAGE.title, body: MESSAGE.body } },
+                aps: { alert: { title: MESSAGE.title, body: MESSAGE.body }, sound: 'default' },
                 body: MESSAGE.data,
             },
         });
