@@ -4,10 +4,7 @@ import { readServerConfig, type ServerConfig } from '../src/config/serverConfig.
 import { createUrlFetcher } from '../src/fetching/urlFetcher.js';
 import { createSmtpTransport } from '../src/mail/mailTransport.js';
 import type { ServerDependencies } from '../src/serverContext.js';
-import {
-    createFakeIdentityProviders,
-    type FakeIdentityProviders,
-} from './fakes/identityProviders.fake.js';
+import { createFakeIdentityProviders } from './fakes/identityProviders.fake.js';
 import {
     createFakePurchaseVerifiers,
     type FakePurchaseVerifiers,
@@ -16,7 +13,6 @@ import { createFakePushSender, type FakePushSender } from './fakes/pushSender.fa
 import { createFakeTabletClient, type FakeTabletClient } from './fakes/tabletClient.fake.js';
 
 export interface LocalDependencies extends ServerDependencies {
-    identityProviders: FakeIdentityProviders;
     purchaseVerifiers: FakePurchaseVerifiers;
     tabletClient: FakeTabletClient;
     pushSender: FakePushSender;

@@ -18,7 +18,7 @@ import type { RunningServer } from '../src/startServer.js';
 import { submitPurchase } from '../src/subscriptions/purchaseUpdates.js';
 import { DEMO_EMAIL } from './demoAccount.js';
 import { createFakePurchaseToken } from './fakes/purchaseVerifiers.fake.js';
-import { createSampleFiles } from './sampleSite/sampleFiles.js';
+import { SAMPLE_FILES } from './sampleSite/sampleFiles.js';
 import { createSampleNewsletters } from './sampleSite/sampleNewsletters.js';
 import { SAMPLE_PUBLICATIONS } from './sampleSite/samplePublications.js';
 
@@ -59,8 +59,8 @@ async function addFilesAndNewsletters(
     { context, smtpPort }: RunningServer,
     user: User,
 ): Promise<void> {
-    for (const { fileName, bytes } of await createSampleFiles()) {
-        await saveFile(context, user.id, fileName, bytes);
+    for (const file of SAMPLE_FILES) {
+        await saveFile(context, user.id, file.fileName, file.createBytes());
     }
     const inboundTransport = createSmtpTransport(`smtp://127.0.0.1:${smtpPort}`);
     for (const newsletter of await createSampleNewsletters()) {

@@ -4,8 +4,6 @@ import { DEMO_EMAIL } from '../demoAccount.js';
 
 const TOKEN_PATTERN = /^fake-identity(?::(?<email>[\w.+-]+@[\w.-]+))?$/;
 
-export type FakeIdentityProviders = IdentityProviders;
-
 /**
  * - `fake-identity` signs in to the demo account.
  * - `fake-identity:<email>` reports an address that the provider does not host, so its first
@@ -20,7 +18,7 @@ async function verifyToken(identityToken: string): Promise<VerifiedIdentity> {
     return { subject: email, email, isEmailAuthoritative: email === DEMO_EMAIL };
 }
 
-export function createFakeIdentityProviders(): FakeIdentityProviders {
+export function createFakeIdentityProviders(): IdentityProviders {
     return {
         google: { verifyToken },
         apple: {

@@ -1,7 +1,7 @@
 import { json, Router } from 'express';
 import { generateRssFeed } from 'feedsmith';
 import { z } from 'zod';
-import { readArticleHtml } from './sampleContent.js';
+import { getOrigin, readArticleHtml } from './sampleContent.js';
 
 const POST_BODY_SLUG = 'cloud-weight';
 
@@ -18,7 +18,7 @@ export function createEditableFeedRouter(): Router {
             response.status(204).end();
         })
         .get('/:key/feed.xml', (request, response) => {
-            const origin = `${request.protocol}://${request.host}`;
+            const origin = getOrigin(request);
             const items = posts
                 .filter(({ key }) => key === request.params.key)
                 .map(({ title, pubDate }, index) => ({

@@ -1,10 +1,15 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
+import type { Request } from 'express';
 import sharp from 'sharp';
 import type { SampleArticle } from './samplePublications.js';
 
 const CONTENT_DIRECTORY = path.join(import.meta.dirname, 'content');
 const ILLUSTRATION_DIRECTORY = path.join(CONTENT_DIRECTORY, 'illustrations');
+
+export function getOrigin(request: Request): string {
+    return `${request.protocol}://${request.host}`;
+}
 
 export function readContentFile(relativePath: string): string {
     return readFileSync(path.join(CONTENT_DIRECTORY, relativePath), 'utf8');

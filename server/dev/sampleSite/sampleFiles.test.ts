@@ -1,12 +1,12 @@
 import { fileTypeFromBuffer } from 'file-type';
 import { describe, expect, it } from 'vitest';
-import { createSampleFiles } from './sampleFiles.js';
+import { SAMPLE_FILES } from './sampleFiles.js';
 
-describe('createSampleFiles', () => {
-    it('returns a PDF, a DOCX and a file without a binary signature', async () => {
-        const files = await createSampleFiles();
-
-        const fileTypes = await Promise.all(files.map((file) => fileTypeFromBuffer(file.bytes)));
+describe('SAMPLE_FILES', () => {
+    it('holds a PDF, a DOCX and a file without a binary signature', async () => {
+        const fileTypes = await Promise.all(
+            SAMPLE_FILES.map((file) => fileTypeFromBuffer(file.createBytes())),
+        );
 
         expect(fileTypes.map((fileType) => fileType?.ext)).toEqual(['pdf', 'docx', undefined]);
     });

@@ -13,7 +13,7 @@ export const SAMPLE_FILES: SampleFile[] = [
     {
         fileName: 'A short guide to dry stone walls.pdf',
         path: '/files/dry-stone-walls.pdf',
-        createBytes: compilePdf,
+        createBytes: compileSamplePdf,
     },
     {
         fileName: 'How to start a tool library.docx',
@@ -31,7 +31,7 @@ function readSourceBytes(relativePath: string): Uint8Array {
     return strToU8(readContentFile(`files/${relativePath}`));
 }
 
-function compilePdf(): Uint8Array {
+export function compileSamplePdf(): Uint8Array {
     return NodeCompiler.create().pdf({
         mainFileContent: readContentFile('files/dry-stone-walls.typ'),
     });
@@ -45,8 +45,4 @@ function zipDocx(): Uint8Array {
         'word/styles.xml': readSourceBytes('docx/styles.xml'),
         'word/_rels/document.xml.rels': readSourceBytes('docx/document-relationships.xml'),
     });
-}
-
-export async function createSampleFiles(): Promise<{ fileName: string; bytes: Uint8Array }[]> {
-    return SAMPLE_FILES.map((file) => ({ fileName: file.fileName, bytes: file.createBytes() }));
 }

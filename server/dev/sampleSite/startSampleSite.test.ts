@@ -2,20 +2,17 @@ import { parseFeed, parseOpml } from 'feedsmith';
 import { parseHTML } from 'linkedom';
 import sharp from 'sharp';
 import request from 'supertest';
-import { afterAll, beforeAll, describe, expect, it } from 'vitest';
+import { afterAll, describe, expect, it } from 'vitest';
+import { setClock } from '../../test/testClock.js';
 import { SAMPLE_PUBLICATIONS } from './samplePublications.js';
-import { startSampleSite, type SampleSite } from './startSampleSite.js';
+import { startSampleSite } from './startSampleSite.js';
 
 const ARTICLES = SAMPLE_PUBLICATIONS.flatMap((publication) => publication.articles);
 const FEEDS = SAMPLE_PUBLICATIONS.flatMap(({ feedPath, ...publication }) =>
     feedPath ? [{ ...publication, feedPath }] : [],
 );
 
-let site: SampleSite;
-
-beforeAll(async () => {
-    site = await startSampleSite({ host: '127.0.0.1', port: 0 });
-});
+const site = await startSampleSite({ host: '127.0.0.1', port: 0 });
 
 afterAll(() => site.close());
 
@@ -74,6 +71,7 @@ describe.each(FEEDS)('feed $feedPath', ({ path, feedPath, feedFormat, articles }
     });
 
     it('responds with 304 to a matching If-None-Match', async () => {
+        setClock(Date.now());
         const firstResponse = await request(site.url).get(feedPath);
 
         const response = await request(site.url)

@@ -5,6 +5,7 @@ import express, { type Express, type Request } from 'express';
 import { createEditableFeedRouter } from './editableFeeds.js';
 import {
     getIllustrationPath,
+    getOrigin,
     listIllustrationNames,
     readContentFile,
     renderIllustrationPng,
@@ -18,10 +19,6 @@ export interface SampleSite {
     /** The origin, without a trailing slash. */
     url: string;
     close(): Promise<void>;
-}
-
-function getOrigin(request: Request): string {
-    return `${request.protocol}://${request.host}`;
 }
 
 function addPublicationRoutes(app: Express, publication: SamplePublication): void {

@@ -1,4 +1,9 @@
 import { describe, expect, it } from 'vitest';
+import {
+    createScheduledUser,
+    FRIDAY_NOON,
+    SATURDAY_RUN,
+} from '../../test/fixtures/scheduleFixtures.js';
 import { setClock } from '../../test/testClock.js';
 import { startTestServer } from '../../test/testServer.js';
 
@@ -13,16 +18,20 @@ describe('PATCH /account', () => {
         expect(body.timezone).toBe('Asia/Tokyo');
     });
 
-    it("moves the schedule's next run to the same local time in the new zone", async () => {
-        setClock('2027-01-04T12:00:00Z');
-        const user = await server.createUser({ isSubscribed: true });
-        await user.api
-            .put('/schedule')
-            .send({ weekdays: [6], time: '07:00', maxMinutes: 60, folderIds: [], enabled: true });
+    it.each([
+        [
+            'moves the next run to its local time in the new zone',
+            FRIDAY_NOON,
+            '2027-01-08T22:00:00.000Z',
+        ],
+        ['keeps an overdue run', '2027-01-09T07:01:00Z', SATURDAY_RUN],
+    ])('%s', async (_title, changedAt, expectedRunAt) => {
+        const user = await createScheduledUser(server);
+        setClock(changedAt);
 
-        await user.api.patch('/account').send({ timezone: 'America/New_York' });
+        await user.api.patch('/account').send({ timezone: 'Asia/Tokyo' });
 
-        expect((await user.api.get('/schedule')).body.nextRunAt).toBe('2027-01-09T12:00:00.000Z');
+        expect((await user.api.get('/schedule')).body.nextRunAt).toBe(expectedRunAt);
     });
 
     it.each(['Mars/Gale', '', 'PST', '+01:00'])('refuses timezone=%j', async (timezone) => {

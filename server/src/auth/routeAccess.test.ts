@@ -3,11 +3,8 @@ import { readFile } from 'node:fs/promises';
 import type { Agent, Response } from 'supertest';
 import { describe, expect, it } from 'vitest';
 import { serveFeed } from '../../test/fixtures/feedFixtures.js';
-import {
-    createPopulatedUser,
-    HIGHLIGHT_BODY,
-    SCHEDULE_BODY,
-} from '../../test/fixtures/populatedUser.js';
+import { createPopulatedUser, HIGHLIGHT_BODY } from '../../test/fixtures/populatedUser.js';
+import { SATURDAY_SCHEDULE } from '../../test/fixtures/scheduleFixtures.js';
 import { createAssistant } from '../../test/fixtures/signInFixtures.js';
 import { startTestServer } from '../../test/testServer.js';
 import { startTestSite } from '../../test/testSite.js';
@@ -194,7 +191,7 @@ describe('another user', () => {
     });
 
     it("cannot schedule the owner's folder", async () => {
-        const body = { ...SCHEDULE_BODY, folderIds: [ownerIds.folders] };
+        const body = { ...SATURDAY_SCHEDULE, folderIds: [ownerIds.folders] };
 
         const response = await otherUser.api.put('/schedule').send(body);
 

@@ -45,7 +45,6 @@ export const opdsRoutes: Route[] = [
             const userId = await authenticateCatalogRequest(context, request);
             const page = await listIssues(context.database, userId, { cursor, status: 'ready' });
             response
-
                 .type(CATALOG_MEDIA_TYPE)
                 .send(renderCatalog(context.config, userId, page, cursor));
         },

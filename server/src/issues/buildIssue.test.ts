@@ -2,7 +2,7 @@ import { existsSync } from 'node:fs';
 import { eq } from 'drizzle-orm';
 import { strFromU8, unzipSync } from 'fflate';
 import { describe, expect, it, vi } from 'vitest';
-import { createSampleFiles } from '../../dev/sampleSite/sampleFiles.js';
+import { compileSamplePdf } from '../../dev/sampleSite/sampleFiles.js';
 import { linkKindle, registerPhone } from '../../test/fixtures/deviceFixtures.js';
 import {
     buildAndSend,
@@ -18,7 +18,6 @@ import { startTestServer, type TestUser } from '../../test/testServer.js';
 import { startTestSite } from '../../test/testSite.js';
 import { readPdf } from '../../test/typesetPdfReader.js';
 import { users } from '../accounts/accountTables.js';
-import { getOnlyRow } from '../database/database.js';
 import { getUserDirectory } from '../storage/dataFiles.js';
 import { buildIssue } from './buildIssue.js';
 
@@ -92,14 +91,8 @@ describe('buildIssue', () => {
 
     it('embeds the original pages of an uploaded PDF that was deleted before the build', async () => {
         const user = await server.createUser({ isSubscribed: true });
-        const file = getOnlyRow(
-            (await createSampleFiles()).filter(({ fileName }) => fileName.endsWith('.pdf')),
-        );
-        const item = (
-            await user.api
-                .post('/items/files')
-                .attach('file', Buffer.from(file.bytes), file.fileName)
-        ).body;
+        const bytes = Buffer.from(compileSamplePdf());
+        const item = (await user.api.post('/items/files').attach('file', bytes, 'Walls.pdf')).body;
         await server.runDueJobs();
         await user.api.patch(`/items/${item.id}`).send({ state: 'queued' });
         const { id } = (await user.api.post('/issues')).body;
@@ -107,7 +100,7 @@ describe('buildIssue', () => {
 
         await server.runDueJobs();
 
-        const originalPdf = await readPdf(Buffer.from(file.bytes));
+        const originalPdf = await readPdf(bytes);
         const issuePdf = await readPdf(await downloadFile(user, `/issues/${id}/pdf`));
         expect(issuePdf.pages.at(-1)?.text).toContain(originalPdf.pages.at(-1)?.text);
     });

@@ -1,4 +1,4 @@
-import { afterEach, describe, expect, it, onTestFinished, vi } from 'vitest';
+import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { startTestServer } from '../../test/testServer.js';
 import { allJobs } from '../allJobs.js';
 import { enqueueJob } from './enqueueJob.js';
@@ -8,8 +8,6 @@ import { startJobRunners } from './jobRunners.js';
 
 const { context } = await startTestServer();
 const { database, logger } = context;
-
-afterEach(() => vi.restoreAllMocks());
 
 function startRunners(runJob: JobDefinition['runJob']): ReturnType<typeof startJobRunners> {
     const jobs = allJobs.map((job) => ({ ...job, runJob }));
@@ -35,9 +33,14 @@ describe('startJobRunners', () => {
         await expect.poll(() => runJob).toHaveBeenCalledWith(context, 'second', 1);
     });
 
-    it('closes after timeoutMs although a job never ends', async () => {
-        const runJob = vi.fn(() => new Promise<void>(() => undefined));
+    it('closes after timeoutMs although a job is still running', async () => {
+        let finishJob = (): void => undefined;
+        const runJob = vi.fn(() => new Promise<void>((resolve) => (finishJob = resolve)));
         const runners = startRunners(runJob);
+        onTestFinished(() => {
+            finishJob();
+            return runners.close();
+        });
         await enqueueJob(database, 'sendDelivery', 'hanging');
         await expect.poll(() => runJob).toHaveBeenCalled();
 

@@ -1,18 +1,16 @@
-import { afterEach, describe, expect, it, vi } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
 import { registerPhone } from '../../test/fixtures/deviceFixtures.js';
+import { replaceDependency } from '../../test/replaceDependency.js';
 import { runJobsAfter } from '../../test/testClock.js';
 import { startTestServer, type TestUser } from '../../test/testServer.js';
-import { createSession, deleteSession } from '../auth/sessions.js';
+import { createSession } from '../auth/sessions.js';
 import { enqueuePush } from './enqueuePush.js';
 import { NOTHING_TO_SEND_MESSAGE } from './pushMessages.js';
 import { PushRefusalError } from './pushSender.js';
-import { registerPushToken } from './registerPushToken.js';
 
 const server = await startTestServer();
 const { database } = server.context;
 const { pushSender } = server.dependencies;
-
-afterEach(() => vi.restoreAllMocks());
 
 async function pushToUser(user: TestUser): Promise<void> {
     await enqueuePush(database, user.id, NOTHING_TO_SEND_MESSAGE);
@@ -38,7 +36,7 @@ describe('PUT /push-token', () => {
     it('stops the pushes when the session ends', async () => {
         const user = await server.createUser();
         const phone = await registerPhone(server, user);
-        await deleteSession(database, user.token);
+        await user.api.delete('/auth/session');
 
         await pushToUser(user);
 
@@ -87,16 +85,12 @@ describe('PUT /push-token', () => {
     });
 
     it('refuses a platform that is not configured', async () => {
-        const context = { ...server.context, pushSender: { ...pushSender, ios: null } };
+        const user = await server.createUser();
+        replaceDependency(server, 'pushSender', { ...pushSender, ios: null });
 
-        const result = registerPushToken(context, {
-            platform: 'ios',
-            token: 'a',
-            userId: '',
-            sessionTokenHash: '',
-        });
+        const response = await user.api.put('/push-token').send({ platform: 'ios', token: 'aa01' });
 
-        await expect(result).rejects.toMatchObject({ code: 'not_configured' });
+        expect(response).toMatchObject({ status: 501, body: { code: 'not_configured' } });
     });
 });
 

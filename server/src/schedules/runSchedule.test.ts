@@ -11,7 +11,7 @@ import {
     queueItems,
 } from '../../test/fixtures/issueFixtures.js';
 import {
-    FRIDAY_NOON,
+    createScheduledUser,
     SATURDAY_RUN,
     SATURDAY_SCHEDULE,
 } from '../../test/fixtures/scheduleFixtures.js';
@@ -24,13 +24,6 @@ const server = await startTestServer();
 
 const AFTER_SUBSCRIPTION_END = '2028-03-04T07:00:00.000Z';
 
-async function createScheduledUser(): Promise<TestUser> {
-    setClock(FRIDAY_NOON);
-    const user = await server.createUser({ isSubscribed: true });
-    await user.api.put('/schedule').send(SATURDAY_SCHEDULE).expect(200);
-    return user;
-}
-
 async function runJobsAt(time: string): Promise<void> {
     setClock(time);
     await server.runDueJobs();
@@ -42,7 +35,7 @@ async function fetchIssues(user: TestUser): Promise<IssueDetail[]> {
 
 describe('runSchedule', () => {
     it('acceptance check 6: a 60-minute schedule takes 3 of 5 queued 20-minute items', async () => {
-        const user = await createScheduledUser();
+        const user = await createScheduledUser(server);
         const itemIds = await queueItems(server, user, new Array(5).fill({ minutes: 20 }));
 
         await runJobsAt(SATURDAY_RUN);
@@ -59,7 +52,7 @@ describe('runSchedule', () => {
     });
 
     it('acceptance check 7: a run without items creates no issue and sends "Nothing to send"', async () => {
-        const user = await createScheduledUser();
+        const user = await createScheduledUser(server);
         const phone = await registerPhone(server, user);
 
         await runJobsAt(SATURDAY_RUN);
@@ -69,7 +62,7 @@ describe('runSchedule', () => {
     });
 
     it('records a skipped run and the next run time', async () => {
-        const user = await createScheduledUser();
+        const user = await createScheduledUser(server);
 
         await runJobsAt(SATURDAY_RUN);
 
@@ -80,7 +73,7 @@ describe('runSchedule', () => {
     });
 
     it('records the issue of a successful run', async () => {
-        const user = await createScheduledUser();
+        const user = await createScheduledUser(server);
         await queueItems(server, user);
 
         await runJobsAt(SATURDAY_RUN);
@@ -92,7 +85,7 @@ describe('runSchedule', () => {
     });
 
     it('creates one issue when several workers run the job concurrently', async () => {
-        const user = await createScheduledUser();
+        const user = await createScheduledUser(server);
         await queueItems(server, user, new Array(3).fill({ minutes: 60 }));
         setClock(SATURDAY_RUN);
 
@@ -102,7 +95,7 @@ describe('runSchedule', () => {
     });
 
     it('does not run after it was turned off', async () => {
-        const user = await createScheduledUser();
+        const user = await createScheduledUser(server);
         await queueItems(server, user);
         await user.api.put('/schedule').send({ ...SATURDAY_SCHEDULE, enabled: false });
 
@@ -112,7 +105,7 @@ describe('runSchedule', () => {
     });
 
     it('sends to every device, one in error included', async () => {
-        const user = await createScheduledUser();
+        const user = await createScheduledUser(server);
         await linkKindle(server, user);
         await linkRevokedTablet(server, user);
         await queueItems(server, user);
@@ -128,7 +121,7 @@ describe('runSchedule', () => {
     });
 
     it('sends a push for an issue that has no device', async () => {
-        const user = await createScheduledUser();
+        const user = await createScheduledUser(server);
         const phone = await registerPhone(server, user);
         await queueItems(server, user);
 
@@ -138,7 +131,7 @@ describe('runSchedule', () => {
     });
 
     it('skips the run at the daily issue limit', async () => {
-        const user = await createScheduledUser();
+        const user = await createScheduledUser(server);
         await queueItems(server, user);
         await insertIssueRows(server, user, 50);
 
@@ -149,7 +142,7 @@ describe('runSchedule', () => {
     });
 
     it('makes one catch-up run after three missed runs', async () => {
-        const user = await createScheduledUser();
+        const user = await createScheduledUser(server);
         await queueItems(server, user, new Array(3).fill({ minutes: 60 }));
 
         await runJobsAt('2027-01-27T12:00:00Z');
@@ -158,7 +151,7 @@ describe('runSchedule', () => {
     });
 
     it('skips the run after the subscription has ended', async () => {
-        const user = await createScheduledUser();
+        const user = await createScheduledUser(server);
         await queueItems(server, user);
 
         await runJobsAt(AFTER_SUBSCRIPTION_END);
@@ -168,7 +161,7 @@ describe('runSchedule', () => {
     });
 
     it('sends one push for consecutive runs without a subscription', async () => {
-        const user = await createScheduledUser();
+        const user = await createScheduledUser(server);
         const phone = await registerPhone(server, user);
 
         await runJobsAt(AFTER_SUBSCRIPTION_END);

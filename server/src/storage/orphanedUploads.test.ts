@@ -9,9 +9,9 @@ import { deleteOrphanedUploadsTask } from './orphanedUploads.js';
 const { context } = await startTestServer();
 
 it.each([
-    { ageHours: 1, isKept: true },
-    { ageHours: 25, isKept: false },
-])('gives isKept=$isKept for an upload with ageHours=$ageHours', async ({ ageHours, isKept }) => {
+    ['keeps', 1, true],
+    ['deletes', 25, false],
+])('%s an upload with ageHours=%i', async (_action, ageHours, isKept) => {
     const filePath = path.join(getUploadDirectory(context.config), 'upload');
     await writeDataFile(filePath, Buffer.from('URL,Title'));
     advanceClock({ minutes: ageHours * 60 });

@@ -2,7 +2,7 @@ import type { Response } from 'supertest';
 import { describe, expect, it } from 'vitest';
 import { fetchSubscription } from '../../test/fixtures/subscriptionFixtures.js';
 import { startGooglePlayMock, type PlaySubscription } from '../../test/mocks/googlePlayMock.js';
-import { addDays, runJobsAfterDays } from '../../test/testClock.js';
+import { addDays, runJobsAfter, runJobsAfterDays } from '../../test/testClock.js';
 import { startTestServer, type TestUser } from '../../test/testServer.js';
 import { createPurchaseVerifiers } from './createPurchaseVerifiers.js';
 
@@ -184,7 +184,7 @@ describe('refreshPurchase', () => {
         const { subscription } = await createSubscriber({ failingMethod: 'POST' });
         subscription.failingMethod = undefined;
 
-        await runJobsAfterDays(server, 0.01);
+        await runJobsAfter(server, [15]);
 
         expect(subscription.isAcknowledged).toBe(true);
     });

@@ -73,7 +73,7 @@ export function recordPurchase(
         );
         if (purchase.status === 'expired' || purchase.status === 'replaced') return purchase;
 
-        // The previous purchase stays in force while the payment for its successor is pending.
+        // The previous purchase stays valid while the payment for its successor is pending.
         if (replacedPurchaseId && purchase.status !== 'suspended') {
             await transaction
                 .update(purchases)
