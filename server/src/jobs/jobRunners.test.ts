@@ -1,7 +1,8 @@
+import { randomUUID } from 'node:crypto';
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { startTestServer } from '../../test/testServer.js';
 import { allJobs } from '../allJobs.js';
-import { enqueueJob } from './enqueueJob.js';
+import { enqueueJob, enqueueJobs } from './enqueueJob.js';
 import { deleteExhaustedJobsTask } from './failedJobs.js';
 import type { JobDefinition } from './jobDefinition.js';
 import { startJobRunners } from './jobRunners.js';
@@ -14,24 +15,43 @@ function startRunners(runJob: JobDefinition['runJob']): ReturnType<typeof startJ
     return startJobRunners(context, jobs, [deleteExhaustedJobsTask]);
 }
 
+/** Ends one job at a time, each after the failure to store the previous one's result. */
+async function finishJobsDuringOutage(finishCallbacks: (() => void)[]): Promise<void> {
+    vi.spyOn(database.$client, 'connect').mockRejectedValue(new Error('ECONNREFUSED'));
+    for (const finishJob of finishCallbacks) {
+        const logError = vi.spyOn(logger, 'error').mockClear();
+        finishJob();
+        await expect
+            .poll(() => logError)
+            .toHaveBeenCalledWith(expect.stringContaining('Failed to complete jobs'));
+    }
+    vi.restoreAllMocks();
+}
+
 describe('startJobRunners', () => {
-    it('runs jobs again after PostgreSQL was unavailable at the end of a job', async () => {
-        const runJob = vi.fn<JobDefinition['runJob']>().mockImplementationOnce(async () => {
-            vi.spyOn(database.$client, 'connect').mockRejectedValue(new Error('ECONNREFUSED'));
-        });
-        const errorLogged = new Promise((resolve) =>
-            vi.spyOn(logger, 'error').mockImplementation(resolve),
-        );
-        const runners = startRunners(runJob);
-        onTestFinished(() => runners.close());
-        await enqueueJob(database, 'processItem', 'first');
-        await errorLogged;
-        vi.restoreAllMocks();
+    it.each([1, 5])(
+        'resumes after %i jobs ended while PostgreSQL was unavailable',
+        async (jobCount) => {
+            const finishCallbacks: (() => void)[] = [];
+            const runJob = vi.fn<JobDefinition['runJob']>(async (_context, id) => {
+                if (id !== 'later')
+                    await new Promise<void>((resolve) => finishCallbacks.push(resolve));
+            });
+            const runners = startRunners(runJob);
+            onTestFinished(() => runners.close());
+            await enqueueJobs(
+                database,
+                'processItem',
+                Array.from({ length: jobCount }, () => randomUUID()),
+            );
+            await expect.poll(() => finishCallbacks).toHaveLength(jobCount);
+            await finishJobsDuringOutage(finishCallbacks);
 
-        await enqueueJob(database, 'processItem', 'second');
+            await enqueueJob(database, 'processItem', 'later');
 
-        await expect.poll(() => runJob).toHaveBeenCalledWith(context, 'second', 1);
-    });
+            await expect.poll(() => runJob).toHaveBeenCalledWith(context, 'later', 1);
+        },
+    );
 
     it('closes after timeoutMs although a job is still running', async () => {
         let finishJob = (): void => undefined;

@@ -1,4 +1,4 @@
-import { addAbortListener } from 'node:events';
+import { once } from 'node:events';
 import { setTimeout } from 'node:timers/promises';
 import {
     Logger as WorkerLogger,
@@ -49,14 +49,11 @@ export function createRunnerOptions({ database, logger }: ServerContext): Runner
     };
 }
 
-async function runUntilStopped(options: RunnerOptions, shutdownSignal: AbortSignal): Promise<void> {
+async function runUntilStopped(options: RunnerOptions, signal: AbortSignal): Promise<void> {
     const runner = await run(options);
-    // `stop` rejects if the runner is already stopping by itself.
-    const abortListener = addAbortListener(
-        shutdownSignal,
-        () => void runner.stop().catch(() => undefined),
-    );
-    await runner.promise.finally(() => abortListener[Symbol.dispose]());
+    // Not `runner.promise`, which never settles after several job results could not be stored.
+    await once(runner.events, 'pool:gracefulShutdown', { signal }).catch(() => undefined);
+    await runner.stop();
 }
 
 /** A runner stops permanently if PostgreSQL is unavailable when a job ends, so it is replaced. */
