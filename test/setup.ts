@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { timeoutManager } from '@tanstack/react-query';
 import { configure } from '@testing-library/react-native';
-import { Platform } from 'react-native';
+import { Dimensions, Platform } from 'react-native';
 import { version as reactNativeVersion } from 'react-native/package.json';
 import { setUpTests } from 'react-native-reanimated';
 
@@ -14,6 +14,9 @@ configure({ asyncUtilTimeout: 15_000 });
 // The preset reports version 1000, for which React Navigation uses a deprecated API.
 const [major, minor] = reactNativeVersion.split('.').map(Number);
 Object.assign(Platform.constants.reactNativeVersion, { major, minor });
+
+// The preset reports 200% text.
+Dimensions.set({ window: { ...Dimensions.get('window'), fontScale: 1 } });
 
 // Query garbage collection timers would otherwise keep the Jest process alive.
 timeoutManager.setTimeoutProvider<NodeJS.Timeout>({
