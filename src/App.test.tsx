@@ -40,6 +40,15 @@ it.each([
     await waitFor(() => expect(getCurrentRouteName()).toBe(routeName));
 });
 
+it('explains the sign-out after status 401', async () => {
+    const { api } = await renderApp();
+    api.setHandler('get', '/health', () => new Response(null, { status: 401 }));
+
+    await act(() => getApi().GET('/health'));
+
+    expect(await screen.findByRole('alert')).toHaveTextContent(/You’ve been signed out/);
+});
+
 it('deletes the stored session at sign-out', async () => {
     const { services } = await renderApp();
 

@@ -1,6 +1,8 @@
 import { hasNetworkConnection, setServerReachable } from '@/api/connectivity';
 import { ConnectionError, HTTP_STATUS } from '@/api/errors';
+import { showToast } from '@/components/toast/showToast';
 import { endSession, getSession } from '@/features/auth/stores/sessionStore';
+import { i18n } from '@/i18n/i18n';
 import { openPaywall } from '@/navigation/navigationRef';
 
 interface RequestTarget {
@@ -32,7 +34,10 @@ export async function sendRequest<Result extends { status: number }>(
 
     // A late response to an earlier session must not affect the current one.
     if (session && session === getSession()) {
-        if (response.status === HTTP_STATUS.unauthorized) endSession();
+        if (response.status === HTTP_STATUS.unauthorized) {
+            endSession();
+            showToast({ message: i18n.t('errors:codes.unauthorized') });
+        }
         if (response.status === HTTP_STATUS.paymentRequired) openPaywall();
     }
     return response;
