@@ -1,7 +1,7 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-const DOUBLE_TAP_INTERVAL_MS = 350;
+export const DOUBLE_TAP_INTERVAL_MS = 350;
 
 /**
  * Blocks touches on its siblings just after it mounts, so that the second tap of a double tap cannot
@@ -15,5 +15,6 @@ export function DoubleTapGuard(): ReactElement | null {
         return () => clearTimeout(timer);
     }, []);
 
-    return isActive ? <View collapsable={false} style={StyleSheet.absoluteFill} /> : null;
+    if (!isActive) return null;
+    return <View testID="doubleTapGuard" collapsable={false} style={StyleSheet.absoluteFill} />;
 }

@@ -7,6 +7,8 @@ import type { ColorName } from '@/theme/theme';
 
 interface InlineActionProps extends LabeledAction {
     color?: ColorName;
+    /** Replaces `label` for screen readers where `label` alone is ambiguous. */
+    accessibilityLabel?: string;
 }
 
 /** A text button without padding, for the end of a row. */
@@ -14,9 +16,15 @@ export function InlineAction({
     label,
     onPress,
     color = 'accent',
+    accessibilityLabel,
 }: InlineActionProps): ReactElement {
     return (
-        <Touchable role="button" onPress={() => onPress()} justifyContent="center">
+        <Touchable
+            role="button"
+            aria-label={accessibilityLabel}
+            onPress={() => onPress()}
+            justifyContent="center"
+        >
             <Text variant="actionLabel" color={color} textAlign="right">
                 {label}
             </Text>

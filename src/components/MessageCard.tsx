@@ -5,6 +5,7 @@ import { Box } from '@/components/Box';
 import { Card } from '@/components/Card';
 import { Text } from '@/components/Text';
 import { Tile } from '@/components/Tile';
+import { LIMITED_FONT_SCALE } from '@/theme/theme';
 
 interface MessageCardProps {
     icon: LucideIcon;
@@ -19,7 +20,11 @@ export function MessageCard({ icon, title, message, children }: MessageCardProps
         <Card gap="m">
             <Tile content={icon} tone="accent" />
             <Box gap="s">
-                <Text role="heading" variant="sheetTitle">
+                <Text
+                    role="heading"
+                    variant="sheetTitle"
+                    maxFontSizeMultiplier={LIMITED_FONT_SCALE}
+                >
                     {title}
                 </Text>
                 <Text color="onSurfaceVariant">{message}</Text>

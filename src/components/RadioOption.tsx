@@ -17,7 +17,7 @@ const SHAPE_PROPS = {
     },
     wideSegment: {
         target: { flexGrow: 1, padding: 'xs' },
-        surface: { paddingHorizontal: 'm', borderRadius: 'tile' },
+        surface: { paddingHorizontal: 's', borderRadius: 'tile' },
     },
 } as const;
 

@@ -31,6 +31,8 @@ export function RowContent({
     trailing,
 }: RowContentProps): ReactElement {
     const hasLargeText = useHasLargeText();
+    // Large text needs the width of a decorative tile. A step number stays.
+    const isTileVisible = !hasLargeText || typeof tile === 'number';
 
     return (
         <Box
@@ -41,7 +43,7 @@ export function RowContent({
             paddingHorizontal="l"
             paddingVertical="m"
         >
-            {tile !== undefined && (
+            {tile !== undefined && isTileVisible && (
                 <Tile content={tile} tone={isDestructive ? 'error' : 'neutral'} />
             )}
             <Box flex={1}>

@@ -4,6 +4,7 @@ import { View, type ViewProps } from 'react-native';
 
 import { useContentBottomInset } from '@/components/screen/ScreenBody';
 import { useRefreshControl } from '@/components/screen/useRefreshControl';
+import { useScrollDivider } from '@/components/screen/useScrollDivider';
 
 interface VirtualListProps<Item> extends Omit<FlashListProps<Item>, 'onRefresh'> {
     /** Enables pull to refresh. */
@@ -14,23 +15,32 @@ interface VirtualListProps<Item> extends Omit<FlashListProps<Item>, 'onRefresh'>
 /** A screen's virtualized list. It ends clear of the tab bar, the add button and the footer. */
 export function VirtualList<Item>({
     onRefresh,
+    onScroll,
     contentContainerStyle,
     ...listProps
 }: VirtualListProps<Item>): ReactElement {
     const paddingBottom = useContentBottomInset();
     const refreshControl = useRefreshControl(onRefresh);
+    const { divider, updateDivider } = useScrollDivider();
 
     return (
-        <FlashList
-            CellRendererComponent={ListCell}
-            refreshControl={refreshControl}
-            keyboardShouldPersistTaps="handled"
-            keyboardDismissMode="on-drag"
-            // By default FlashList would keep a new first row above the visible area.
-            maintainVisibleContentPosition={{ disabled: true }}
-            contentContainerStyle={[{ paddingBottom }, contentContainerStyle]}
-            {...listProps}
-        />
+        <>
+            {divider}
+            <FlashList
+                CellRendererComponent={ListCell}
+                onScroll={(event) => {
+                    updateDivider(event);
+                    onScroll?.(event);
+                }}
+                refreshControl={refreshControl}
+                keyboardShouldPersistTaps="handled"
+                keyboardDismissMode="on-drag"
+                // By default FlashList would keep a new first row above the visible area.
+                maintainVisibleContentPosition={{ disabled: true }}
+                contentContainerStyle={[{ paddingBottom }, contentContainerStyle]}
+                {...listProps}
+            />
+        </>
     );
 }
 

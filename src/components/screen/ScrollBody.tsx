@@ -3,6 +3,7 @@ import { ScrollView } from 'react-native';
 
 import { useContentBottomInset } from '@/components/screen/ScreenBody';
 import { useRefreshControl } from '@/components/screen/useRefreshControl';
+import { useScrollDivider } from '@/components/screen/useScrollDivider';
 import { useAppTheme } from '@/theme/theme';
 
 interface ScrollBodyProps {
@@ -16,20 +17,25 @@ export function ScrollBody({ onRefresh, children }: ScrollBodyProps): ReactEleme
     const { spacing } = useAppTheme();
     const paddingBottom = useContentBottomInset();
     const refreshControl = useRefreshControl(onRefresh);
+    const { divider, updateDivider } = useScrollDivider();
 
     return (
-        <ScrollView
-            refreshControl={refreshControl}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={{
-                flexGrow: 1,
-                gap: spacing.l,
-                paddingTop: spacing.xs,
-                paddingHorizontal: spacing.l,
-                paddingBottom,
-            }}
-        >
-            {children}
-        </ScrollView>
+        <>
+            {divider}
+            <ScrollView
+                onScroll={updateDivider}
+                refreshControl={refreshControl}
+                keyboardShouldPersistTaps="handled"
+                contentContainerStyle={{
+                    flexGrow: 1,
+                    gap: spacing.l,
+                    paddingTop: spacing.xs,
+                    paddingHorizontal: spacing.l,
+                    paddingBottom,
+                }}
+            >
+                {children}
+            </ScrollView>
+        </>
     );
 }

@@ -6,7 +6,8 @@ import { Button } from '@/components/Button';
 import type { LabeledAction } from '@/components/labeledAction';
 import { Text } from '@/components/Text';
 import { Tile } from '@/components/Tile';
-import type { Tone } from '@/theme/theme';
+import { LIMITED_FONT_SCALE, type Tone } from '@/theme/theme';
+import { useIsShortWindow } from '@/theme/useIsShortWindow';
 
 const MAX_MESSAGE_WIDTH = 280;
 const MIN_ACTION_WIDTH = 160;
@@ -29,6 +30,8 @@ export function EmptyState({
     action,
     secondaryAction,
 }: EmptyStateProps): ReactElement {
+    const isCompact = useIsShortWindow();
+
     return (
         <Box
             flexGrow={1}
@@ -36,23 +39,29 @@ export function EmptyState({
             justifyContent="center"
             gap="s"
             paddingHorizontal="l"
-            paddingVertical="xxl"
+            paddingVertical={isCompact ? 's' : 'xxl'}
         >
-            <Tile content={icon} tone={tone} size={56} />
-            <Text role="heading" variant="sheetTitle" textAlign="center" marginTop="s">
+            <Tile content={icon} tone={tone} size={isCompact ? 40 : 56} />
+            <Text
+                role="heading"
+                variant="sheetTitle"
+                textAlign="center"
+                marginTop={isCompact ? 'none' : 's'}
+                maxFontSizeMultiplier={LIMITED_FONT_SCALE}
+            >
                 {title}
             </Text>
             <Text
                 color="onSurfaceVariant"
                 textAlign="center"
                 maxWidth={MAX_MESSAGE_WIDTH}
-                marginBottom="m"
+                marginBottom={isCompact ? 'xs' : 'm'}
             >
                 {message}
             </Text>
             {action && (
                 <Box minWidth={MIN_ACTION_WIDTH}>
-                    <Button {...action} />
+                    <Button {...action} isCompact={isCompact} />
                 </Box>
             )}
             {secondaryAction && <Button {...secondaryAction} variant="text" isCompact />}
