@@ -50,7 +50,12 @@ export function ProviderButton({
                     ))}
                 </Svg>
             )}
-            <Text variant="buttonLabel" flexShrink={1} style={{ color: colors.label }}>
+            <Text
+                variant="buttonLabel"
+                textAlign="center"
+                flexShrink={1}
+                style={{ color: colors.label }}
+            >
                 {label}
             </Text>
         </Touchable>

@@ -9,7 +9,7 @@ const MAX_WINDOW_WIDTH_RATIO = 0.48;
 const MIN_WIDTH = 96;
 const MAX_WIDTH = 220;
 /** The height of the title, the buttons and the safe areas. */
-const RESERVED_HEIGHT = 480;
+const RESERVED_HEIGHT = 500;
 const SIDE_COVER_SCALE = 0.8;
 const SIDE_COVERS = [
     { issueNumber: 10, articleCount: 6, offsetRatio: -0.46, rotate: '-9deg' },

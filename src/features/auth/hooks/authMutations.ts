@@ -49,7 +49,6 @@ export function useSignInWithProviderMutation(): UseMutationResult<
                 startSession({ token: result.token, userId: result.userId });
             }
         },
-        meta: { isErrorHandled: true },
     });
 }
 

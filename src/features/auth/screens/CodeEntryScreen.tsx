@@ -94,7 +94,7 @@ export function CodeEntryScreen({ route }: RootScreenProps<'CodeEntry'>): ReactE
                 )}
                 <Box alignItems="center" marginTop="s">
                     <Text variant="metadata" textAlign="center">
-                        {t('codeEntry.spamHint')}
+                        {t('codeEntry.hint')}
                     </Text>
                     <ResendButton
                         key={resendCount}

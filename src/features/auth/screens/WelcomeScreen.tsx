@@ -1,14 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Mail from 'lucide-react-native/icons/mail';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 
-import { getErrorMessage } from '@/api/getErrorMessage';
 import { Box } from '@/components/Box';
 import { Button } from '@/components/Button';
-import { Notice } from '@/components/Notice';
 import { Screen } from '@/components/screen/Screen';
 import { ScreenBody } from '@/components/screen/ScreenBody';
 import { useScreenInsets } from '@/components/screen/screenInsets';
@@ -18,9 +15,11 @@ import { ProviderButton } from '@/features/auth/components/ProviderButton';
 import { WelcomeCovers } from '@/features/auth/components/WelcomeCovers';
 import { useSignInWithProviderMutation } from '@/features/auth/hooks/authMutations';
 import { GOOGLE_BRAND } from '@/features/auth/providerBrands';
+import { LegalLinks } from '@/features/billing/components/LegalLinks';
 import type { SignInButtonProps, SignInProvider } from '@/services/providerSignIn/providerSignIn';
 import { useServices } from '@/services/ServicesProvider';
 import { LIMITED_FONT_SCALE, useAppTheme } from '@/theme/theme';
+import { useIsShortWindow } from '@/theme/useIsShortWindow';
 
 /** In a narrower window the title shrinks, so that it stays on two lines. */
 const FULL_TITLE_WINDOW_WIDTH = 385;
@@ -31,6 +30,7 @@ export function WelcomeScreen(): ReactElement {
     const { bottom } = useScreenInsets();
     const { fontSize, lineHeight } = useAppTheme().textVariants.screenTitle;
     const titleScale = Math.min(1, useWindowDimensions().width / FULL_TITLE_WINDOW_WIDTH);
+    const isShortWindow = useIsShortWindow();
     const { providers, AppleButton } = useServices().providerSignIn;
     const signIn = useSignInWithProviderMutation();
 
@@ -50,11 +50,6 @@ export function WelcomeScreen(): ReactElement {
             isDisabled: signIn.isPending,
             onPress: () => startSignIn(provider),
         };
-    }
-
-    function openEmailSignIn(): void {
-        signIn.reset();
-        navigation.navigate('EmailSignIn');
     }
 
     return (
@@ -83,33 +78,31 @@ export function WelcomeScreen(): ReactElement {
                             {t('welcome.message')}
                         </Text>
                     </Box>
-                    <Box gap="m">
-                        {signIn.error && (
-                            <Notice
-                                tone="error"
-                                icon={CircleAlert}
-                                message={getErrorMessage(signIn.error)}
+                    <Box>
+                        <Box gap={isShortWindow ? 's' : 'm'}>
+                            {providers.includes('apple') && (
+                                <AppleButton {...getButtonProps('apple')} />
+                            )}
+                            {providers.includes('google') && (
+                                <ProviderButton
+                                    {...getButtonProps('google')}
+                                    brand={GOOGLE_BRAND}
+                                    label={t('welcome.continueWith.google')}
+                                />
+                            )}
+                            <Button
+                                label={t('welcome.continueWith.email')}
+                                icon={Mail}
+                                variant="secondary"
+                                onPress={() => navigation.navigate('EmailSignIn')}
                             />
+                        </Box>
+                        {!isShortWindow && (
+                            <Text variant="metadata" textAlign="center" marginTop="l">
+                                {t('welcome.footnote')}
+                            </Text>
                         )}
-                        {providers.includes('apple') && (
-                            <AppleButton {...getButtonProps('apple')} />
-                        )}
-                        {providers.includes('google') && (
-                            <ProviderButton
-                                {...getButtonProps('google')}
-                                brand={GOOGLE_BRAND}
-                                label={t('welcome.continueWith.google')}
-                            />
-                        )}
-                        <Button
-                            label={t('welcome.continueWith.email')}
-                            icon={Mail}
-                            variant="secondary"
-                            onPress={openEmailSignIn}
-                        />
-                        <Text variant="metadata" textAlign="center">
-                            {t('welcome.footnote')}
-                        </Text>
+                        <LegalLinks />
                     </Box>
                 </ScrollBody>
             </ScreenBody>

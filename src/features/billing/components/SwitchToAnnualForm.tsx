@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useIsOnline } from '@/api/connectivity';
 import { Box } from '@/components/Box';
 import { Button } from '@/components/Button';
+import { OnlineButton } from '@/components/OnlineButton';
 import { Row } from '@/components/Row';
 import { RowGroup } from '@/components/RowGroup';
 import { Text } from '@/components/Text';
@@ -22,7 +22,6 @@ interface SwitchToAnnualFormProps {
 
 export function SwitchToAnnualForm({ isTrial, onClose }: SwitchToAnnualFormProps): ReactElement {
     const { t } = useTranslation(['billing', 'common']);
-    const isOnline = useIsOnline();
     const productsQuery = useProductsQuery();
     const purchase = usePurchaseMutation();
 
@@ -49,14 +48,10 @@ export function SwitchToAnnualForm({ isTrial, onClose }: SwitchToAnnualFormProps
             </Text>
             <PurchaseNotice purchase={purchase} />
             <Box gap="s">
-                <Button
-                    label={
-                        isOnline
-                            ? t('switchToAnnual.confirm', { price })
-                            : t('common:offline.needsConnection')
-                    }
+                <OnlineButton
+                    label={t('switchToAnnual.confirm', { price })}
                     isLoading={purchase.isPending}
-                    isDisabled={!isOnline}
+
                     onPress={() =>
                         purchase.mutate({ type: 'switchToAnnual' }, { onSuccess: handleOutcome })
                     }

@@ -29,6 +29,7 @@ export function PaywallScreen(): ReactElement {
     const accountQuery = useQuery({ ...accountQueryOptions, refetchOnMount: 'always' });
     const subscription = accountQuery.data?.subscription;
     const purchase = usePurchaseMutation();
+    const hasNotice = purchase.isError || (purchase.isSuccess && purchase.data !== 'entitled');
 
     useOnEntitled(subscription, () => {
         const isTrial = subscription?.status === 'trial';
@@ -54,7 +55,7 @@ export function PaywallScreen(): ReactElement {
                     />
                 </Box>
                 <ScrollBody>
-                    <PaywallHeader />
+                    <PaywallHeader hasNotice={hasNotice} />
                     <Box>
                         {subscription ? (
                             <PurchaseForm subscription={subscription} purchase={purchase} />

@@ -24,14 +24,14 @@ export const auth = {
     codeEntry: {
         title: 'Sign in',
         heading: 'Check your e-mail',
-        message: 'Enter the code we sent to {{email}}. It works for 10 minutes.',
+        message: 'Enter the code we sent to\n{{email}}',
         label: 'Six-digit code',
         paste: 'Paste code',
         nothingToPaste: 'Copy the code from the e-mail first.',
         verifying: 'Signing you in…',
-        spamHint: 'Nothing there? Look in your spam folder.',
+        hint: 'The code works for 10\u00A0minutes.\nNothing there? Look in your spam folder.',
         resend: 'Send a new code',
-        resendIn: 'Send a new code in {{seconds}} s',
+        resendIn: 'Send a new code in {{seconds}}\u00A0s',
         resent: 'New code sent',
     },
 } as const;
