@@ -1,7 +1,16 @@
+import type { Account, Subscription } from '@/api/generated/schema';
+
 import { createAccount } from '../../support/TestAccount';
 import { defineScenes } from '../defineScenes';
 import { createSubscriber } from '../sceneAccounts';
-import { openTab, selectOption, tapButtons, type Step } from '../steps';
+import {
+    editResponses,
+    enableAirplaneMode,
+    openTab,
+    selectOption,
+    tapButtons,
+    type Step,
+} from '../steps';
 
 const openAccount = openTab('Account');
 const openPaywall = [openAccount, tapButtons('Subscribe')];
@@ -15,6 +24,13 @@ function purchaseWithOutcome(outcome: string): Step[] {
         ...openPaywall,
         tapButtons(/^Start .* free trial/),
     ];
+}
+
+function editSubscription(changes: Partial<Subscription>): Step {
+    return editResponses<Account>('/account', (account) => ({
+        ...account,
+        subscription: { ...account.subscription, ...changes },
+    }));
 }
 
 defineScenes('billing', [
@@ -36,6 +52,30 @@ defineScenes('billing', [
         account: createAccount,
         steps: purchaseWithOutcome('refused'),
         text: /^The store declined/,
+    },
+    {
+        name: 'paywall-cancelled',
+        account: createAccount,
+        steps: purchaseWithOutcome('cancelled'),
+        text: /haven’t been charged/,
+    },
+    {
+        name: 'paywall-offline',
+        account: createAccount,
+        steps: [...openPaywall, enableAirplaneMode],
+        text: 'Needs connection',
+    },
+    {
+        name: 'paywall-suspended',
+        network: editSubscription({ isEntitled: false, isSuspended: true }),
+        steps: [openAccount, tapButtons('Connections', 'Connect an assistant')],
+        text: /^Your subscription is on hold/,
+    },
+    {
+        name: 'plan-ending',
+        network: editSubscription({ willRenew: false }),
+        steps: [openAccount],
+        text: 'Not renewing',
     },
     { name: 'plan-free', account: createAccount, steps: [openAccount], text: 'Free plan' },
     {

@@ -1,3 +1,4 @@
+import type { TestAccount } from '../../support/TestAccount';
 import { createFallbackScenes, defineScenes } from '../defineScenes';
 import { createAccountWithAssistant, createSubscriber } from '../sceneAccounts';
 import { fillField, openTab, tapButtons } from '../steps';
@@ -5,12 +6,24 @@ import { fillField, openTab, tapButtons } from '../steps';
 const openConnections = [openTab('Account'), tapButtons('Connections')];
 const openForm = [...openConnections, tapButtons('Connect an assistant')];
 
+async function createExpiredAccountWithAssistant(): Promise<TestAccount> {
+    const account = await createAccountWithAssistant();
+    await account.setMonthlyPlan('expired');
+    return account;
+}
+
 defineScenes('connections', [
     {
         name: 'list',
         account: createAccountWithAssistant,
         steps: openConnections,
         text: 'Not used yet',
+    },
+    {
+        name: 'list-expired',
+        account: createExpiredAccountWithAssistant,
+        steps: openConnections,
+        text: /without a subscription/,
     },
     { name: 'list-empty', steps: openConnections, text: 'Connect an assistant' },
     ...createFallbackScenes('list', '/assistant-tokens', openConnections),

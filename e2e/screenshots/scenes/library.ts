@@ -3,7 +3,15 @@ import type { Import } from '@/api/generated/schema';
 import { createTextFile, OPML_FILE } from '../../support/sampleFiles';
 import { createAccount } from '../../support/TestAccount';
 import { defineScenes } from '../defineScenes';
-import { editResponses, openTab, pickFile, scrollToText, tapButtons } from '../steps';
+import {
+    editResponses,
+    enableAirplaneMode,
+    openTab,
+    pickFile,
+    scrollToText,
+    stallRequests,
+    tapButtons,
+} from '../steps';
 
 const openImportExport = [openTab('Account'), tapButtons('Import and export')];
 const importFeeds = [...openImportExport, pickFile('Choose a file', OPML_FILE)];
@@ -13,6 +21,7 @@ const keepImportRunning = editResponses<Import>(/^\/imports\/./, (body) => ({
     status: 'running',
     totalCount: 10,
     addedCount: 4,
+    failedCount: 0,
 }));
 
 defineScenes('library', [
@@ -43,5 +52,26 @@ defineScenes('library', [
         steps: importFeeds,
         text: 'Import finished',
     },
-    { name: 'export', steps: [...openImportExport, scrollToText('Feeds only')] },
+    {
+        name: 'import-uploading',
+        network: stallRequests('/imports'),
+        steps: importFeeds,
+        text: /^Uploading/,
+        isTransient: true,
+    },
+    {
+        name: 'import-offline',
+        steps: [...openImportExport, enableAirplaneMode],
+        text: 'Needs connection',
+    },
+    {
+        name: 'recent-imports',
+        account: createAccount,
+        steps: [
+            ...importFeeds,
+            scrollToText('Import finished'),
+            tapButtons('Back'),
+            scrollToText(/9 added/),
+        ],
+    },
 ]);

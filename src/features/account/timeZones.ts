@@ -1,12 +1,12 @@
 import { rawTimeZones } from '@vvo/tzdb';
 
-import { formatTime, joinMetadata } from '@/i18n/formatters';
+import { formatTime } from '@/i18n/formatters';
 
 export interface TimeZoneOption {
     /** The IANA name. */
     id: string;
     city: string;
-    description: string;
+    country: string | undefined;
     searchText: string;
 }
 
@@ -27,9 +27,16 @@ function createOption(id: string): TimeZoneOption {
         rawTimeZones.find(({ name }) => name === id) ??
         rawTimeZones.find(({ group }) => group.includes(id));
     const city = getTimeZoneCity(id);
-    const description = joinMetadata([zone?.countryName, zone?.alternativeName]);
-    const keywords = [id, description, zone?.abbreviation, zone?.mainCities, zone?.group].flat();
-    return { id, city, description, searchText: normalizeSearchText(keywords.join(' ')) };
+    const country = zone?.countryName;
+    const keywords = [
+        id,
+        country,
+        zone?.alternativeName,
+        zone?.abbreviation,
+        zone?.mainCities,
+        zone?.group,
+    ].flat();
+    return { id, city, country, searchText: normalizeSearchText(keywords.join(' ')) };
 }
 
 /** Lists the zones of `leadingIds`, then all others by city. */

@@ -17,18 +17,18 @@ interface DeliveryRowsProps {
 export function DeliveryRows({ forwardingAddress }: DeliveryRowsProps): ReactElement {
     const { t } = useTranslation('account');
     const navigation = useNavigation();
-    const tokens = useAssistantTokensQuery().data?.tokens ?? [];
-    const devices = useDevicesQuery().data?.devices ?? [];
-    const failedDevice = devices.find(({ status }) => status === 'error');
+    const tokens = useAssistantTokensQuery().data?.tokens;
+    const devices = useDevicesQuery().data?.devices;
+    const failedDevice = devices?.find(({ status }) => status === 'error');
     const deviceSummary = failedDevice
         ? t('account.failedDevice', { name: failedDevice.name })
-        : devices.map(({ name }) => name).join(', ');
+        : devices?.map(({ name }) => name).join(', ');
 
     return (
         <RowGroup label={t('account.sections.delivery')}>
             <Row
                 title={t('account.devices')}
-                subtitle={deviceSummary || t('account.noDevices')}
+                subtitle={devices?.length === 0 ? t('account.noDevices') : deviceSummary}
                 subtitleColor={failedDevice && 'error'}
                 tile={Tablet}
                 onPress={() => navigation.navigate('Devices')}
@@ -36,7 +36,7 @@ export function DeliveryRows({ forwardingAddress }: DeliveryRowsProps): ReactEle
             <AddressRow address={forwardingAddress} />
             <Row
                 title={t('account.connections')}
-                subtitle={t('account.assistantCount', { count: tokens.length })}
+                subtitle={tokens && t('account.assistantCount', { count: tokens.length })}
                 tile={Plug}
                 onPress={() => navigation.navigate('Connections')}
             />

@@ -38,6 +38,8 @@ export function TimeZoneList({ selectedId, query }: TimeZoneListProps): ReactEle
 
     return (
         <VirtualList
+            // The key resets the scroll position, so that the first match is in view.
+            key={query}
             data={filterTimeZones(options, query)}
             keyExtractor={({ id }) => id}
             renderItem={({ item: option }) => (

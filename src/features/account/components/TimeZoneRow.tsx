@@ -29,7 +29,7 @@ export function TimeZoneRow({
         <SelectableRow
             role="radio"
             title={option.city}
-            subtitle={joinMetadata([isPhoneZone && t('timeZone.phoneZone'), option.description])}
+            subtitle={joinMetadata([isPhoneZone && t('timeZone.phoneZone'), option.country])}
             trailing={isSaving ? <Spinner /> : <Text variant="metadata">{currentTime}</Text>}
             isSelected={isSelected}
             isDisabled={currentTime === null}

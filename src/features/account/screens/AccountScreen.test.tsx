@@ -1,10 +1,15 @@
-import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
+import { RefreshControl } from 'react-native';
 
+import { AccountScreen } from '@/features/account/screens/AccountScreen';
 import { saveLink } from '@/features/items/saveLink';
 import { useAppearanceStore } from '@/theme/appearanceStore';
+import { createFakeApi, waitUntilAborted } from '@test/fakeApi';
 import { createAccount } from '@test/fixtures/account';
+import { createKindle } from '@test/fixtures/device';
 import { getCurrentRouteName, renderApp } from '@test/renderApp';
+import { renderScreen } from '@test/renderScreen';
 import { createTestNetwork } from '@test/testServices';
 import { pressButton } from '@test/userActions';
 
@@ -31,6 +36,27 @@ it('shows the new address after a confirmed replacement', async () => {
     await pressButton('Get a new address');
 
     expect(await screen.findByRole('button', { name: /new@in.example.com/ })).toBeOnTheScreen();
+});
+
+it('does not suggest linking a device while the devices are loading', async () => {
+    const api = createFakeApi();
+    api.setHandler('get', '/devices', waitUntilAborted);
+
+    await renderApp({ api, route });
+
+    expect(await screen.findByRole('button', { name: /^Devices/ })).toHaveTextContent('Devices');
+});
+
+it('reloads the devices on pull to refresh', async () => {
+    const api = createFakeApi();
+    api.setHandler('get', '/devices', () => ({ devices: [] }));
+    await renderScreen(<AccountScreen />, { api });
+    await screen.findByText('Link your e-reader');
+    api.setHandler('get', '/devices', () => ({ devices: [createKindle()] }));
+
+    fireEvent(screen.UNSAFE_getByType(RefreshControl), 'refresh');
+
+    expect(await screen.findByText('Kindle')).toBeOnTheScreen();
 });
 
 it('sets the selected appearance', async () => {

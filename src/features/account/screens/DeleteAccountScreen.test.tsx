@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { getSession } from '@/features/auth/stores/sessionStore';
 import { saveLink } from '@/features/items/saveLink';
@@ -19,6 +19,15 @@ it('states that a renewing subscription is cancelled in its store', async () => 
     await renderApp({ route });
 
     expect(await screen.findByText(/Cancel it in the App Store/)).toBeOnTheScreen();
+});
+
+it('exports the library without leaving the screen', async () => {
+    const { api, services } = await renderApp({ route });
+    api.setHandler('get', '/exports/library', () => new Response('content'));
+
+    await pressButton(/^Whole library/);
+
+    await waitFor(() => expect(services.fileTransfer.shareFile).toHaveBeenCalledTimes(1));
 });
 
 it('ends the session after the deletion', async () => {

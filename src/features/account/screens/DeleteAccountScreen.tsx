@@ -1,13 +1,10 @@
-import { useNavigation } from '@react-navigation/native';
-import Download from 'lucide-react-native/icons/download';
 import Library from 'lucide-react-native/icons/library';
 import Rss from 'lucide-react-native/icons/rss';
 import Unplug from 'lucide-react-native/icons/unplug';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useIsOnline } from '@/api/connectivity';
-import { Button } from '@/components/Button';
+import { OnlineButton } from '@/components/OnlineButton';
 import { Row } from '@/components/Row';
 import { RowGroup } from '@/components/RowGroup';
 import { ScrollBody } from '@/components/screen/ScrollBody';
@@ -19,6 +16,7 @@ import { Text } from '@/components/Text';
 import { StoreBillingWarning } from '@/features/account/components/StoreBillingWarning';
 import { useDeleteAccountMutation } from '@/features/account/hooks/accountMutations';
 import { useAccountQuery } from '@/features/account/hooks/accountQueries';
+import { ExportRow } from '@/features/library/components/ExportRow';
 
 const CONSEQUENCES = [
     { name: 'library', icon: Library },
@@ -27,9 +25,7 @@ const CONSEQUENCES = [
 ] as const;
 
 export function DeleteAccountScreen(): ReactElement {
-    const { t } = useTranslation(['account', 'common']);
-    const navigation = useNavigation();
-    const isOnline = useIsOnline();
+    const { t } = useTranslation('account');
     const accountQuery = useAccountQuery();
     const deleteAccount = useDeleteAccountMutation();
     const confirmSheet = useSheet();
@@ -38,10 +34,10 @@ export function DeleteAccountScreen(): ReactElement {
         <StackScreen
             title={t('deleteAccount.title')}
             footer={
-                <Button
-                    label={t(isOnline ? 'deleteAccount.submit' : 'common:offline.needsConnection')}
+                <OnlineButton
+                    label={t('deleteAccount.submit')}
                     variant="destructive"
-                    isDisabled={!isOnline || !accountQuery.data}
+                    isDisabled={!accountQuery.data}
                     onPress={confirmSheet.open}
                 />
             }
@@ -61,12 +57,8 @@ export function DeleteAccountScreen(): ReactElement {
                                 />
                             ))}
                         </RowGroup>
-                        <RowGroup>
-                            <Row
-                                title={t('deleteAccount.export')}
-                                tile={Download}
-                                onPress={() => navigation.navigate('ImportExport')}
-                            />
+                        <RowGroup label={t('deleteAccount.export')}>
+                            <ExportRow kind="library" />
                         </RowGroup>
                     </ScrollBody>
                 )}

@@ -4,7 +4,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { AssistantToken } from '@/api/generated/schema';
-import { Button } from '@/components/Button';
+import { Box } from '@/components/Box';
+import { InlineAction } from '@/components/InlineAction';
 import { MessageCard } from '@/components/MessageCard';
 import { Notice } from '@/components/Notice';
 import { Row } from '@/components/Row';
@@ -54,15 +55,15 @@ export function TokenRows({ tokens, onRevoke }: TokenRowsProps): ReactElement {
                         }
                         tile={KeyRound}
                         control={
-                            <Button
-                                label={t('revoke.label')}
-                                accessibilityLabel={t('revoke.accessibilityLabel', {
-                                    name: token.name,
-                                })}
-                                variant="text"
-                                isCompact
-                                onPress={() => onRevoke(token)}
-                            />
+                            <Box paddingHorizontal="s">
+                                <InlineAction
+                                    label={t('revoke.label')}
+                                    accessibilityLabel={t('revoke.accessibilityLabel', {
+                                        name: token.name,
+                                    })}
+                                    onPress={() => onRevoke(token)}
+                                />
+                            </Box>
                         }
                     />
                 ))}

@@ -7,11 +7,13 @@ import type { AssistantToken, CreatedAssistantToken } from '@/api/generated/sche
 import { Button } from '@/components/Button';
 import { CopyField } from '@/components/CopyField';
 import { MessageCard } from '@/components/MessageCard';
+import { OnlineButton } from '@/components/OnlineButton';
 import { ScrollBody } from '@/components/screen/ScrollBody';
 import { StackScreen } from '@/components/screen/StackScreen';
 import { BottomSheet } from '@/components/sheets/BottomSheet';
 import { useSheet } from '@/components/sheets/useSheet';
 import { QueryState } from '@/components/states/QueryState';
+import { useAnnouncement } from '@/components/useAnnouncement';
 import { useSubscriptionGate } from '@/features/billing/hooks/useSubscriptionGate';
 import { CreateTokenForm } from '@/features/connections/components/CreateTokenForm';
 import { RevokeTokenSheet } from '@/features/connections/components/RevokeTokenSheet';
@@ -27,6 +29,7 @@ export function ConnectionsScreen(): ReactElement {
     const createSheet = useSheet();
     const revokeSheet = useSheet<AssistantToken>();
     const [newToken, setNewToken] = useState<CreatedAssistantToken | null>(null);
+    useAnnouncement(newToken !== null && t('newToken.title', { name: newToken.name }));
 
     function dismissNewToken(): void {
         setNewToken(null);
@@ -37,7 +40,7 @@ export function ConnectionsScreen(): ReactElement {
     const footer = newToken ? (
         <Button label={t('common:actions.done')} variant="secondary" onPress={dismissNewToken} />
     ) : (
-        <Button
+        <OnlineButton
             label={t('create.open')}
             icon={Plus}
             onPress={() => requireSubscription(createSheet.open)}

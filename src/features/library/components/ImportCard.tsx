@@ -3,10 +3,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { DocumentUpload } from '@/api/useDocumentUpload';
-import { FieldError } from '@/components/FieldError';
 import { MessageCard } from '@/components/MessageCard';
+import { Notice } from '@/components/Notice';
+import { OnlineButton } from '@/components/OnlineButton';
 import { UploadProgress } from '@/components/UploadProgress';
-import { ChooseFileButton } from '@/features/library/components/ChooseFileButton';
 
 interface ImportCardProps {
     upload: DocumentUpload;
@@ -17,7 +17,7 @@ export function ImportCard({ upload }: ImportCardProps): ReactElement {
 
     return (
         <MessageCard icon={ImportIcon} title={t('upload.title')} message={t('upload.message')}>
-            {upload.errorMessage ? <FieldError message={upload.errorMessage} /> : null}
+            {upload.errorMessage ? <Notice tone="error" message={upload.errorMessage} /> : null}
             {upload.fileName ? (
                 <UploadProgress
                     fileName={upload.fileName}
@@ -25,7 +25,7 @@ export function ImportCard({ upload }: ImportCardProps): ReactElement {
                     onCancel={upload.cancelUpload}
                 />
             ) : (
-                <ChooseFileButton onPress={upload.pickFile} />
+                <OnlineButton label={t('upload.choose')} onPress={upload.pickFile} />
             )}
         </MessageCard>
     );

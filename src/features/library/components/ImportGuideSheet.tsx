@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 
 import type { ImportFormat } from '@/api/generated/schema';
 import { InstructionList } from '@/components/InstructionList';
+import { OnlineButton } from '@/components/OnlineButton';
 import { BottomSheet } from '@/components/sheets/BottomSheet';
 import type { SheetProps } from '@/components/sheets/useSheet';
 import { Text } from '@/components/Text';
-import { ChooseFileButton } from '@/features/library/components/ChooseFileButton';
 
 interface ImportGuideSheetProps extends SheetProps {
     format: ImportFormat;
@@ -41,7 +41,7 @@ export function ImportGuideSheet({
         >
             <InstructionList steps={steps.map((title) => ({ title }))} />
             <Text variant="metadata">{t(`guides.${format}.note`)}</Text>
-            <ChooseFileButton onPress={requestPicker} />
+            <OnlineButton label={t('upload.choose')} onPress={requestPicker} />
         </BottomSheet>
     );
 }

@@ -19,6 +19,7 @@ import {
     getOutcome,
     getProgress,
 } from '@/features/library/importProgress';
+import { LIMITED_FONT_SCALE } from '@/theme/theme';
 
 const OUTCOME_TILES = {
     running: { content: ImportIcon, tone: 'accent' },
@@ -43,7 +44,11 @@ export function ImportSummaryCard({ libraryImport }: ImportSummaryCardProps): Re
             <Box flexDirection="row" alignItems="center" gap="m">
                 <Tile {...OUTCOME_TILES[outcome]} size={48} />
                 <Box flex={1}>
-                    <Text role="heading" variant="sheetTitle">
+                    <Text
+                        role="heading"
+                        variant="sheetTitle"
+                        maxFontSizeMultiplier={LIMITED_FONT_SCALE}
+                    >
                         {title}
                     </Text>
                     <Text variant="metadata" numberOfLines={1} ellipsizeMode="middle">

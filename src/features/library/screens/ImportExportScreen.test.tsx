@@ -10,6 +10,7 @@ import { createImport } from '@test/fixtures/libraryImport';
 import { createSourceApi } from '@test/fixtures/source';
 import { getCurrentRouteName, renderApp } from '@test/renderApp';
 import { renderScreen } from '@test/renderScreen';
+import { createTestNetwork } from '@test/testServices';
 import { pressButton } from '@test/userActions';
 
 const DOCUMENT = { uri: 'file:///cache/pocket.zip', name: 'pocket.zip', sizeBytes: 1_000 };
@@ -42,6 +43,14 @@ it('opens the progress screen after the upload', async () => {
     await pressButton('Choose a file');
 
     await waitFor(() => expect(getCurrentRouteName()).toBe('ImportProgress'));
+});
+
+it('disables the picker while offline', async () => {
+    const network = createTestNetwork({ isConnected: false });
+
+    await renderScreen(<ImportExportScreen />, { services: { network } });
+
+    expect(screen.getByLabelText('Needs connection')).toBeDisabled();
 });
 
 it('shows the progress of the upload', async () => {

@@ -77,7 +77,7 @@ export const account = {
         noBillingMessage:
             'Subscriptions are cancelled separately, in the App Store or Google Play. This account has none that renews.',
         cancelSubscription: 'Cancel subscription',
-        export: 'Export your library first',
+        export: 'Keep a copy first',
         submit: 'Delete my account',
         confirmTitle: 'Delete everything?',
         confirmMessage: 'Your account and library will be gone for good. This can’t be undone.',
