@@ -36,6 +36,11 @@ export function detachFootnotes(root: Element): string {
     return `<section role="doc-endnotes"><ol>${items.join('')}</ol></section>`;
 }
 
+/** Whether `text` is a footnote's number or symbol, such as `[3]` or `†`. */
+export function isMarkerText(text: string): boolean {
+    return MARKER_PATTERN.test(text);
+}
+
 function findLinkedNotes(root: Element): Reference[] {
     const links = selectAll(root, 'a[href^="#"]').filter(isReferenceLink);
     if (links.length === 0) return [];
@@ -61,7 +66,7 @@ function findLinkedNotes(root: Element): Reference[] {
 }
 
 function isReferenceLink(link: Element): boolean {
-    if (!MARKER_PATTERN.test(getText(link))) return false;
+    if (!isMarkerText(getText(link))) return false;
     const names = ['href', 'class', 'role', 'rel'].map((name) => link.getAttribute(name)).join(' ');
     const isBracketed = `${link.previousSibling?.textContent?.at(-1)}${getText(link)}`.includes(
         '[',
@@ -125,5 +130,5 @@ function removeMarkers(note: Element): void {
 function isMarker(element: Element): boolean {
     if (countCharacters(element, MAX_MARKER_LENGTH) > MAX_MARKER_LENGTH) return false;
     const text = getText(element);
-    return MARKER_PATTERN.test(text) || /^[\^↑↩\s]*$/.test(text);
+    return isMarkerText(text) || /^[\^↑↩\s]*$/.test(text);
 }

@@ -10,12 +10,12 @@ import { BLOCK_TAGS } from '../../articles/htmlTags.js';
 
 /** Bounds the time and memory of extraction. */
 export const MAX_ELEMENT_COUNT = 100_000;
-const OMITTED_TAGS = new Set(['link', 'select', 'style', 'svg', 'template', 'textarea']);
+const OMITTED_TAGS = new Set(['input', 'link', 'select', 'style', 'svg', 'template', 'textarea']);
 /** Scripts that hold metadata or TeX. */
 const DATA_SCRIPT_TYPE_PATTERN = /^(?:application\/ld\+json|math\/tex)/;
 /** Lazy loaders keep the URL of these in attributes of their own. */
 const MEDIA_TAGS = new Set(['iframe', 'img', 'source']);
-const UNUSED_ATTRIBUTE_PATTERN = /^(?:data-|aria-(?!hidden|modal)|on|target|title|tabindex)/;
+const UNUSED_ATTRIBUTE_PATTERN = /^(?:data-|aria-|on|item(?:scope|type)|target|title|tabindex)/;
 
 /**
  * Returns a linkedom document without the nodes that hold no content. parse5 builds the tree,

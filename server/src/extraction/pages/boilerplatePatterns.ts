@@ -22,6 +22,10 @@ export const OPENING_LABEL_PATTERN = combinePatterns([
     /\d.{1,15}\b20\d\d\b|\b20\d\d\D\d|\d:\d\d|\b\d+ min/,
 ]);
 
+/** One of `BYLINE_ATTRIBUTES` matches this on the element with the author's name or the date. */
+export const BYLINE_NAME_PATTERN = /author|byline|datePublished/i;
+export const BYLINE_ATTRIBUTES = ['class', 'id', 'itemprop', 'rel'];
+
 function combinePatterns(patterns: RegExp[]): RegExp {
     return new RegExp(patterns.map(({ source }) => source).join('|'), 'i');
 }

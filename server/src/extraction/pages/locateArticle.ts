@@ -4,7 +4,7 @@ import { removeClutter } from './removeClutter.js';
 import type { GetTextShare } from './runReadability.js';
 import { measureLinkShare, scoreProse } from './scoreProse.js';
 
-const MIN_CONTAINER_SHARE = 0.9;
+export const MIN_CONTAINER_SHARE = 0.9;
 /** What precedes the container is often the introduction; what follows is more often clutter. */
 const MIN_PRECEDING_SCORE = 300;
 const MIN_FOLLOWING_SCORE = 1000;

@@ -1,11 +1,13 @@
 import { Readability } from '@mozilla/readability';
 import { countOccurrences } from '../countOccurrences.js';
-import { countCharacters, createDocument, listTextNodes } from '../html/dom.js';
+import { createDocument, listTextNodes } from '../html/dom.js';
+import { BYLINE_ATTRIBUTES, BYLINE_NAME_PATTERN } from './boilerplatePatterns.js';
 
 /** Shorter text identifies a position only if it is unique, because it may also occur in menus. */
 const MIN_MATCH_LENGTH = 25;
-const SCORED_ATTRIBUTES = ['class', 'id', 'itemprop', 'rel', 'role', 'type'];
-const REQUIRED_TAGS = ['head', 'meta', 'body'];
+const SCORED_ATTRIBUTES = new Set(['class', 'id', 'itemprop', 'rel', 'role', 'type']);
+const REQUIRED_TAGS = new Set(['html', 'head', 'meta', 'body']);
+const FORMATTING_TAGS = new Set(['b', 'em', 'i', 'span', 'strong']);
 
 export type ReadabilityResult = ReturnType<Readability<Node>['parse']>;
 
@@ -21,7 +23,7 @@ export function runReadability(document: Document): {
     getTextShare: GetTextShare;
 } {
     const copy = createDocument([]);
-    copy.appendChild(copyForScoring(document.documentElement, copy));
+    copyChildren(document, copy, copy);
     const result = new Readability(copy, { serializer: (node) => node }).parse();
     const keptNodes = result?.content ? listTextNodes(result.content) : [];
     const keptTexts = new Set(keptNodes.map(({ data }) => data));
@@ -50,21 +52,44 @@ function listIdentifiableNodes(body: Element): Text[] {
 }
 
 /** Copies only what Readability scores or reads metadata from, which is much faster to process. */
-function copyForScoring(element: Element, document: Document): Element {
+function copyChildren(source: Node, target: Node, document: Document): void {
+    for (let node = source.firstChild; node; node = node.nextSibling) {
+        if (!isElementNode(node)) {
+            target.appendChild(document.createTextNode(node.nodeValue ?? ''));
+        } else if (isFormatting(node)) {
+            copyChildren(node, target, document);
+        } else if (REQUIRED_TAGS.has(node.localName) || hasText(node)) {
+            copyChildren(node, target.appendChild(copyElement(node, document)), document);
+        }
+    }
+}
+
+function copyElement(element: Element, document: Document): Element {
     const copy = document.createElement(element.localName);
+    if (element.localName === 'a' && !isByline(element)) return copy;
     for (const name of element.getAttributeNames()) {
-        if (element.localName === 'meta' || SCORED_ATTRIBUTES.includes(name)) {
+        if (element.localName === 'meta' || SCORED_ATTRIBUTES.has(name)) {
             copy.setAttribute(name, element.getAttribute(name) ?? '');
         }
     }
-    for (const node of element.childNodes) {
-        if (!isElementNode(node)) {
-            copy.append(node.nodeValue ?? '');
-        } else if (REQUIRED_TAGS.includes(node.localName) || countCharacters(node, 0) > 0) {
-            copy.append(copyForScoring(node, document));
-        }
-    }
     return copy;
+}
+
+function isFormatting(element: Element): boolean {
+    return FORMATTING_TAGS.has(element.localName) && !isByline(element);
+}
+
+function isByline(element: Element): boolean {
+    return BYLINE_ATTRIBUTES.some((name) =>
+        BYLINE_NAME_PATTERN.test(element.getAttributeNode(name)?.value ?? ''),
+    );
+}
+
+function hasText(node: Node): boolean {
+    for (let child = node.firstChild; child; child = child.nextSibling) {
+        if (hasText(child)) return true;
+    }
+    return /\S/.test(node.nodeValue ?? '');
 }
 
 function isElementNode(node: Node): node is Element {
