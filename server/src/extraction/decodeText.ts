@@ -1,23 +1,17 @@
-import { isUtf8 } from 'node:buffer';
-import chardet from 'chardet';
-import iconv from 'iconv-lite';
+import { decodeBuffer } from 'encoding-sniffer';
+import { chardet } from 'jschardet';
 
-const DETECTION_SAMPLE_BYTES = 64 * 1024;
-const MAX_ASCII_BYTE = 0x7f;
+const DETECTION_OPTIONS = {
+    // What editors and spreadsheets write. Each rarer encoding would add misdetections.
+    includeEncodings: [
+        ...['utf-8', 'cp1250', 'cp1251', 'cp1252', 'cp1253', 'cp1254', 'cp1255', 'cp1256'],
+        ...['koi8-r', 'tis-620', 'shift_jis', 'euc-jp', 'euc-kr', 'gb18030', 'big5'],
+    ],
+    maxBytes: 20 * 1024 * 1024,
+};
 
-/** Decodes a text file of unknown encoding, without its byte order mark. */
+/** Decodes a text file by its byte order mark, which is removed, or else by its content. */
 export function decodeText(bytes: Uint8Array): string {
-    // chardet ranks Latin-1 above UTF-8 for English text with only a few accented letters.
-    const encoding =
-        isUtf8(bytes) && !bytes.includes(0) ? 'utf-8' : chardet.detect(selectSample(bytes));
-    return iconv.decode(bytes, encoding && iconv.encodingExists(encoding) ? encoding : 'utf-8');
-}
-
-/** Detection is slow, and only the first chunk with a byte beyond ASCII tells encodings apart. */
-function selectSample(bytes: Uint8Array): Uint8Array {
-    const index = Math.max(
-        0,
-        bytes.findIndex((byte) => byte > MAX_ASCII_BYTE),
-    );
-    return bytes.subarray(index - (index % DETECTION_SAMPLE_BYTES), index + DETECTION_SAMPLE_BYTES);
+    const { encoding } = chardet.detect(bytes, DETECTION_OPTIONS);
+    return decodeBuffer(Buffer.from(bytes), { transportLayerEncodingLabel: encoding ?? 'utf-8' });
 }

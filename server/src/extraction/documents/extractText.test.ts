@@ -53,6 +53,7 @@ describe('extractText', () => {
 
     it.each([
         ['utf-8', `The café is open. ${PARAGRAPH}`],
+        ['utf-8', 'é'],
         ['utf-16', 'Привет Łódź 中文 🙂'],
         ['windows-1252', `“Café” for 5 €. ${PARAGRAPH}`],
         [
@@ -67,6 +68,23 @@ describe('extractText', () => {
         const { tree } = await extractText(iconv.encode(text, encoding));
 
         expect(getArticleText(tree)).toBe(text);
+    });
+
+    it.each(['utf-8', 'utf-16le', 'utf-16be'])(
+        'decodes %s after a byte order mark',
+        async (encoding) => {
+            const { tree } = await extractText(
+                iconv.encode('潮の café', encoding, { addBOM: true }),
+            );
+
+            expect(getArticleText(tree)).toBe('潮の café');
+        },
+    );
+
+    it('decodes UTF-8 whose first accent follows 300 kB of ASCII', async () => {
+        const { tree } = await extractText(Buffer.from(`${'Ebb.\n\n'.repeat(50_000)}café`));
+
+        expect(getArticleText(tree).slice(-4)).toBe('café');
     });
 
     it.each([
