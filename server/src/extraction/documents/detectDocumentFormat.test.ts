@@ -22,6 +22,7 @@ describe('detectDocumentFormat', () => {
         ['a DOCX', DOCX, 'docx'],
         ['text that mentions the PDF header', Buffer.from('It starts with %PDF-1.7.'), 'text'],
         ['UTF-16 text', Buffer.from('\uFEFFHigh water', 'utf16le'), 'text'],
+        ['text with terminal colour codes', Buffer.from('\u001B[1mEbb\u001B[0m'), 'text'],
         ['long UTF-8 text', Buffer.from('潮の満ち引き。'.repeat(10_000)), 'text'],
     ])('identifies %s', async (_title, bytes, expectedFormat) => {
         expect(await detectDocumentFormat(bytes)).toBe(expectedFormat);

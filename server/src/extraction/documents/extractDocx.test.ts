@@ -115,6 +115,14 @@ describe('extractDocx', () => {
         },
     );
 
+    it('refuses a text part of more than 50 MB', async () => {
+        const part = new Uint8Array(50 * 1024 * 1024 + 1);
+
+        const extraction = extractDocx(zipSync({ 'word/document.xml': part }, { level: 0 }));
+
+        await expect(extraction).rejects.toMatchObject({ failureCause: 'too_large' });
+    });
+
     it('reports malformed XML as damaged', async () => {
         await expect(
             extractDocx(zipSync({ 'word/document.xml': strToU8('<w:doc') })),

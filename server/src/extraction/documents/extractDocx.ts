@@ -58,6 +58,7 @@ async function convertToHtml(
         const result = await mammoth.convertToHtml({ buffer }, options);
         return { html: result.value, metadata: { ...metadata, embeddedImages } };
     } catch (error) {
+        if (error instanceof ExtractionError) throw error;
         throw new ExtractionError('damaged', { cause: error });
     }
 }

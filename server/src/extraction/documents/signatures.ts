@@ -1,3 +1,5 @@
+import { stripVTControlCharacters } from 'node:util';
+
 /** PDF readers accept a header anywhere in this many leading bytes. */
 const PDF_HEADER_SEARCH_BYTES = 1024;
 const BINARY_SAMPLE_LENGTH = 4096;
@@ -11,7 +13,7 @@ export function hasPdfSignature(bytes: Uint8Array): boolean {
 
 /** Returns whether `text` was decoded from something other than text. */
 export function isBinaryText(text: string): boolean {
-    const sample = text.slice(0, BINARY_SAMPLE_LENGTH);
+    const sample = stripVTControlCharacters(text.slice(0, BINARY_SAMPLE_LENGTH));
     const binaryCharacterCount = sample.match(BINARY_CHARACTER_PATTERN)?.length ?? 0;
     return binaryCharacterCount > Math.max(1, sample.length * MAX_BINARY_CHARACTER_RATIO);
 }
