@@ -13,9 +13,14 @@ export interface Footnote {
     blocks: Block[];
 }
 
+/** Level 1 is reserved for the article's title. */
+export const HEADING_LEVELS = [2, 3, 4] as const;
+
+export type HeadingLevel = (typeof HEADING_LEVELS)[number];
+
 export type Block =
     | { type: 'paragraph'; children: Inline[] }
-    | { type: 'heading'; level: 2 | 3 | 4; children: Inline[] }
+    | { type: 'heading'; level: HeadingLevel; children: Inline[] }
     | { type: 'quote'; blocks: Block[] }
     | { type: 'list'; ordered: boolean; start: number; items: Block[][] }
     | { type: 'codeBlock'; text: string }

@@ -3,6 +3,8 @@ import { defaultTreeAdapter, parse, type DefaultTreeAdapterTypes } from 'parse5'
 export type HtmlNode = DefaultTreeAdapterTypes.ChildNode;
 export type HtmlElement = DefaultTreeAdapterTypes.Element;
 
+/** Bounds the time and memory of extraction. */
+export const MAX_ELEMENT_COUNT = 100_000;
 const MAX_NESTING_DEPTH = 512;
 /** The parser always opens `<html>` and `<body>`, which do not count as nesting. */
 const IMPLIED_ELEMENT_COUNT = 2;

@@ -1,4 +1,4 @@
-import type { InlineStyle } from './articleTree.js';
+import type { HeadingLevel, InlineStyle } from './articleTree.js';
 
 /** Elements whose content is never article text. */
 export const DROPPED_TAGS = parseTagList(`
@@ -34,8 +34,7 @@ export const STYLES_BY_TAG = new Map<string, InlineStyle>([
     ['sup', 'sup'],
 ]);
 
-/** Level 1 is reserved for the article's title. */
-export const HEADING_LEVELS_BY_TAG = new Map<string, 2 | 3 | 4>([
+export const HEADING_LEVELS_BY_TAG = new Map<string, HeadingLevel>([
     ['h1', 2],
     ['h2', 2],
     ['h3', 3],

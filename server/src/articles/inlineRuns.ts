@@ -9,6 +9,12 @@ export interface InlineRun {
 }
 
 const VISIBLE_CHARACTER_PATTERN = /[^\s\p{Default_Ignorable_Code_Point}\u2800]/u;
+const CJK_CHARACTER = String.raw`[\p{scx=Han}\p{scx=Hiragana}\p{scx=Katakana}，！？]`;
+/** Chinese and Japanese have no spaces, so a line break in the markup does not stand for one. */
+const CJK_LINE_BREAK_PATTERN = new RegExp(
+    String.raw`\n(?<=${CJK_CHARACTER}\n)[\t\n ]*(?=${CJK_CHARACTER})`,
+    'gu',
+);
 
 export function isBlank(text: string): boolean {
     return !VISIBLE_CHARACTER_PATTERN.test(text);
@@ -30,11 +36,14 @@ export function buildParagraphs(runs: InlineRun[]): Block[] {
 
 function joinLines(lines: InlineRun[][]): Inline[] {
     return lines
-        .flatMap((line): Inline[] => [{ type: 'lineBreak' }, ...nestRuns(collapseWhitespace(line))])
+        .flatMap((line): Inline[] => [
+            { type: 'lineBreak' },
+            ...nestRuns(collapseRunWhitespace(line)),
+        ])
         .slice(1);
 }
 
-function collapseWhitespace(line: InlineRun[]): InlineRun[] {
+function collapseRunWhitespace(line: InlineRun[]): InlineRun[] {
     const lastVisibleIndex = line.findLastIndex((run) => !isBlankRun(run));
     const collapsedRuns: InlineRun[] = [];
     let followsWhitespace = true;
@@ -45,7 +54,7 @@ function collapseWhitespace(line: InlineRun[]): InlineRun[] {
             return;
         }
         // A single no-break space is deliberate, so only sequences of whitespace collapse.
-        let text = leaf.text.replace(/\s{2,}|[\t\n]/g, ' ');
+        let text = leaf.text.replace(CJK_LINE_BREAK_PATTERN, '').replace(/\s{2,}|[\t\n]/g, ' ');
         if (followsWhitespace) text = text.trimStart();
         if (index === lastVisibleIndex) text = text.trimEnd();
         if (text === '') return;

@@ -11,7 +11,7 @@ import { isEndnotesSection } from './readInlines.js';
 
 /**
  * Converts any HTML to the article format, and the output of `renderArticleHtml` without loss.
- * This is the sanitizer: the tree has no place for anything that is not allow-listed.
+ * This is the sanitizer: the tree cannot represent anything that is not allow-listed.
  * Throws `NestingLimitError` for more than 512 levels of elements.
  */
 export function parseArticleHtml(html: string): ArticleTree {

@@ -1,4 +1,4 @@
-import type { Block, TableCell } from './articleTree.js';
+import type { Block, HeadingLevel, TableCell } from './articleTree.js';
 import {
     getAttribute,
     getIntegerAttribute,
@@ -18,7 +18,7 @@ import {
     type InlineContext,
 } from './readInlines.js';
 import { readMath } from './readMath.js';
-import { sanitizeImageUrl, sanitizeText } from './safeValues.js';
+import { collapseWhitespace, sanitizeImageUrl, sanitizeText } from './safeValues.js';
 
 /** Quotes, lists and tables below this depth are unwrapped: a page has no width left for them. */
 const MAX_CONTAINER_DEPTH = 6;
@@ -94,7 +94,7 @@ function readContainer(element: HtmlElement, parentContext: BlockContext): Block
     }
 }
 
-function readHeading(element: HtmlElement, level: 2 | 3 | 4, context: BlockContext): Block[] {
+function readHeading(element: HtmlElement, level: HeadingLevel, context: BlockContext): Block[] {
     const figures = readDescendantImages(element);
     const children = readInlines(element.childNodes, context);
     return children.length > 0 ? [...figures, { type: 'heading', level, children }] : figures;
@@ -108,7 +108,7 @@ function readDescendantImages(node: HtmlNode): Block[] {
 function readImage(element: HtmlElement): Block[] {
     const src = sanitizeImageUrl(getAttribute(element, 'src'));
     if (!src) return [];
-    const alt = sanitizeText(getAttribute(element, 'alt')).replace(/\s+/g, ' ').trim();
+    const alt = collapseWhitespace(sanitizeText(getAttribute(element, 'alt')));
     const width = getIntegerAttribute(element, 'width');
     const height = getIntegerAttribute(element, 'height');
     const image = width && height ? { src, alt, width, height } : { src, alt };

@@ -15,6 +15,10 @@ export function sanitizeText(text: string): string {
         .replace(INVALID_CHARACTER_PATTERN, '');
 }
 
+export function collapseWhitespace(text: string): string {
+    return text.replace(/\s+/g, ' ').trim();
+}
+
 /** Returns the parsed URL if `value` is an http or https URL with a valid host, else null. */
 export function parseWebUrl(value: string, baseUrl?: string): URL | null {
     const url = URL.parse(value, baseUrl);

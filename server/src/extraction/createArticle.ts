@@ -1,11 +1,11 @@
 import { listArticleImages } from '../articles/articleImages.js';
 import { countWords, getArticleText } from '../articles/articleText.js';
 import type { ArticleTree } from '../articles/articleTree.js';
-import { sanitizeText } from '../articles/safeValues.js';
+import { normalizeLanguageTag } from '../articles/languageTag.js';
+import { collapseWhitespace, sanitizeText } from '../articles/safeValues.js';
 import type { ExtractedArticle } from './extractionTasks.js';
 
 const MAX_LABEL_LENGTH = 300;
-const LANGUAGE_TAG_PATTERN = /^[a-z]{2,3}(?:-[a-z]{4})?(?:-(?:[a-z]{2}|\d{3}))?\b/i;
 
 export type ArticleMetadata = Partial<Omit<ExtractedArticle, 'tree' | 'wordCount'>>;
 
@@ -31,13 +31,8 @@ export async function createArticle(
 
 /** Returns a title or name as one line of bounded length, or null if it is blank. */
 export function normalizeLabel(label: string | null | undefined): string | null {
-    const line = (label ?? '').replace(/\s+/g, ' ').slice(0, MAX_LABEL_LENGTH);
+    const line = collapseWhitespace(label ?? '').slice(0, MAX_LABEL_LENGTH);
     return sanitizeText(line).trim() || null;
-}
-
-function normalizeLanguageTag(value: string): string | null {
-    const [tag] = LANGUAGE_TAG_PATTERN.exec(value.trim().replaceAll('_', '-')) ?? [];
-    return Intl.getCanonicalLocales(tag)[0] ?? null;
 }
 
 function isPlausibleDate(date: Date): boolean {

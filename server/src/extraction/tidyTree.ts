@@ -1,11 +1,10 @@
 import { getBlockText, isBoldParagraph } from '../articles/articleText.js';
-import type { ArticleTree, Block } from '../articles/articleTree.js';
+import { HEADING_LEVELS, type ArticleTree, type Block } from '../articles/articleTree.js';
 import { parseArticleHtml } from '../articles/parseArticleHtml.js';
 import { renderArticleHtml } from '../articles/renderArticleHtml.js';
 
 /** A repeated title may follow a logo, a lead image, a section label or a date. */
 const MAX_TITLE_INDEX = 5;
-const HEADING_LEVELS = [2, 3, 4] as const;
 
 /** Removes a repeated `title`, repeated images and stray rules; repairs headings and headers. */
 export function tidyTree(tree: ArticleTree, title: string | null): ArticleTree {

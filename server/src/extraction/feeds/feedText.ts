@@ -1,5 +1,6 @@
 import { decodeHTML, decodeHTMLStrict, escapeUTF8 } from 'entities';
 import { BLOCK_TAGS } from '../../articles/htmlTags.js';
+import { collapseWhitespace } from '../../articles/safeValues.js';
 
 const TAG_PATTERN = /<\/?([a-z][a-z\d]*)(?:[\s/][^<>]*)?>/gi;
 /** An opening tag alone is no evidence of markup: `Vec<T>` and `The <dialog> element` are text. */
@@ -16,7 +17,7 @@ export function stripTags(html: string): string {
     const text = html.replace(TAG_PATTERN, (_tag, tagName: string) =>
         tagName === 'br' || BLOCK_TAGS.has(tagName) ? ' ' : '',
     );
-    return decodeHTML(text).replace(/\s+/g, ' ').trim();
+    return collapseWhitespace(decodeHTML(text));
 }
 
 function isHtml({ value = '', type }: FeedText): boolean {

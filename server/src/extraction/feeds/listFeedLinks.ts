@@ -1,6 +1,8 @@
 import {
+    ElementLimitError,
     getAttribute,
     isElement,
+    MAX_ELEMENT_COUNT,
     NestingLimitError,
     parseHtmlNodes,
     type HtmlElement,
@@ -20,9 +22,9 @@ function listElements(nodes: HtmlNode[]): HtmlElement[] {
 
 function parseElements(html: string): HtmlElement[] {
     try {
-        return listElements(parseHtmlNodes(html));
+        return listElements(parseHtmlNodes(html, MAX_ELEMENT_COUNT));
     } catch (error) {
-        if (error instanceof NestingLimitError) return [];
+        if (error instanceof NestingLimitError || error instanceof ElementLimitError) return [];
         throw error;
     }
 }

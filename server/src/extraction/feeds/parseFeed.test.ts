@@ -68,6 +68,7 @@ describe('formats', () => {
 
     it.each([
         ['an unescaped ampersand', rss.replace('River Notes', 'Ebb & Flow')],
+        ['an unescaped less-than sign', rss.replace('River Notes', 'Ebb < Flow')],
         ['an HTML entity', rss.replace('River Notes', 'River&nbsp;Notes')],
         ['a control character', rss.replace('Thaw', 'Th\u0008aw')],
         [

@@ -12,12 +12,21 @@ import type { FeedDocument, FeedEntry, ParsedFeed } from './parsedFeed.js';
 import { readFeedFields, type FeedFields } from './readFeedFields.js';
 
 const ROOT_TAG_PATTERN = /<(\w+)/;
+/** Matches a CDATA section, so that it is skipped, or a `<` that cannot start markup. */
+const BARE_ANGLE_BRACKET_PATTERN = /<!\[CDATA\[.*?(?:\]\]>|$)|<(?![\p{L}_/!?])/gsu;
 
 /** The document's own declaration outranks the header, which is often a web server's default. */
 function decodeFeed({ bytes, contentType }: FetchedPage): string {
     return decodeBuffer(Buffer.from(bytes), {
         defaultEncoding: isUtf8(bytes) ? 'utf-8' : parseCharset(contentType),
     });
+}
+
+function escapeBareAngleBrackets(text: string): string {
+    const isJson = text.trimStart().startsWith('{');
+    return isJson
+        ? text
+        : text.replace(BARE_ANGLE_BRACKET_PATTERN, (match) => (match === '<' ? '&lt;' : match));
 }
 
 function parseAnyFormat(text: string): feedsmith.AnyFeed | null {
@@ -56,7 +65,7 @@ function createFeed(fields: FeedFields, feedUrl: string): ParsedFeed {
 /** Parses RSS, RDF, Atom or JSON Feed. */
 export function parseFeed(page: FetchedPage): FeedDocument {
     const text = decodeFeed(page);
-    const parsed = parseAnyFormat(text);
+    const parsed = parseAnyFormat(escapeBareAngleBrackets(text));
     return parsed
         ? { feed: createFeed(readFeedFields(parsed), page.url), linkedFeedUrls: [] }
         : { feed: null, linkedFeedUrls: listFeedLinks(text, page.url) };

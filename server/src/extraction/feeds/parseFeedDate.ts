@@ -1,3 +1,5 @@
+import { collapseWhitespace } from '../../articles/safeValues.js';
+
 const ISO_DATE_PATTERN = /^([12]\d{3}-\d\d-\d\d)(?:[T ](\d\d:\d\d(?::\d\d(?:\.\d+)?)?))?(.*)/i;
 /** Matches `4 Jan 2027` and `January 4, 2027`, after a weekday in any language. */
 const TEXT_DATE_PATTERN =
@@ -40,7 +42,7 @@ function parseOffset(zone: string): string {
 
 /** Reads an ISO 8601 or RFC 822 date. `Date` alone would also accept text such as `issue 5`. */
 export function parseFeedDate(value: string | undefined): Date | null {
-    const text = (value ?? '').replace(/\s+/g, ' ').trim();
+    const text = collapseWhitespace(value ?? '');
     const [, day, time = '00:00', zone = ''] =
         ISO_DATE_PATTERN.exec(text) ?? TEXT_DATE_PATTERN.exec(text) ?? [];
     if (!day) return null;

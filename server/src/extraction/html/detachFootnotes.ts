@@ -1,5 +1,5 @@
 import { unescape } from 'node:querystring';
-import { countCharacters, getText, selectAll } from './dom.js';
+import { countCharacters, getText, replaceElement, selectAll } from './dom.js';
 
 const MARKER_PATTERN = /^[[(]?(?:(?:note )?\d{1,3}|[a-z]|[ivx]{1,5}|[*†‡§]{1,3})[\]).:]{0,2}$/i;
 const FOOTNOTE_NAME_PATTERN = /fn|ftn|edn|note/i;
@@ -20,6 +20,7 @@ interface Reference {
  * content selection could drop them. Returns the notes as the HTML of an endnotes section.
  */
 export function detachFootnotes(root: Element): string {
+    linkMarkersById(root);
     const idsByNote = new Map<Element, string>();
     for (const { link, note } of [...findLinkedNotes(root), ...linkSidenotes(root)]) {
         const id = idsByNote.get(note) ?? `note-${idsByNote.size + 1}`;
@@ -39,6 +40,25 @@ export function detachFootnotes(root: Element): string {
 /** Whether `text` is a footnote's number or symbol, such as `[3]` or `†`. */
 export function isMarkerText(text: string): boolean {
     return MARKER_PATTERN.test(text);
+}
+
+/**
+ * Mail clients do not follow links within a message, so newsletters send markers without `href`.
+ * Two markers with one number and ids such as `footnote-anchor-1` and `footnote-1` are a pair.
+ */
+function linkMarkersById(root: Element): void {
+    const referencesByText = new Map<string, Element>();
+    for (const marker of selectAll(root, '[id*="footnote"]')) {
+        const text = getText(marker);
+        if (!isMarkerText(text) || marker.matches('[href^="#"], :has([href^="#"])')) continue;
+        const reference = referencesByText.get(text);
+        if (reference) {
+            replaceElement(reference, 'a', [text]).setAttribute('href', `#${marker.id}`);
+            referencesByText.delete(text);
+        } else {
+            referencesByText.set(text, marker);
+        }
+    }
 }
 
 function findLinkedNotes(root: Element): Reference[] {

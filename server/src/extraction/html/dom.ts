@@ -2,14 +2,14 @@ import { parseHTML } from 'linkedom';
 import {
     getAttribute,
     isElement,
+    MAX_ELEMENT_COUNT,
     parseHtmlNodes,
     type HtmlElement,
     type HtmlNode,
 } from '../../articles/htmlNodes.js';
 import { BLOCK_TAGS } from '../../articles/htmlTags.js';
+import { collapseWhitespace } from '../../articles/safeValues.js';
 
-/** Bounds the time and memory of extraction. */
-export const MAX_ELEMENT_COUNT = 100_000;
 const OMITTED_TAGS = new Set(['input', 'link', 'select', 'style', 'svg', 'template', 'textarea']);
 /** Scripts that hold metadata or TeX. */
 const DATA_SCRIPT_TYPE_PATTERN = /^(?:application\/ld\+json|math\/tex)/;
@@ -37,7 +37,7 @@ export function selectAll(root: ParentNode, selector: string): Element[] {
 
 /** Returns the text of `node` with collapsed whitespace. */
 export function getText(node: Node | null): string {
-    return (node?.textContent ?? '').replace(/\s+/g, ' ').trim();
+    return collapseWhitespace(node?.textContent ?? '');
 }
 
 /**
@@ -70,6 +70,12 @@ export function replaceElement(
     for (const child of children) replacement.append(child);
     element.replaceWith(replacement);
     return replacement;
+}
+
+export function wrapContent(element: Element, tagName: string): void {
+    const wrapper = element.ownerDocument.createElement(tagName);
+    for (const child of [...element.childNodes]) wrapper.append(child);
+    element.append(wrapper);
 }
 
 function appendNodes(document: Document, parent: Node, nodes: HtmlNode[]): void {

@@ -20,6 +20,21 @@ describe('text', () => {
             '<table><tr><td><b>a</b><td><b>b</b><tr><td>c<td>d</table>',
             '<table><tbody><tr><th><strong>a</strong></th><th><strong>b</strong></th></tr><tr><td>c</td><td>d</td></tr></tbody></table>',
         ],
+        [
+            'writes the marks of a quotation',
+            '<p><q>Ebb</q> <q>“Flood”</q></p>',
+            '<p>“Ebb” “Flood”</p>',
+        ],
+        [
+            'brackets a ruby reading',
+            '<ruby>潮<rp>(</rp><rt>しお</rt><rp>)</rp></ruby>',
+            '<p>潮（しお）</p>',
+        ],
+        [
+            'joins lines of Japanese without a space',
+            '<p>満ちる。\n  引く</p>',
+            '<p>満ちる。引く</p>',
+        ],
         ['drops the permalink of a heading', '<h2>Ebb<a href="#ebb">¶</a></h2>', '<h2>Ebb</h2>'],
         [
             'resolves links against baseUrl',
@@ -121,6 +136,7 @@ describe('code', () => {
     it.each([
         '<pre><code>if a:\n    <span class="comment"># b</span></code><button>Copy</button></pre>',
         '<pre><div>if a:</div><div>    # b</div></pre>',
+        '<pre><span class="line">if a:</span><span class="line">    # b</span></pre>',
         '<pre>if a:<br>&nbsp; &nbsp; # b</pre>',
         '<pre><span class="lineno">1</span>if a:\n<span class="lineno">2</span>    # b</pre>',
         '<table><tr><td><pre>1\n2</pre></td><td><pre>if a:\n    # b</pre></td></tr></table>',
@@ -185,6 +201,8 @@ describe('footnotes', () => {
         '<p>Ebb<a name="_ftnref1" href="#_ftn1">[1]</a></p><p><a name="_ftn1" href="#_ftnref1">[1]</a> Low water.</p>',
         '<p>Ebb[<a href="#n">4</a>]</p><p id="n">4. Low water.</p>',
         '<p>Ebb<a role="doc-noteref" href="#fn:1">1</a></p><div role="doc-endnotes"><ol><li id="fn:1">Low water.</li></ol></div>',
+        '<p>Ebb<span id="footnote-anchor-1">1</span></p><div><span id="footnote-1">1</span><div><p>Low water.</p></div></div>',
+        '<p>Ebb<a id="footnote-anchor-1" href="https://example.com/r/1">1</a></p><div><a id="footnote-1" href="https://example.com/r/2">1</a><p>Low water.</p></div>',
         '<p>Ebb<span class="sidenote">Low water.</span></p>',
     ])('reads one footnote from %s', async (html) => {
         expect(await convertHtml(html)).toBe(

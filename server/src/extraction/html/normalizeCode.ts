@@ -11,6 +11,8 @@ const LINE_NUMBER_SELECTOR = [
     '.ln',
     '.lnt',
 ].join(', ');
+/** Highlighters may end these lines with CSS alone. */
+const LINE_SPAN_SELECTOR = 'span.line, span[class$="-line"], span[style*="block"]';
 const LINE_TAGS = ['div', 'li', 'p', 'tr'];
 
 /**
@@ -25,6 +27,9 @@ export function normalizeCode(root: Element): void {
     for (const pre of selectAll(root, 'pre')) {
         for (const element of selectAll(pre, `button, ${LINE_NUMBER_SELECTOR}`)) {
             if (element.localName === 'button' || isNumeric(element)) element.remove();
+        }
+        if (!getCodeText(pre).trim().includes('\n')) {
+            for (const line of selectAll(pre, LINE_SPAN_SELECTOR)) replaceElement(line, 'div');
         }
         replaceElement(pre, 'pre', [getCodeText(pre)]);
     }

@@ -3,6 +3,7 @@ import { detachFootnotes } from './detachFootnotes.js';
 import { normalizeCaptions } from './normalizeCaptions.js';
 import { normalizeCode } from './normalizeCode.js';
 import { normalizeImages } from './normalizeImages.js';
+import { normalizeInlineText } from './normalizeInlineText.js';
 import { removeButtons, replaceVideoEmbeds, resolveLinks } from './normalizeLinks.js';
 import { normalizeMath } from './normalizeMath.js';
 import { normalizeEmphasis, removePermalinks } from './normalizeStyles.js';
@@ -25,6 +26,7 @@ export async function normalizeContent(
     removeButtons(root);
     normalizeCaptions(root);
     normalizeEmphasis(root);
+    normalizeInlineText(root);
     removePermalinks(root);
     return { endnotesHtml: detachFootnotes(root) };
 }

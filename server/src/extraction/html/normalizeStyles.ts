@@ -1,4 +1,4 @@
-import { getText, replaceElement, selectAll } from './dom.js';
+import { getText, replaceElement, selectAll, wrapContent } from './dom.js';
 
 const HIDDEN_SELECTOR = [
     '[hidden]:not([hidden="until-found"])',
@@ -38,10 +38,4 @@ export function selectByStyle(root: Element, selector: string, stylePattern: Reg
     return selectAll(root, `${selector}[style]`).filter((element) =>
         stylePattern.test(element.getAttribute('style') ?? ''),
     );
-}
-
-function wrapContent(element: Element, tagName: string): void {
-    const wrapper = element.ownerDocument.createElement(tagName);
-    for (const child of [...element.childNodes]) wrapper.append(child);
-    element.append(wrapper);
 }

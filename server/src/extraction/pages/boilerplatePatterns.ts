@@ -1,7 +1,7 @@
 /** The whole text of a control, of a widget's title or of a slot for an advertisement. */
 export const INTERFACE_LABEL_PATTERN = createLabelPattern([
     /advert|advertisement\b.*|sponsored|(?:article|story) continues.*/,
-    /(?:table of )?contents|skip to .*/,
+    /(?:table of )?contents|(?:skip|jump) to .*/,
     /(?:subscribe|sign up)(?: now)?|(?:learn|read) more/,
     /(?:\d+ )?comments|leave a (?:comment|reply)|share(?: this.*)?|tags/,
     /related(?: \w+)?|you (?:may|might) also.*/,

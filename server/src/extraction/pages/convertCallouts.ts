@@ -3,6 +3,8 @@ import { measureLength } from './measureLength.js';
 import { listClutterNames } from './removeClutter.js';
 import { measureLinkShare } from './scoreProse.js';
 
+/** The notes and warnings of documentation, which may be short. */
+const ADMONITION_SELECTOR = '.admonition, .markdown-alert';
 const MIN_CALLOUT_LENGTH = 80;
 const MAX_CALLOUT_LINK_SHARE = 0.3;
 /** Each candidate costs a search of the article's text. */
@@ -11,7 +13,9 @@ const PULL_QUOTE_SAMPLE_LENGTH = 40;
 
 /** Rewrites the author's asides as quotes. A pull quote repeats the text and stays clutter. */
 export function convertCallouts(container: Element): void {
-    const callouts = selectAll(container, 'aside, .sidebar').filter(isCallout);
+    const callouts = selectAll(container, `aside, .sidebar, ${ADMONITION_SELECTOR}`).filter(
+        isCallout,
+    );
     if (callouts.length === 0) return;
     const articleText = getText(container);
     for (const callout of callouts.slice(0, MAX_CALLOUT_COUNT)) {
@@ -26,7 +30,8 @@ function isCallout(aside: Element): boolean {
     return (
         listClutterNames(aside).every((name) => name === 'sidebar') &&
         !aside.querySelector('form') &&
-        measureLength(getText(aside)) >= MIN_CALLOUT_LENGTH &&
+        (aside.matches(ADMONITION_SELECTOR) ||
+            measureLength(getText(aside)) >= MIN_CALLOUT_LENGTH) &&
         measureLinkShare(aside) <= MAX_CALLOUT_LINK_SHARE
     );
 }

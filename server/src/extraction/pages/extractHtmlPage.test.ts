@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { createProse, extractHtml, SENTENCE } from '../../../test/samplePage.js';
+import { createProse, extractArticle, extractHtml, SENTENCE } from '../../../test/samplePage.js';
 
 const MARKER = 'Slack water';
 const MARKED_PROSE = createProse(MARKER, 1);
@@ -48,6 +48,10 @@ describe('text that resembles clutter', () => {
             'a recipe card',
             `<div class="card"><h3>Ingredients</h3><ul><li>${MARKER}</li></ul></div>`,
         ],
+        [
+            'a recipe card with linked ingredients',
+            `<div><ul>${`<li>1 cup <a href="/a">${MARKER} from the bay</a></li>`.repeat(3)}</ul><ol><li>Boil it.</li></ol></div>`,
+        ],
         ['a section about comments', `<h2>Comments</h2>${MARKED_PROSE}`],
     ])('keeps %s at the end', async (_title, content) => {
         expect(await extractHtml(`<article>${OPENING}${content}</article>`)).toContain(MARKER);
@@ -63,6 +67,74 @@ describe('text that resembles clutter', () => {
         const paragraphs = OPENING.replaceAll('<p>', '<p class="subscription-only">');
 
         expect(await extractHtml(paragraphs + ENDING)).toBe(OPENING + ENDING);
+    });
+});
+
+describe('kinds of article', () => {
+    it.each([
+        ['an interview', '<div class="author">Ana Ruiz</div>', 'Ana Ruiz'],
+        ['a liveblog', '<time class="timestamp">14:05</time>', '14:05'],
+    ])('keeps the label of each entry of %s, in bold', async (_title, label, text) => {
+        const entries = ['One', 'Two', 'Three'].map((name) => createProse(name, 2));
+
+        const html = await extractHtml(
+            `<article>${entries.map((entry) => `<div>${label}${entry}</div>`).join('')}</article>`,
+        );
+
+        expect(html).toBe(
+            entries.map((entry) => `<p><strong>${text}</strong></p>${entry}`).join(''),
+        );
+    });
+
+    it.each([
+        [
+            'the lines of a stanza',
+            '<div><div>Ebb</div><div>Flood</div></div>',
+            '<p>Ebb<br/>Flood</p>',
+        ],
+        [
+            'a short warning in documentation',
+            '<div class="admonition"><p>Mind the step.</p></div>',
+            '<blockquote><p>Mind the step.</p></blockquote>',
+        ],
+        [
+            'a heading above code that resembles a label',
+            '<h2>Comments</h2><pre># ebb</pre><h2>Flood</h2>',
+            '<h2>Comments</h2><pre><code># ebb</code></pre><h2>Flood</h2>',
+        ],
+        [
+            'the credit of a photo',
+            '<figure><img src="/a.jpg"><figcaption><span class="credit">Ana</span></figcaption></figure>',
+            '<figure><img src="https://coastnews.example/a.jpg" alt=""/><figcaption>Ana</figcaption></figure>',
+        ],
+    ])('reads %s', async (_title, content, expectedHtml) => {
+        const html = await extractHtml(`<article>${OPENING}${content}${ENDING}</article>`);
+
+        expect(html).toBe(OPENING + expectedHtml + ENDING);
+    });
+});
+
+describe('content outside the wrapper with the headline', () => {
+    const wrapper = `<div><h1>Tides</h1>${OPENING}</div>`;
+
+    it('supplies the author', async () => {
+        const article = await extractArticle(`${wrapper}<div><a rel="author">Ana Ruiz</a></div>`);
+
+        expect(article.author).toBe('Ana Ruiz');
+    });
+
+    it('supplies the opening image', async () => {
+        const html = await extractHtml(
+            `<meta property="og:image" content="/harbour-dawn.jpg"><div><img src="/harbour-dawn.jpg"></div>${wrapper}`,
+        );
+
+        expect(html).toContain('harbour-dawn.jpg');
+    });
+
+    it('is kept when it continues the text', async () => {
+        const continuation = createProse('Continuation', 8);
+
+        expect(await extractHtml(`${wrapper}<div>${continuation}</div>`)).toContain(continuation);
     });
 });
 

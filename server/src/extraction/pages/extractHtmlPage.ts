@@ -8,6 +8,7 @@ import { unwrapLayoutTables } from '../html/normalizeTables.js';
 import { tidyTree } from '../tidyTree.js';
 import { measureInternalLinkShare } from './blockMeasures.js';
 import { findLeadFigure } from './findLeadFigure.js';
+import { joinShortLines } from './joinShortLines.js';
 import { locateArticle } from './locateArticle.js';
 import { parsePage } from './parsePage.js';
 import { readJsonLdBody } from './readJsonLdBody.js';
@@ -47,6 +48,7 @@ function selectContentHtml(
     { leadImageUrl }: ArticleMetadata,
 ): string {
     const parts = locateArticle(body, getTextShare);
+    parts.forEach(joinShortLines);
     const leadFigure = leadImageUrl && findLeadFigure(body, parts, leadImageUrl);
     if (leadFigure) parts.unshift(leadFigure);
     return parts.map((part) => `<div>${part.outerHTML}</div>`).join('');

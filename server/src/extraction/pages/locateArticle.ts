@@ -1,4 +1,5 @@
-import { getText } from '../html/dom.js';
+import { endsSentence } from '../documents/textBlocks.js';
+import { getText, selectAll } from '../html/dom.js';
 import { convertCallouts } from './convertCallouts.js';
 import { removeClutter } from './removeClutter.js';
 import type { GetTextShare } from './runReadability.js';
@@ -41,14 +42,19 @@ function removeTrailingWidgets(element: Element, getTextShare: GetTextShare): vo
     removeTrailingWidgets(lastChild, getTextShare);
 }
 
-/** A widget is a box with links and without prose. */
+/** A widget is a box with links and without prose or instructions. */
 function isWidget(element: Element): boolean {
     return (
         element.matches('div, section, article') &&
         !element.querySelector('blockquote, pre, table, math, figcaption') &&
+        !selectAll(element, 'li').some(isUnlinkedSentence) &&
         scoreProse(element) < 0 &&
         measureLinkShare(element) >= MIN_WIDGET_LINK_SHARE
     );
+}
+
+function isUnlinkedSentence(item: Element): boolean {
+    return !item.querySelector('a') && endsSentence(getText(item));
 }
 
 /** Adds the parts of an article that is split among wrappers, up to the one with the headline. */

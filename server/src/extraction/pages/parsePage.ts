@@ -1,6 +1,6 @@
-import { parseHtmlNodes } from '../../articles/htmlNodes.js';
+import { MAX_ELEMENT_COUNT, parseHtmlNodes } from '../../articles/htmlNodes.js';
 import { ExtractionError } from '../extractionError.js';
-import { countCharacters, createDocument, MAX_ELEMENT_COUNT } from '../html/dom.js';
+import { countCharacters, createDocument } from '../html/dom.js';
 import { pruneMenus } from './pruneMenus.js';
 import { pruneSurroundings } from './pruneSurroundings.js';
 
@@ -26,8 +26,8 @@ const TOKEN_PATTERN = new RegExp(
 );
 
 /**
- * Parses a web page without its scripts, styles and menus. They are most of its bytes and nodes,
- * so omitting them early saves a third of the time of extraction. Sanitizing does not depend on this.
+ * Parses a web page without its scripts, styles, menus and sidebars. They are most of its bytes and
+ * nodes, so they are omitted early for speed. Sanitizing does not depend on this.
  */
 export function parsePage(html: string, pageUrl: URL): Document {
     const nodes = parseHtmlNodes(html.replace(TOKEN_PATTERN, '$<startTag>'), MAX_ELEMENT_COUNT);

@@ -71,6 +71,13 @@ function pruneChildren({ tagName, childNodes }: HtmlElement, hostname: string): 
     const hasParagraphs = childNodes.some(({ nodeName }) => nodeName === 'p');
     for (const child of childNodes) {
         const contents = pruneNode(child, hostname, hasParagraphs);
+        // An item that starts with text of its own, such as a quantity, is not a menu entry.
+        total.hasArticleContent ||=
+            tagName === 'li' &&
+            child.nodeName !== 'ul' &&
+            contents.linkCount === 1 &&
+            total.linkCount === 0 &&
+            total.textLength > 0;
         total.textLength += contents.textLength;
         total.linkedLength += contents.linkedLength;
         total.linkCount += contents.linkCount;

@@ -8,6 +8,7 @@ import {
     OPENING_LABEL_PATTERN,
     SIGN_UP_PATTERN,
 } from './boilerplatePatterns.js';
+import { MIN_ENTRY_COUNT } from './listEntryLabels.js';
 
 /** A rule that would remove more than this share of the text has matched the article itself. */
 const MAX_REMOVED_SHARE = 0.35;
@@ -71,8 +72,15 @@ function removeOpeningLabels(blocks: Block[]): Block[] {
         (block, index) =>
             index >= proseIndex ||
             block.type !== 'paragraph' ||
-            !OPENING_LABEL_PATTERN.test(getLabel(block)),
+            !OPENING_LABEL_PATTERN.test(getLabel(block)) ||
+            isEntryTime(block, blocks),
     );
+}
+
+/** The time of a liveblog's first entry differs from those of the others only in its digits. */
+function isEntryTime(label: Block, blocks: Block[]): boolean {
+    const getForm = (block: Block): string => getLabel(block).replace(/\d+/g, '0');
+    return blocks.filter((block) => getForm(block) === getForm(label)).length >= MIN_ENTRY_COUNT;
 }
 
 /** Removes a heading or lead-in at the end, whose content other rules have removed. */
@@ -84,13 +92,13 @@ function removeTrailingHeadings(blocks: Block[]): Block[] {
     return blocks.slice(0, lastIndex + 1);
 }
 
-/** Whether the block at `index` is a heading with prose of its own. */
+/** Whether the block at `index` is a heading with prose or code of its own. */
 function isSubheading(blocks: Block[], index: number): boolean {
     if (blocks[index]?.type !== 'heading') return false;
     const nextBlock = blocks
         .slice(index + 1, index + 1 + MAX_HEADING_DISTANCE)
-        .find((block) => block.type === 'heading' || isProse(block));
-    return nextBlock?.type === 'paragraph';
+        .find((block) => ['heading', 'codeBlock'].includes(block.type) || isProse(block));
+    return nextBlock !== undefined && nextBlock.type !== 'heading';
 }
 
 /** Returns the text of a short heading or paragraph that is not a sentence, else ''. */

@@ -1,4 +1,5 @@
-import { countCharacters, getText, selectAll } from '../html/dom.js';
+import { countCharacters, getText, selectAll, wrapContent } from '../html/dom.js';
+import { listEntryLabels } from './listEntryLabels.js';
 import type { GetTextShare } from './runReadability.js';
 
 const CLUTTER_SELECTOR = [
@@ -14,7 +15,7 @@ const CLUTTER_WORDS = [
     'ads?|advert\\w*|promo\\w*|cta|disclaimer',
     'share\\w*|sharing|social|newsletter|subscribe|subscription|sign-?up',
     'related\\w*|recommended|trending|comments?',
-    'authors?|byline|date|timestamp|meta|tags|credits?',
+    'authors?|byline|date|timestamp|(?<!recipe-)meta|tags|credits?',
     'breadcrumbs?|nav|navigation|menu|pagination|toc|table-of-contents',
     'sidebar|footer|modal|popup|cookies?',
 ];
@@ -39,7 +40,9 @@ export function removeClutter(root: Element, getTextShare: GetTextShare): void {
         (group) =>
             group.reduce((share, element) => share + getTextShare(element), 0) < MIN_ARTICLE_SHARE,
     );
-    for (const element of clutter.flat()) {
+    const labels = new Set(groups.flatMap((group) => listEntryLabels(group, getTextShare)));
+    for (const label of labels) wrapContent(label, 'strong');
+    for (const element of clutter.flat().filter((candidate) => !labels.has(candidate))) {
         if (element.isConnected && !isInsideText(element) && !isEmbeddedPost(element)) {
             element.remove();
         }
@@ -75,9 +78,10 @@ function isTableOfContents(list: Element): boolean {
     return linkedText !== '' && linkedText.length >= getText(list).length;
 }
 
-/** A name or a date inside a sentence, a quotation or a table is part of it. */
+/** A name or a date inside a sentence, a quotation, a table or a caption is part of it. */
 function isInsideText(element: Element): boolean {
     if (element.parentElement?.closest('table, blockquote')) return true;
+    if (/credit/i.test(element.className) && element.closest('figcaption')) return true;
     const paragraph = element.matches('a, span, em, strong, time') && element.closest('p, li');
     if (!paragraph) return false;
     const minLength = countCharacters(element) * MIN_SENTENCE_LENGTH_RATIO;

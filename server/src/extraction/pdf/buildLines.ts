@@ -1,4 +1,4 @@
-import { sanitizeText } from '../../articles/safeValues.js';
+import { collapseWhitespace, sanitizeText } from '../../articles/safeValues.js';
 
 /** Superscripts and subscripts stay within this many font sizes of the baseline. */
 const MAX_BASELINE_SHIFT_EM = 0.6;
@@ -60,7 +60,7 @@ function mergeRuns(runs: PdfRun[]): PdfLine {
     const shortenedText = text.replace(DOT_LEADER_PATTERN, '… ');
     return {
         ...mainRun,
-        text: sanitizeText(shortenedText).replace(/\s+/g, ' ').trim(),
+        text: collapseWhitespace(sanitizeText(shortenedText)),
         left: Math.min(...visibleRuns.map(({ left }) => left)),
         right: Math.max(...visibleRuns.map(({ right }) => right)),
         isRow:

@@ -1,4 +1,4 @@
-import type { Block } from '../../articles/articleTree.js';
+import { HEADING_LEVELS, type Block } from '../../articles/articleTree.js';
 import { appendTextBlock, endsSentence, getLineSeparator } from '../documents/textBlocks.js';
 import type { PdfLine } from './buildLines.js';
 import { findDominantValue, groupParagraphs } from './groupParagraphs.js';
@@ -10,7 +10,6 @@ const MAX_HEADING_LENGTH = 200;
 const MAX_BODY_SIZE_HEADING_LENGTH = 70;
 /** Footnotes and captions of up to this many paragraphs can interrupt a sentence. */
 const MAX_INTERRUPTION_COUNT = 8;
-const HEADING_LEVELS = [2, 3, 4] as const;
 
 interface Paragraph {
     text: string;
