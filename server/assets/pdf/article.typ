@@ -33,7 +33,7 @@
 }
 
 #let append-end-mark(blocks) = {
-  if blocks.len() > 0 and blocks.last().type in ("paragraph", "lineGroup") {
+  if blocks.len() > 0 and blocks.last().type in ("paragraph", "lineGroup", "stanza") {
     blocks.last().children.push((type: "endMark"))
   }
   blocks

@@ -9,10 +9,13 @@
   "4": (size: 1em, weight: 700),
 )
 
-#let render-heading(node) = block(above: 2.1em, below: 1em, sticky: true, {
-  set text(..heading-styles.at(str(node.level)))
-  par(justify: false, leading: 0.6em, render-inlines(node.children))
-})
+#let render-heading(node, previous-type) = {
+  let above = if previous-type == "heading" { 1em } else { 2.1em }
+  block(above: above, below: 1em, sticky: true, {
+    set text(..heading-styles.at(str(node.level)))
+    par(justify: false, leading: 0.6em, render-inlines(node.children))
+  })
+}
 
 // Each line is a paragraph, so that its continuation is indented under it.
 #let render-code-block(node) = block(
@@ -89,21 +92,33 @@
   block(spacing: block-spacing, stroke: bar, inset: ((side): 1.4em, y: 0.3em), body)
 }
 
-// Typst does not indent the first paragraph of a block by itself.
-#let render-lead-in(node, is-indented) = block(width: 100%, sticky: true, {
-  set par(first-line-indent: (amount: paragraph-indent, all: is-indented))
-  par[#render-inlines(node.children)]
+// Typst indents neither the first paragraph of a block nor the one after a block by itself.
+#let render-paragraph(node, previous-type) = {
+  let is-indented = previous-type in ("paragraph", "stickyParagraph")
+  let indent = (amount: paragraph-indent, all: is-indented)
+  par(first-line-indent: indent)[#render-inlines(node.children)]
+}
+
+// Each line is a paragraph, so that its continuation is indented under it.
+#let render-stanza(node) = block(spacing: 1.7em, {
+  set par(justify: false, first-line-indent: 0pt, hanging-indent: paragraph-indent, spacing: 0.8em)
+  for line in node.children.split((type: "lineBreak")) { par[#render-inlines(line)] }
 })
 
 #let render-blocks(blocks) = for (index, node) in blocks.enumerate() {
-  if node.type == "paragraph" {
+  let previous-type = if index > 0 { blocks.at(index - 1).type }
+  if node.type == "paragraph" and previous-type == "stickyParagraph" {
+    render-paragraph(node, previous-type)
+  } else if node.type == "paragraph" {
     par[#render-inlines(node.children)]
-  } else if node.type == "leadIn" {
-    render-lead-in(node, index > 0 and blocks.at(index - 1).type == "paragraph")
+  } else if node.type == "stickyParagraph" {
+    block(width: 100%, sticky: true, render-paragraph(node, previous-type))
+  } else if node.type == "stanza" {
+    render-stanza(node)
   } else if node.type == "lineGroup" {
     block(spacing: 1.3em, par[#render-inlines(node.children)])
   } else if node.type == "heading" {
-    render-heading(node)
+    render-heading(node, previous-type)
   } else if node.type == "quote" {
     render-quote(render-blocks(node.blocks))
   } else if node.type == "list" {

@@ -63,6 +63,10 @@
 // Aligned equations also arrive as a table, with the relation at the start of the second column.
 #let render-matrix(rows, render-node) = {
   let cell-rows = rows.map(row => row.children).filter(cells => cells.len() > 0)
+  // Numbered equations start with an empty column that balances the column of numbers.
+  if cell-rows.all(cells => cells.len() > 1 and get-text(cells.first()) == "") {
+    cell-rows = cell-rows.map(cells => cells.slice(1))
+  }
   let is-aligned = cell-rows.any(cells => get-text(cells.at(1, default: "")).starts-with(relations))
   let rendered-rows = cell-rows.map(cells => {
     let parts = cells.map(render-node)

@@ -4,43 +4,16 @@ import { createIssueArticle, createIssueContent, normalizeHtml } from '../../tes
 import { buildEpub, createTemporaryDirectory, writePhoto } from '../../test/typesetIssue.js';
 import { typesetPdf } from './pdf/typesetPdf.js';
 
-const PARAMETERS = { seed: 20270109, numRuns: 12 };
-const HTML_TAGS = [
-    'p',
-    'h2',
-    'h4',
-    'blockquote',
-    'ul',
-    'ol',
-    'li',
-    'pre',
-    'figure',
-    'figcaption',
-    'b',
-    'em',
-    'code',
-    'sub',
-    'sup',
-    's',
-    'a',
-];
-const MATH_TAGS = [
-    'mrow',
-    'msqrt',
-    'mroot',
-    'mfrac',
-    'msub',
-    'msup',
-    'msubsup',
-    'mover',
-    'munder',
-    'munderover',
-    'mphantom',
-    'mfenced',
-    'mspace',
-];
+const PROPERTY_OPTIONS = { seed: 20270109, numRuns: 12 };
+const HTML_TAGS = 'p h2 h4 blockquote ul ol li pre figure figcaption b em code sub sup s a'.split(
+    ' ',
+);
+const MATH_TAGS =
+    'mrow msqrt mroot mfrac msub msup msubsup mover munder munderover mphantom mfenced mspace'.split(
+        ' ',
+    );
 
-const text = fc.oneof(
+const textArbitrary = fc.oneof(
     fc.lorem({ maxCount: 30 }),
     fc.string(),
     fc.string({ unit: 'binary' }),
@@ -64,7 +37,7 @@ const text = fc.oneof(
         '',
     ),
 );
-const attribute = fc.constantFrom(
+const attributeArbitrary = fc.constantFrom(
     '',
     'href="https://example.org/a b"',
     'start="-3"',
@@ -78,7 +51,7 @@ const attribute = fc.constantFrom(
     'width=".5em"',
     'display="block"',
 );
-const leaf = fc.constantFrom(
+const leafArbitrary = fc.constantFrom(
     '<br>',
     '<hr>',
     '<img src="/images/photo">',
@@ -88,29 +61,29 @@ const leaf = fc.constantFrom(
 
 function createElement(tags: string[], child: fc.Arbitrary<string>): fc.Arbitrary<string> {
     return fc
-        .tuple(fc.constantFrom(...tags), attribute, fc.array(child, { maxLength: 3 }))
+        .tuple(fc.constantFrom(...tags), attributeArbitrary, fc.array(child, { maxLength: 3 }))
         .map(([tag, attribute, children]) => `<${tag} ${attribute}>${children.join('')}</${tag}>`);
 }
 
-const { node } = fc.letrec<{ node: string; math: string }>((tie) => ({
+const { node: nodeArbitrary } = fc.letrec<{ node: string; math: string }>((tie) => ({
     math: fc.oneof(
         { maxDepth: 3 },
-        createElement(['mi', 'mo', 'mn', 'mtext'], text),
+        createElement(['mi', 'mo', 'mn', 'mtext'], textArbitrary),
         createElement(MATH_TAGS, tie('math')),
         createElement(['mtable'], createElement(['mtr'], createElement(['mtd'], tie('math')))),
     ),
     node: fc.oneof(
         { maxDepth: 6, depthSize: 'large' },
-        text,
-        leaf,
+        textArbitrary,
+        leafArbitrary,
         { arbitrary: createElement(HTML_TAGS, tie('node')), weight: 4 },
         createElement(['math'], tie('math')),
         createElement(['table'], createElement(['tr'], createElement(['td', 'th'], tie('node')))),
     ),
 }));
 
-const articles = fc.array(
-    fc.tuple(text, fc.array(node), node).map(([title, nodes, note]) => {
+const articlesArbitrary = fc.array(
+    fc.tuple(textArbitrary, fc.array(nodeArbitrary), nodeArbitrary).map(([title, nodes, note]) => {
         const notes = `<section role="doc-endnotes"><ol><li id="note-1">${note}</li></ol></section>`;
         return createIssueArticle({
             title,
@@ -126,23 +99,23 @@ describe('any HTML in the article format', () => {
         const outputDirectory = await createTemporaryDirectory();
         const imagePathsBySrc = { '/images/photo': await writePhoto() };
 
-        const property = fc.asyncProperty(articles, async (issueArticles) => {
+        const property = fc.asyncProperty(articlesArbitrary, async (issueArticles) => {
             const content = createIssueContent(issueArticles, { imagePathsBySrc });
             const { fallbackErrors } = await typesetPdf({ content, outputDirectory });
             expect(fallbackErrors).toEqual([]);
         });
 
-        await fc.assert(property, PARAMETERS);
+        await fc.assert(property, PROPERTY_OPTIONS);
     });
 
     it('typesets as well-formed EPUB pages', async () => {
-        const property = fc.asyncProperty(articles, async (issueArticles) => {
+        const property = fc.asyncProperty(articlesArbitrary, async (issueArticles) => {
             const epub = await buildEpub(createIssueContent(issueArticles));
             for (const index of issueArticles.keys()) {
                 expect(() => epub.readXml(`section-1-article-${index + 1}.xhtml`)).not.toThrow();
             }
         });
 
-        await fc.assert(property, PARAMETERS);
+        await fc.assert(property, PROPERTY_OPTIONS);
     });
 });

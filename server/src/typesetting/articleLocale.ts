@@ -1,5 +1,6 @@
+import { normalizeLanguageTag } from '../articles/languageTag.js';
+
 const DEFAULT_LANGUAGE = 'en';
-const LANGUAGE_TAG_PATTERN = /^(?!und)[a-z]{2,3}(?:-[a-z]{4})?(?:-[a-z]{2})?(?=-|$)/i;
 const SCRIPT_SAMPLE_LENGTH = 2000;
 const RIGHT_TO_LEFT_PATTERN = /[\p{Script=Arabic}\p{Script=Hebrew}]/u;
 
@@ -8,15 +9,21 @@ export interface ArticleLocale {
     tag: string;
     /** The two- or three-letter code, which is all that Typst accepts. */
     language: string;
+    /** The two-letter code. Typst rejects a numeric one. */
     region: string | null;
     direction: 'ltr' | 'rtl';
 }
 
 /** The direction comes from `text`, since many pages declare no language or the wrong one. */
 export function getArticleLocale(languageTag: string | null, text: string): ArticleLocale {
-    const match = languageTag?.replaceAll('_', '-').match(LANGUAGE_TAG_PATTERN);
-    const { baseName, language, region } = new Intl.Locale(match?.[0] ?? DEFAULT_LANGUAGE);
-    return { tag: baseName, language, region: region ?? null, direction: getDirection(text) };
+    const tag = normalizeLanguageTag(languageTag ?? '') ?? DEFAULT_LANGUAGE;
+    const { language, region } = new Intl.Locale(tag);
+    return {
+        tag,
+        language,
+        region: region?.length === 2 ? region : null,
+        direction: getDirection(text),
+    };
 }
 
 export function getDirection(text: string): ArticleLocale['direction'] {

@@ -2,10 +2,11 @@ import { readFile } from 'node:fs/promises';
 import sharp from 'sharp';
 import { listArticleImages } from '../articles/articleImages.js';
 import type { ArticleTree } from '../articles/articleTree.js';
+import { DOWNSCALED_SHARE } from './imageBudget.js';
 
-const MIN_REDUCED_WIDTH_PIXELS = 100;
+const MIN_DOWNSCALED_WIDTH_PIXELS = 100;
 const REDUCTION_FACTOR = 0.75;
-const REDUCED_JPEG_QUALITY = 70;
+const DOWNSCALED_JPEG_QUALITY = 70;
 
 // Each image is read once, so the cache would only retain memory.
 sharp.cache(false);
@@ -55,17 +56,17 @@ async function loadImage(
         width,
         height,
     };
-    return bytes.length <= maxBytes ? image : reduceImage(image, maxBytes);
+    return bytes.length <= maxBytes ? image : downscaleImage(image, maxBytes * DOWNSCALED_SHARE);
 }
 
-async function reduceImage(image: LoadedImage, maxBytes: number): Promise<LoadedImage | null> {
+async function downscaleImage(image: LoadedImage, maxBytes: number): Promise<LoadedImage | null> {
     let width = Math.floor(image.width * Math.sqrt(maxBytes / image.bytes.length));
-    while (width >= MIN_REDUCED_WIDTH_PIXELS) {
+    while (width >= MIN_DOWNSCALED_WIDTH_PIXELS) {
         const bytes = await sharp(image.bytes)
             .resize(width)
             .flatten({ background: 'white' })
             // Optimised Huffman tables take half as long again, and save only 4% of the size.
-            .jpeg({ quality: REDUCED_JPEG_QUALITY, optimiseCoding: false })
+            .jpeg({ quality: DOWNSCALED_JPEG_QUALITY, optimiseCoding: false })
             .toBuffer();
         if (bytes.length <= maxBytes) return { ...image, bytes, extension: 'jpg' };
         width = Math.floor(width * REDUCTION_FACTOR);

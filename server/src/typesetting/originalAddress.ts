@@ -1,6 +1,6 @@
 import { sanitizeLinkUrl } from '../articles/safeValues.js';
 import type { IssueArticle } from './issueContent.js';
-import { truncateText } from './normalizeContent.js';
+import { truncateText } from './normalizeLabels.js';
 
 const MAX_PRINTED_LENGTH = 180;
 

@@ -1,13 +1,13 @@
 import { describe, expect, it, onTestFinished } from 'vitest';
 import type { TypesettingTasks } from '../typesetting/typesettingTasks.js';
-import { createProcessPool, type ProcessPool } from './processPool.js';
+import { createProcessPool, isResourceLimitError, type ProcessPool } from './processPool.js';
 
-function createShortLivedPool(): ProcessPool<TypesettingTasks> {
+function createShortLivedPool(taskTimeoutMs = 60_000): ProcessPool<TypesettingTasks> {
     const pool = createProcessPool<TypesettingTasks>({
         workerModule: 'typesetting/typesettingWorker',
         maxProcessCount: 2,
         maxHeapMegabytes: 256,
-        taskTimeoutMs: 60_000,
+        taskTimeoutMs,
         idleTimeoutMs: 1,
     });
     onTestFinished(pool.close);
@@ -19,6 +19,12 @@ function countChildProcesses(): number {
 }
 
 describe('createProcessPool', () => {
+    it('rejects a task that exceeds taskTimeoutMs with a resource limit error', async () => {
+        const pool = createShortLivedPool(1);
+
+        await expect(pool.runTask('typesetTestPage')).rejects.toSatisfy(isResourceLimitError);
+    });
+
     it('stops its process after idleTimeoutMs', async () => {
         const pool = createShortLivedPool();
 

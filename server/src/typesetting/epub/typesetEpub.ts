@@ -4,7 +4,7 @@ import pMap from 'p-map';
 import { renderDividerArtPng } from '../coverArt.js';
 import { findMaxImageBytes, readFileSizes } from '../imageBudget.js';
 import type { IssueContent } from '../issueContent.js';
-import { normalizeContent } from '../normalizeContent.js';
+import { normalizeLabels } from '../normalizeLabels.js';
 import type { TypesetEpubRequest, TypesetEpubResult } from '../typesettingTasks.js';
 import { assembleIssue } from './assembleIssue.js';
 import { createChapter } from './chapter.js';
@@ -16,7 +16,7 @@ const MAX_TOTAL_IMAGE_BYTES = 400_000_000;
 
 export async function typesetEpub(request: TypesetEpubRequest): Promise<TypesetEpubResult> {
     const { outputDirectory, maxPartBytes } = request;
-    const content = normalizeContent(request.content);
+    const content = normalizeLabels(request.content);
     const sections = await createSections(content, maxPartBytes);
     const { fileName, bytes, coverImage } = await assembleIssue(content, sections);
     await writeFile(join(outputDirectory, fileName), bytes, { flush: true });

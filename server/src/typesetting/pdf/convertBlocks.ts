@@ -2,7 +2,7 @@ import { getInlineText, isBoldParagraph } from '../../articles/articleText.js';
 import type { Block, Inline } from '../../articles/articleTree.js';
 import { convertInlines, convertMath, type InlineContext } from './convertInlines.js';
 import { addLineBreaks, LINE_WIDTH_EM } from './lineBreaks.js';
-import { canFloat, isLeadIn, isShortTable } from './pageBreaks.js';
+import { canFloat, isShortTable, isStickyParagraph } from './pageBreaks.js';
 import type { CodeLine, PdfBlock, PdfImage } from './pdfTree.js';
 import { splitLongParagraph } from './splitLongParagraph.js';
 import { getCellWidthEm, layOutTable } from './tableLayout.js';
@@ -10,6 +10,8 @@ import { getCellWidthEm, layOutTable } from './tableLayout.js';
 const CONTAINER_INDENT_EM = 2.5;
 const HEADING_SCALE = 1.45;
 const MAX_BOLD_HEADING_LENGTH = 90;
+const MAX_BOLD_QUESTION_LENGTH = 400;
+const MAX_VERSE_LINE_LENGTH = 120;
 const MAX_CODE_INDENT = 32;
 const CODE_CHARACTER_WIDTH_EM = 0.45;
 const TAB_SPACES = '    ';
@@ -28,8 +30,8 @@ export function convertBlocks(blocks: Block[], context: BlockContext): PdfBlock[
 export function convertTopLevelBlocks(blocks: Block[], context: BlockContext): PdfBlock[] {
     return blocks.flatMap((block, index): PdfBlock | PdfBlock[] => {
         if (block.type === 'figure') return convertFigure(block, context, canFloat(blocks, index));
-        if (block.type === 'paragraph' && isLeadIn(blocks, index)) {
-            return { type: 'leadIn', children: convertInlines(block.children, context) };
+        if (block.type === 'paragraph' && isStickyParagraph(blocks, index)) {
+            return { type: 'stickyParagraph', children: convertInlines(block.children, context) };
         }
         return convertBlock(block, context);
     });
@@ -76,12 +78,13 @@ function convertBlock(block: Block, context: BlockContext): PdfBlock | PdfBlock[
 function convertParagraph(inlines: Inline[], context: BlockContext): PdfBlock {
     const children = convertInlines(inlines, context);
     const text = getInlineText(inlines);
-    // Like a heading, a bold line must stay with the text below it.
+    // Like a heading, a bold line or an interviewer's question must stay with the text below it.
     const isBold = isBoldParagraph({ type: 'paragraph', children: inlines });
-    if (isBold && text.length <= MAX_BOLD_HEADING_LENGTH) {
-        return { type: 'heading', level: 4, children };
-    }
-    return { type: text.includes('\n') ? 'lineGroup' : 'paragraph', children };
+    const maxLength = text.endsWith('?') ? MAX_BOLD_QUESTION_LENGTH : MAX_BOLD_HEADING_LENGTH;
+    if (isBold && text.length <= maxLength) return { type: 'heading', level: 4, children };
+    if (!text.includes('\n')) return { type: 'paragraph', children };
+    const isVerse = text.split('\n').every((line) => line.length <= MAX_VERSE_LINE_LENGTH);
+    return { type: isVerse ? 'stanza' : 'lineGroup', children };
 }
 
 function convertCodeLine(line: string, { lineWidthEm }: BlockContext): CodeLine {

@@ -3,10 +3,10 @@ import type { TableLayout, PlacedCell } from './tableLayout.js';
 
 /** The data of assets/pdf/blocks.typ: a `Block` with the layout decisions made. */
 export type PdfBlock =
-    /** A `lineGroup` is a paragraph with line breaks, such as a stanza. */
-    | { type: 'paragraph' | 'lineGroup'; children: PdfInline[] }
-    /** A short paragraph that introduces the next block, and stays on its page. */
-    | { type: 'leadIn'; children: PdfInline[] }
+    /** A `lineGroup` is a paragraph with line breaks, and a `stanza` one whose lines are short. */
+    | { type: 'paragraph' | 'lineGroup' | 'stanza'; children: PdfInline[] }
+    /** A paragraph that stays on the page of the next block. */
+    | { type: 'stickyParagraph'; children: PdfInline[] }
     | { type: 'heading'; level: number; children: PdfInline[] }
     | { type: 'quote'; blocks: PdfBlock[] }
     | { type: 'list'; ordered: boolean; start: number; items: PdfBlock[][] }

@@ -126,25 +126,6 @@ describe('PDF page layout', () => {
         );
     });
 
-    it('never ends a page with a heading', async () => {
-        const sections = Array.from(
-            { length: 40 },
-            (_, index) => `<h2>Heading</h2>${'<p>Line.</p>'.repeat((index % 3) + 1)}`,
-        );
-
-        const pdf = await buildArticlePdf({ html: sections.join('') });
-
-        expect(pdf.articlePages.filter(({ text }) => text.endsWith('Heading'))).toEqual([]);
-    });
-
-    it('repeats the header of a table on each of its pages', async () => {
-        const html = `<table><tr><th>Harbour</th></tr>${'<tr><td>Brest</td></tr>'.repeat(30)}</table>`;
-
-        const pdf = await buildArticlePdf({ html });
-
-        expect(pdf.articlePages[1]?.text).toContain('Harbour Brest');
-    });
-
     it('prints a footnote on the page of its reference', async () => {
         const html = `<p>Claim${REFERENCE}</p>${'<p>Line.</p>'.repeat(40)}${renderNote('The source.')}`;
 

@@ -8,7 +8,7 @@ import { lacksFont } from '../fonts.js';
 import type { IssueArticle } from '../issueContent.js';
 import { formatByline } from '../issueLabels.js';
 import { listImageSources, loadImages } from '../loadImages.js';
-import { truncateText } from '../normalizeContent.js';
+import { truncateText } from '../normalizeLabels.js';
 import { getOriginalAddress, type OriginalAddress } from '../originalAddress.js';
 import { readPlainParagraphs } from '../plainParagraphs.js';
 import type { TypstFile } from '../typstCompiler.js';

@@ -4,20 +4,21 @@ import pMap from 'p-map';
 import { findMaxImageBytes, readFileSizes } from '../imageBudget.js';
 import type { IssueArticle, IssueContent } from '../issueContent.js';
 import { formatIssueTitle } from '../issueLabels.js';
-import { normalizeContent } from '../normalizeContent.js';
+import { normalizeLabels } from '../normalizeLabels.js';
 import type { TypesetPdfResult, TypesetRequest } from '../typesettingTasks.js';
 import { compileIssue } from './compileIssue.js';
 import { prepareArticle, type ArticleRequest, type PreparedArticle } from './prepareArticle.js';
+import { shortenLongArticles } from './shortenLongArticles.js';
 
 /** Leaves room for text and fonts within the reMarkable's import limit of 100 MB. */
 const MAX_EMBEDDED_BYTES = 85_000_000;
 /** Uploaded PDFs cannot be downscaled. Those beyond this total are printed as reflowed text. */
 const MAX_ORIGINAL_PDF_BYTES = 65_000_000;
-/** One article is converted while the images of others are read. */
-const PREPARATION_CONCURRENCY = 4;
+/** One article is converted while the images of others are read and downscaled. */
+const PREPARATION_CONCURRENCY = 8;
 
 export async function typesetPdf(request: TypesetRequest): Promise<TypesetPdfResult> {
-    const content = normalizeContent(request.content);
+    const content = shortenLongArticles(normalizeLabels(request.content));
     const fallbackErrors: string[] = [];
     const requests = await createArticleRequests(content);
     // Typst does not say which article failed, so after a failure each is compiled alone first.
@@ -67,12 +68,8 @@ async function buildPdf(
     requests: ArticleRequest[],
     prepare: (request: ArticleRequest) => Promise<PreparedArticle>,
 ): Promise<Buffer> {
-    return compileIssue(
-        content,
-        await pMap(requests, (request) => prepare(request), {
-            concurrency: PREPARATION_CONCURRENCY,
-        }),
-    );
+    const articles = await pMap(requests, prepare, { concurrency: PREPARATION_CONCURRENCY });
+    return compileIssue(content, articles);
 }
 
 /** Returns the most faithful form of the article that compiles; appends failures to `errors`. */

@@ -1,4 +1,4 @@
-import { sanitizeText } from '../articles/safeValues.js';
+import { collapseWhitespace, sanitizeText } from '../articles/safeValues.js';
 import type { IssueContent } from './issueContent.js';
 
 const MAX_TITLE_LENGTH = 300;
@@ -6,7 +6,7 @@ const MAX_NAME_LENGTH = 120;
 const DEFAULT_TITLE = 'Untitled';
 
 /** Returns `content` with every title and author as one printable line that fits an opener. */
-export function normalizeContent(content: IssueContent): IssueContent {
+export function normalizeLabels(content: IssueContent): IssueContent {
     const sections = content.sections.map((section) => ({
         title: normalizeLine(section.title, MAX_NAME_LENGTH) || DEFAULT_TITLE,
         articles: section.articles.map((article) => ({
@@ -27,5 +27,5 @@ export function truncateText(text: string, maxLength: number): string {
 }
 
 function normalizeLine(text: string, maxLength: number): string {
-    return truncateText(sanitizeText(text).replace(/\s+/g, ' ').trim(), maxLength);
+    return truncateText(collapseWhitespace(sanitizeText(text)), maxLength);
 }
