@@ -1,6 +1,6 @@
 import { createFallbackScenes, defineScenes } from '../defineScenes';
 import { createAccountWithRevokedTablet, createSubscriber } from '../sceneAccounts';
-import { fillField, openTab, tapButtons, type Step } from '../steps';
+import { fillField, openTab, scrollToText, tapButtons, type Step } from '../steps';
 
 const account = createSubscriber;
 const openDevices = [openTab('Account'), tapButtons('Devices')];
@@ -51,6 +51,12 @@ defineScenes('devices', [
         text: 'Skip the test',
     },
     {
+        name: 'pocketbook-approval',
+        account,
+        steps: submitAddress('maren@pbsync.com'),
+        text: 'Skip the test',
+    },
+    {
         name: 'kindle-confirmation',
         account,
         steps: [...submitAddress('maren@kindle.com'), tapButtons('Send a test page')],
@@ -73,6 +79,17 @@ defineScenes('devices', [
         account,
         steps: [...openCatalog, tapButtons('Create a password')],
         text: 'Username',
+    },
+    {
+        name: 'catalog-reopened',
+        account,
+        steps: [
+            ...openCatalog,
+            tapButtons('Create a password'),
+            scrollToText('Username'),
+            tapButtons('Back', 'KOReader'),
+        ],
+        text: /^The password was shown/,
     },
     {
         name: 'catalog-replace',

@@ -1,5 +1,6 @@
-import type { Issue, IssuePage } from '@/api/generated/schema';
+import type { Delivery, Issue, IssuePage } from '@/api/generated/schema';
 
+import { ARTICLES } from '../../support/sampleArticles';
 import { createAccount } from '../../support/TestAccount';
 import { createFallbackScenes, defineScenes } from '../defineScenes';
 import {
@@ -27,18 +28,21 @@ function goToPage(pageNumber: number): Step {
     return async (app) => {
         for (let currentNumber = 1; currentNumber < pageNumber; currentNumber++) {
             await app.getText(new RegExp(`^${currentNumber} of`)).waitFor();
-            await app.page.touchscreen.tap(380, 600);
+            await app.reader.owner().tap({ position: { x: 380, y: 500 } });
         }
         await app.getText(new RegExp(`^${pageNumber} of`)).waitFor();
     };
 }
 
-function setIssueStatus(status: Issue['status']): Step {
+function editNewestIssue(status: Issue['status'], deliveryChanges: Partial<Delivery>): Step {
+    const editIssue = (issue: Issue): Issue => ({
+        ...issue,
+        status,
+        deliveries: issue.deliveries.map((delivery) => ({ ...delivery, ...deliveryChanges })),
+    });
     return editResponses<IssuePage>('/issues', (page) => ({
         ...page,
-        issues: page.issues.map((issue, index) =>
-            index === 0 ? { ...issue, status, deliveries: [] } : issue,
-        ),
+        issues: page.issues.map((issue, index) => (index === 0 ? editIssue(issue) : issue)),
     }));
 }
 
@@ -56,6 +60,17 @@ defineScenes('issues', [
         steps: [openQueue, scrollToText('Preview'), enableAirplaneMode],
         text: 'Needs connection',
     },
+    {
+        name: 'queue-failed-item',
+        account: createAccountWithFailedItem,
+        steps: [openQueue],
+        text: /couldn’t be loaded$/,
+    },
+    {
+        name: 'queue-menu',
+        steps: [openQueue, tapButtons(ARTICLES.buses.title)],
+        text: 'Remove from issue',
+    },
     ...createFallbackScenes('queue', '/queue', [openQueue]),
     { name: 'preview', steps: openPreview },
     { name: 'preview-long-text', account: createAccountWithLongText, steps: openPreview },
@@ -71,19 +86,30 @@ defineScenes('issues', [
         steps: openTargets,
         text: 'Build issue',
     },
+    {
+        name: 'targets-offline',
+        steps: [...openTargets, scrollToText('Send issue'), enableAirplaneMode],
+        text: 'Needs connection',
+    },
     { name: 'history', steps: openHistory, text: 'Issue 2' },
     { name: 'history-empty', account: createAccount, steps: openHistory, text: 'No issues yet' },
     {
         name: 'history-building',
-        network: setIssueStatus('building'),
+        network: editNewestIssue('building', { status: 'pending' }),
         steps: openHistory,
         text: /^Typesetting/,
     },
     {
         name: 'history-build-failed',
-        network: setIssueStatus('failed'),
+        network: editNewestIssue('failed', { status: 'failed', error: 'build_failed' }),
         steps: openHistory,
         text: 'See queue',
+    },
+    {
+        name: 'history-delivery-failed',
+        network: editNewestIssue('ready', { status: 'failed', error: 'internal_error' }),
+        steps: openHistory,
+        text: 'Send again',
     },
     {
         name: 'history-retrying',

@@ -23,9 +23,20 @@ const flagAndMuteSources = editResponses<SourceList>('/sources', ({ sources }) =
                   ...source,
                   isFlagged: true,
                   failureCause: 'timed_out',
-                  failingSince: '2026-03-02T09:00:00Z',
+                  failingSince: source.lastFetchedAt,
               }
             : { ...source, muted: source.kind === 'json' },
+    ),
+}));
+
+/** The search field appears only above a long list. */
+const repeatSources = editResponses<SourceList>('/sources', ({ sources }) => ({
+    sources: sources.flatMap((source) =>
+        ['Daily', 'Weekly', 'Monthly', 'Quarterly'].map((edition) => ({
+            ...source,
+            id: `${source.id}:${edition}`,
+            title: `${source.title} ${edition}`,
+        })),
     ),
 }));
 
@@ -45,6 +56,18 @@ defineScenes('sources', [
         text: /^Not answering/,
     },
     ...createFallbackScenes('list', '/sources', [openSources]),
+    {
+        name: 'search',
+        network: repeatSources,
+        steps: [openSources, fillField('Find a source', 'weekly')],
+        text: 'Everyday Orbit Weekly',
+    },
+    {
+        name: 'search-empty',
+        network: repeatSources,
+        steps: [openSources, fillField('Find a source', 'zebra')],
+        text: 'No source matches',
+    },
     { name: 'menu', steps: [openSources, tapButtons('More')], text: 'Export OPML' },
     { name: 'edit', steps: editSources, text: 'Done' },
     { name: 'follow', steps: [openSources, tapButtons('Follow a feed')], text: 'Follow feed' },
