@@ -37,15 +37,19 @@ export async function enqueueJobs(
     ids: string[],
     runAt: Date = new Date(),
 ): Promise<void> {
+    if (ids.length === 0) return;
+    // One call, because each call of `add_job` scans the jobs table.
     await database.execute(sql`
-        select graphile_worker.add_job(
-            ${name}::text,
-            json_build_object('id', id),
-            run_at => ${runAt.toISOString()}::timestamptz,
-            max_attempts => ${MAX_ATTEMPT_COUNT}::int,
-            job_key => ${name}::text || ':' || id
-        )
-        from unnest(${sql.param(ids)}::text[]) as id
+        select count(*) from graphile_worker.add_jobs(array(
+            select json_populate_record(null::graphile_worker.job_spec, json_build_object(
+                'identifier', ${name}::text,
+                'payload', json_build_object('id', id),
+                'run_at', ${runAt.toISOString()}::text,
+                'max_attempts', ${MAX_ATTEMPT_COUNT}::int,
+                'job_key', ${name}::text || ':' || id
+            ))
+            from unnest(${sql.param([...new Set(ids)])}::text[]) as id
+        ))
     `);
 }
 
