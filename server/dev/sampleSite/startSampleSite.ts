@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
-import express, { type Express, type Request } from 'express';
+import express, { type Express } from 'express';
 import { createEditableFeedRouter } from './editableFeeds.js';
 import {
     getIllustrationPath,

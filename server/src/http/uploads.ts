@@ -15,7 +15,8 @@ export interface UploadedFile {
 
 function convertUploadError(error: Error, maxMegabytes: number): Error {
     if (error instanceof multer.MulterError && error.code === 'LIMIT_FILE_SIZE') {
-        return new ApiError('file_too_large', `The file exceeds the limit of ${maxMegabytes} MB`);
+        const limit = maxMegabytes < 1024 ? `${maxMegabytes} MB` : `${maxMegabytes / 1024} GB`;
+        return new ApiError('file_too_large', `The file exceeds the limit of ${limit}`);
     }
     return isSystemError(error)
         ? error
