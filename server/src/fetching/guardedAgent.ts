@@ -5,6 +5,8 @@ import { Agent, buildConnector } from 'undici';
 import { FetchError } from './fetchError.js';
 
 const GLOBAL_IPV6_CIDR = '2000::/3';
+/** The cookies and security policies of some sites exceed Node's default of 16 KB. */
+const MAX_HEADER_BYTES = 128 * 1024;
 
 function isInRange(address: ipaddr.IPv4 | ipaddr.IPv6, cidr: string): boolean {
     const [network, prefixLength] = ipaddr.parseCIDR(cidr);
@@ -41,6 +43,7 @@ export function createGuardedAgent(allowedCidrs: string[]): Agent {
     const openSocket = buildConnector({ lookup: lookUpAllowedAddresses, autoSelectFamily: true });
 
     return new Agent({
+        maxHeaderSize: MAX_HEADER_BYTES,
         connect: (options, callback) => {
             // Node performs no lookup for an IP literal.
             if (isIP(options.hostname) && !isAddressAllowed(options.hostname, allowedCidrs)) {

@@ -51,16 +51,80 @@ describe('redirects', () => {
         expect(resource).toMatchObject({ url: target, hasMovedPermanently });
     });
 
-    it('stops a redirect loop', async () => {
-        const url = site.serveHandler((request, response) =>
-            response.redirect(request.originalUrl),
+    it('returns a cookie to the redirect that set it', async () => {
+        const url = site.serveHandler(({ headers, originalUrl }, response) =>
+            headers.cookie
+                ? response.send(headers.cookie)
+                : response.cookie('visit', '1').redirect(originalUrl),
         );
 
-        await expect(fetchUrl(url)).rejects.toMatchObject({ failureCause: 'too_many_redirects' });
+        const resource = await fetchUrl(url);
+
+        expect(resource.bytes.toString()).toBe('visit=1');
+    });
+
+    const cookieEchoUrl = site.serveHandler(({ headers }, response) =>
+        response.send(headers.cookie),
+    );
+
+    it('sends no cookie to another host', async () => {
+        const url = site.serveHandler((_request, response) =>
+            response.cookie('visit', '1').redirect(cookieEchoUrl.replace('127.0.0.1', 'localhost')),
+        );
+
+        const resource = await fetchUrl(url);
+
+        expect(resource.bytes.toString()).toBe('');
+    });
+
+    it('sends no cookie from an earlier fetch', async () => {
+        await fetchUrl(
+            site.serveHandler((_request, response) => response.cookie('visit', '1').end()),
+        );
+
+        const resource = await fetchUrl(cookieEchoUrl);
+
+        expect(resource.bytes.toString()).toBe('');
+    });
+
+    it.each([
+        [302, 'GET'],
+        [307, 'POST'],
+    ])('follows status %i after a POST with %s', async (status, expectedMethod) => {
+        const target = site.serveHandler(({ method }, response) => response.send(method));
+        const url = site.serveHandler((_request, response) => response.redirect(status, target));
+
+        const resource = await fetchUrl(url, {}, new URLSearchParams('a=1'));
+
+        expect(resource.bytes.toString()).toBe(expectedMethod);
     });
 });
 
 describe('limits', () => {
+    const countdownUrl = site.serveHandler(({ path, baseUrl }, response) =>
+        path === '/0'
+            ? response.end()
+            : response.redirect(`${baseUrl}/${Number(path.slice(1)) - 1}`),
+    );
+
+    it('follows 10 redirects', async () => {
+        await expect(fetchUrl(`${countdownUrl}/10`)).resolves.toMatchObject({ status: 200 });
+    });
+
+    it('refuses 11 redirects', async () => {
+        await expect(fetchUrl(`${countdownUrl}/11`)).rejects.toMatchObject({
+            failureCause: 'too_many_redirects',
+        });
+    });
+
+    it('accepts 30 KB of response headers', async () => {
+        const url = site.serveHandler((_request, response) =>
+            response.set('Content-Security-Policy', 'a'.repeat(30_000)).end(),
+        );
+
+        await expect(fetchUrl(url)).resolves.toMatchObject({ status: 200 });
+    });
+
     it('applies the size limit after decompression', async () => {
         const body = gzipSync(Buffer.alloc(21 * BYTES_PER_MEGABYTE));
         const url = site.serveHandler((_request, response) =>

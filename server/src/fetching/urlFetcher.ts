@@ -1,16 +1,18 @@
+import { CookieJar } from 'tough-cookie';
 import { fetch, type Headers, type RequestInit, type Response } from 'undici';
 import type { ServerConfig } from '../config/serverConfig.js';
 import { parseWebUrl } from '../items/parseLink.js';
-import { BYTES_PER_MEGABYTE } from '../units.js';
+import { BYTES_PER_MEGABYTE, MS_PER_SECOND } from '../units.js';
 import { classifyErrorStatus, convertToFetchError, FetchError } from './fetchError.js';
 import { createGuardedAgent } from './guardedAgent.js';
 
 export const MAX_BODY_MEGABYTES = 20;
 const MAX_BODY_BYTES = MAX_BODY_MEGABYTES * BYTES_PER_MEGABYTE;
-const MAX_REDIRECT_COUNT = 10;
-const TIMEOUT_MS = 30_000;
+export const MAX_REDIRECT_COUNT = 10;
+export const TIMEOUT_SECONDS = 30;
 const REDIRECT_STATUSES = [301, 302, 303, 307, 308];
 const PERMANENT_REDIRECT_STATUSES = [301, 308];
+const METHOD_PRESERVING_STATUSES = [307, 308];
 
 export interface FetchedResource {
     /** 2xx, or 304 for a conditional request. */
@@ -30,6 +32,8 @@ export type UrlFetcher = (
     /** Makes the request a POST with this body. */
     form?: URLSearchParams,
 ) => Promise<FetchedResource>;
+
+type RequestOptions = RequestInit & { headers: Record<string, string> };
 
 async function readBody(response: Response): Promise<Buffer> {
     const chunks: Uint8Array[] = [];
@@ -68,14 +72,31 @@ function resolveRedirect(location: string, baseUrl: string): string {
     return url;
 }
 
+async function fetchWithCookies(
+    url: string,
+    options: RequestOptions,
+    cookieJar: CookieJar,
+): Promise<Response> {
+    const cookie = await cookieJar.getCookieString(url);
+    const headers = { ...options.headers, ...(cookie && { cookie }) };
+    const response = await fetch(url, { ...options, headers, redirect: 'manual' });
+    for (const setCookie of response.headers.getSetCookie()) {
+        await cookieJar.setCookie(setCookie, url, { ignoreError: true });
+    }
+    return response;
+}
+
 async function fetchFollowingRedirects(
     initialUrl: string,
-    requestInit: RequestInit,
+    initialOptions: RequestOptions,
 ): Promise<FetchedResource> {
+    // Some publishers redirect until a request returns their cookie.
+    const cookieJar = new CookieJar();
     const redirectStatuses: number[] = [];
     let url = initialUrl;
+    let options = initialOptions;
     while (redirectStatuses.length <= MAX_REDIRECT_COUNT) {
-        const response = await fetch(url, { ...requestInit, redirect: 'manual' });
+        const response = await fetchWithCookies(url, options, cookieJar);
         const { status, headers } = response;
         const location = headers.get('location');
         if (location === null || !REDIRECT_STATUSES.includes(status)) {
@@ -88,6 +109,9 @@ async function fetchFollowingRedirects(
         await response.body?.cancel();
         redirectStatuses.push(status);
         url = resolveRedirect(location, url);
+        if (!METHOD_PRESERVING_STATUSES.includes(status)) {
+            options = { ...options, method: 'GET', body: null };
+        }
     }
     throw new FetchError(
         'too_many_redirects',
@@ -97,7 +121,7 @@ async function fetchFollowingRedirects(
 
 export function createUrlFetcher(
     config: Pick<ServerConfig, 'fetchAllowedCidrs' | 'publicUrl'>,
-    timeoutMs: number = TIMEOUT_MS,
+    timeoutMs = TIMEOUT_SECONDS * MS_PER_SECOND,
 ): UrlFetcher {
     const dispatcher = createGuardedAgent(config.fetchAllowedCidrs);
     const userAgent = `Mozilla/5.0 (compatible; Inkfold/1.0; +${config.publicUrl})`;
