@@ -6,16 +6,17 @@ import type { ExtractedArticle } from '../extraction/extractionTasks.js';
 import { storeArticleImages } from '../images/storeArticleImages.js';
 import { indexItems } from '../search/searchIndex.js';
 import type { ServerContext } from '../serverContext.js';
-import { normalizeItemLabels } from './insertItems.js';
+import { normalizeItemLabels, PLACEHOLDER_TITLE } from './insertItems.js';
 import { matchProcessingItem } from './itemConditions.js';
-import { itemContents, items, type Item } from './itemTables.js';
+import { itemContents, items, type Item, type ItemFailureCause } from './itemTables.js';
 
 function mergeMetadata(item: Item, article: ExtractedArticle): Partial<Item> {
     // A feed's own title and name are more reliable than those extracted from the page.
     const isFromSource = item.origin === 'feed' || item.origin === 'newsletter';
+    const keepsTitle = isFromSource && item.title !== PLACEHOLDER_TITLE;
     return {
         ...normalizeItemLabels({
-            title: isFromSource ? item.title : (article.title ?? item.title),
+            title: keepsTitle ? item.title : (article.title ?? item.title),
             sourceTitle: isFromSource ? item.sourceTitle : (article.siteName ?? item.sourceTitle),
             author: item.author ?? article.author,
         }),
@@ -58,4 +59,15 @@ export async function completeItem(
         await transaction.update(itemContents).set(content).where(eq(itemContents.itemId, item.id));
         await indexItems(transaction, [{ ...readyItem, text }]);
     });
+}
+
+export async function failItem(
+    { database }: ServerContext,
+    item: Item,
+    failureCause: ItemFailureCause,
+): Promise<void> {
+    await database
+        .update(items)
+        .set({ status: 'failed', failureCause })
+        .where(matchProcessingItem(item));
 }

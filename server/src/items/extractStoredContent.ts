@@ -22,13 +22,12 @@ async function extractRawMail(
         );
     if (!mail?.itemIds) return null;
 
-    const rawMessage = await readFile(getRawMailPath(config, item));
-    const extraction = await extractionPool.runTask('extractMail', rawMessage);
-    if (!extraction.ok) return extraction;
-    const newsletter = extraction.value[mail.itemIds.indexOf(item.id)];
-    return newsletter
-        ? { ok: true, value: newsletter.article }
-        : { ok: false, cause: 'no_article' };
+    const rawMail = await readFile(getRawMailPath(config, item));
+    // In files that version 1.0 wrote, a forwarded attachment is still inside its enclosing mail.
+    const messages = await extractionPool.runTask('splitMail', rawMail);
+    const rawMessage = messages[mail.itemIds.indexOf(item.id)] ?? rawMail;
+    const result = await extractionPool.runTask('extractMail', rawMessage);
+    return result.ok ? { ok: true, value: result.value[0]!.article } : result;
 }
 
 /** Extracts the item's uploaded file, supplied HTML or raw mail. Returns null if it has none. */

@@ -5,6 +5,7 @@ import { indexItems } from '../search/searchIndex.js';
 import { itemContents, items, type Item } from './itemTables.js';
 import { registerItemUrls } from './itemUrls.js';
 
+export const PLACEHOLDER_TITLE = 'Untitled';
 const MAX_TITLE_LENGTH = 300;
 const MAX_NAME_LENGTH = 120;
 /** Keeps a statement below PostgreSQL's limit of 65,535 parameters. */
@@ -20,7 +21,7 @@ export function normalizeItemLabels({
     sourceTitle,
 }: Pick<NewItem, keyof ItemLabels>): ItemLabels {
     return {
-        title: toSingleLine(title, MAX_TITLE_LENGTH) || 'Untitled',
+        title: toSingleLine(title, MAX_TITLE_LENGTH) || PLACEHOLDER_TITLE,
         author: toSingleLine(author ?? '', MAX_NAME_LENGTH) || null,
         sourceTitle: toSingleLine(sourceTitle ?? '', MAX_NAME_LENGTH) || null,
     };

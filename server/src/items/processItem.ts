@@ -1,27 +1,16 @@
 import { and, eq } from 'drizzle-orm';
 import type { ServerContext } from '../serverContext.js';
 import { isResourceLimitError } from '../workers/processPool.js';
-import { completeItem } from './completeItem.js';
+import { completeItem, failItem } from './completeItem.js';
 import { deleteOrphanedFiles } from './deleteOrphanedFiles.js';
 import { registerFinalUrl } from './duplicates.js';
 import { matchProcessingItem } from './itemConditions.js';
-import { itemContents, items, type Item, type ItemFailureCause } from './itemTables.js';
+import { itemContents, items, type Item } from './itemTables.js';
 import { loadArticle } from './loadArticle.js';
 
 // With the job queue's backoff, these attempts span 10 seconds and about 6 minutes.
 const MAX_FETCH_ATTEMPT_COUNT = 3;
 const MAX_ATTEMPT_COUNT = 7;
-
-async function failItem(
-    { database }: ServerContext,
-    item: Item,
-    failureCause: ItemFailureCause,
-): Promise<void> {
-    await database
-        .update(items)
-        .set({ status: 'failed', failureCause })
-        .where(matchProcessingItem(item));
-}
 
 async function loadAndStoreArticle(
     context: ServerContext,

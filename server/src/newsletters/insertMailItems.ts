@@ -8,59 +8,50 @@ import type { MailHeaders } from './mailHeaders.js';
 import { findOrCreateNewsletterSource } from './newsletterSources.js';
 import { inboundMails, type InboundMail } from './newsletterTables.js';
 
-export type MailExtraction =
-    { ok: true; value: ExtractedMail[] } | { ok: false; cause: ItemFailureCause };
-
-type ItemDraft = Pick<ExtractedMail, 'sourceKey' | 'sourceTitle'> &
-    Pick<NewItem, 'title' | 'url' | 'status' | 'failureCause'>;
-
-/** Mail that cannot be extracted becomes a failed item, so that the user sees that it arrived. */
-function listItemDrafts(extraction: MailExtraction, headers: MailHeaders): ItemDraft[] {
-    if (extraction.ok) {
-        return extraction.value.map(({ article, sourceKey, sourceTitle, webUrl }) => ({
-            sourceKey,
-            sourceTitle,
-            title: article.title ?? '',
-            url: webUrl,
-        }));
-    }
-    return [
-        {
-            sourceKey: headers.senderAddress.toLowerCase(),
-            sourceTitle: headers.senderName,
-            title: headers.subject,
-            status: 'failed',
-            failureCause: extraction.cause,
-        },
-    ];
+/** A received message, or one of the messages that it forwards as attachments. */
+export interface ParsedMessage {
+    rawMessage: Uint8Array;
+    headers: MailHeaders;
+    extraction: { ok: true; value: ExtractedMail } | { ok: false; cause: ItemFailureCause };
 }
 
-/** Returns the ids of the mail's items, in the order of the extracted newsletters. */
+/** A message that cannot be extracted is labelled from its headers. */
+async function prepareItem(
+    transaction: Database,
+    userId: string,
+    { headers, extraction }: ParsedMessage,
+): Promise<NewItem> {
+    const extracted = extraction.ok ? extraction.value : null;
+    const source = await findOrCreateNewsletterSource(transaction, userId, {
+        sourceKey: extracted?.sourceKey ?? headers.senderAddress.toLowerCase(),
+        sourceTitle: extracted?.sourceTitle ?? headers.senderName,
+        unsubscribeLink: headers.unsubscribeLink,
+    });
+    return {
+        userId,
+        sourceId: source.id,
+        sourceTitle: source.title,
+        origin: 'newsletter',
+        title: extracted?.article.title ?? headers.subject,
+        url: extracted?.webUrl,
+        state: source.muted ? 'archived' : 'inbox',
+        isDeferred: source.muted,
+    };
+}
+
+/** Returns the ids of the new items, in the order of `messages`. */
 export function insertMailItems(
     database: Database,
-    mail: InboundMail,
-    extraction: MailExtraction,
-    headers: MailHeaders,
+    { id, userId }: InboundMail,
+    messages: ParsedMessage[],
 ): Promise<string[]> {
-    const { userId } = mail;
-    const { unsubscribeLink } = headers;
     return runWithUserLock(database, userId, async (transaction) => {
         const newItems: NewItem[] = [];
-        for (const { sourceKey, sourceTitle, ...draft } of listItemDrafts(extraction, headers)) {
-            const newsletter = { sourceKey, sourceTitle, unsubscribeLink };
-            const source = await findOrCreateNewsletterSource(transaction, userId, newsletter);
-            newItems.push({
-                ...draft,
-                userId,
-                sourceId: source.id,
-                sourceTitle: source.title,
-                origin: 'newsletter',
-                state: source.muted ? 'archived' : 'inbox',
-                isDeferred: source.muted,
-            });
+        for (const message of messages) {
+            newItems.push(await prepareItem(transaction, userId, message));
         }
-        const itemIds = (await insertItems(transaction, newItems)).map(({ id }) => id);
-        await transaction.update(inboundMails).set({ itemIds }).where(eq(inboundMails.id, mail.id));
+        const itemIds = (await insertItems(transaction, newItems)).map((item) => item.id);
+        await transaction.update(inboundMails).set({ itemIds }).where(eq(inboundMails.id, id));
         return itemIds;
     });
 }

@@ -27,8 +27,9 @@ function parseUnsubscribeLink(headerLines: HeaderLines): UnsubscribeLink | undef
 }
 
 /** Parses only the header section, which is cheap enough for the server's own process. */
-export async function parseMailHeaders(rawMessage: Buffer): Promise<MailHeaders> {
-    const [section = ''] = rawMessage.toString('latin1', 0, MAX_HEADER_BYTES).split(/\n\r?\n/, 1);
+export async function parseMailHeaders(rawMessage: Uint8Array): Promise<MailHeaders> {
+    const head = Buffer.from(rawMessage.subarray(0, MAX_HEADER_BYTES)).toString('latin1');
+    const [section = ''] = head.split(/\n\r?\n/, 1);
     const {
         messageId,
         subject = '',

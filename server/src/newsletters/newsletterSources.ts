@@ -1,5 +1,6 @@
 import { getOnlyRow, type Database } from '../database/database.js';
 import { toSingleLine } from '../database/storableText.js';
+import { attachItems } from '../sources/detachedItems.js';
 import { MAX_SOURCE_TITLE_LENGTH, sources, type Source } from '../sources/sourceTables.js';
 import type { UnsubscribeLink } from './mailHeaders.js';
 
@@ -24,5 +25,7 @@ export async function findOrCreateNewsletterSource(
             set: { url, ...unsubscribeLink },
         })
         .returning();
-    return getOnlyRow(rows);
+    const source = getOnlyRow(rows);
+    await attachItems(transaction, source);
+    return source;
 }

@@ -8,7 +8,7 @@ export const inboundMails = pgTable(
     {
         ...idColumn,
         ...userIdColumn,
-        /** SHA-256 of the `Message-ID`, or of the whole message if it has none. */
+        /** SHA-256 of the `Message-ID` and subject, or of the whole message if it has no id. */
         messageKey: text().notNull(),
         /** Set once the items are inserted, so that a repeated job inserts none. */
         itemIds: uuid().array(),

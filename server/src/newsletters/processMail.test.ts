@@ -1,8 +1,8 @@
-import { readdir, rm } from 'node:fs/promises';
+import { readdir, readFile, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import type { RequestHandler } from 'express';
-import type { SendMailOptions } from 'nodemailer';
-import { afterEach, describe, expect, it, vi } from 'vitest';
+import { createTransport, type SendMailOptions } from 'nodemailer';
+import { describe, expect, it, vi } from 'vitest';
 import { fetchSources } from '../../test/fixtures/feedFixtures.js';
 import {
     createImage,
@@ -18,12 +18,11 @@ import {
 import { runJobsAfter } from '../../test/testClock.js';
 import { startTestServer, type TestUser } from '../../test/testServer.js';
 import { startTestSite } from '../../test/testSite.js';
-import { getUserDirectory, writeDataFile } from '../storage/dataFiles.js';
+import type { Item } from '../items/itemTables.js';
+import { getItemDirectory, getUserDirectory, writeDataFile } from '../storage/dataFiles.js';
 
 const server = await startTestServer();
 const site = await startTestSite();
-
-afterEach(() => vi.restoreAllMocks());
 
 async function receiveNewsletter(user: TestUser, message: SendMailOptions = {}): Promise<void> {
     await sendNewsletter(server, { to: user.forwardingAddress, ...message });
@@ -89,21 +88,6 @@ describe('sources', () => {
         expect(await fetchSources(user)).toMatchObject([{ url: 'editor@example.org' }]);
     });
 
-    it('adds an item for each newsletter forwarded as an attachment', async () => {
-        const user = await server.createUser();
-        const attachments = ['Rain', 'Snow'].map((name) => ({
-            filename: `${name}.eml`,
-            content: `From: ${name} <${name}@example.org>\r\nSubject: Forecast\r\n\r\nAll day.`,
-        }));
-
-        await receiveNewsletter(user, { from: user.email, attachments });
-
-        expect(await fetchSources(user)).toMatchObject([
-            { title: 'Rain', unreadCount: 1 },
-            { title: 'Snow', unreadCount: 1 },
-        ]);
-    });
-
     it('keeps the title that the user gave a newsletter', async () => {
         const user = await server.createUser();
         await receiveNewsletter(user);
@@ -127,6 +111,90 @@ describe('sources', () => {
         });
 
         expect(await fetchSources(user)).toMatchObject([{ unsubscribeUrl }]);
+    });
+});
+
+describe('newsletters forwarded as attachments', () => {
+    const createAttachment = (name: string, html = `<p>${name} all day.</p>`) => ({
+        filename: `${name}.eml`,
+        content: [
+            `From: ${name} <${name}@example.org>`,
+            `Subject: ${name} forecast`,
+            `List-Unsubscribe: <https://example.org/${name}>`,
+            'Content-Type: text/html',
+            '',
+            html,
+        ].join('\r\n'),
+    });
+    const attachments = [createAttachment('Rain'), createAttachment('Snow')];
+
+    async function openItemByTitle(user: TestUser, title: string, filter = 'all'): Promise<Item> {
+        const item = (await fetchItems(user, filter)).find((listed) => listed.title === title);
+        return (await user.api.get(`/items/${item?.id}`).expect(200)).body;
+    }
+
+    it('gives each an item in its own source', async () => {
+        const user = await server.createUser();
+
+        await receiveNewsletter(user, { attachments });
+
+        expect(await fetchSources(user)).toMatchObject([
+            { title: 'Rain', unreadCount: 1, unsubscribeUrl: 'https://example.org/Rain' },
+            { title: 'Snow', unreadCount: 1, unsubscribeUrl: 'https://example.org/Snow' },
+        ]);
+    });
+
+    it('stores only its own raw message with each', async () => {
+        const user = await server.createUser();
+
+        await receiveNewsletter(user, { attachments });
+
+        const { id } = await openItemByTitle(user, 'Snow forecast');
+        const directory = getItemDirectory(server.context.config, { id, userId: user.id });
+        const rawMessage = await readFile(path.join(directory, 'original.eml'), 'utf8');
+        expect(rawMessage).toBe(createAttachment('Snow').content);
+    });
+
+    it('keeps the others when one cannot be extracted', async () => {
+        const user = await server.createUser();
+
+        await receiveNewsletter(user, {
+            attachments: [createAttachment('Fog', '<div>'.repeat(600)), ...attachments],
+        });
+
+        expect(await openItemByTitle(user, 'Snow forecast')).toMatchObject({ status: 'ready' });
+    });
+
+    it('recovers the second when its failed item is retried', async () => {
+        const user = await server.createUser();
+        const { restoreExtraction } = failExtractionTask(server, 'extractMail');
+        await receiveNewsletter(user, { attachments });
+        await runJobsAfter(server, [10, 10]);
+        restoreExtraction();
+        const { id } = await openItemByTitle(user, 'Snow forecast');
+
+        await user.api.post(`/items/${id}/retry`).expect(200);
+        await server.runDueJobs();
+
+        expect((await user.api.get(`/items/${id}`)).body.html).toBe('<p>Snow all day.</p>');
+    });
+
+    it('reads the second from an enclosing mail that version 1.0 stored', async () => {
+        const user = await server.createUser();
+        await receiveNewsletter(user, { attachments });
+        const { sourceId } = await openItemByTitle(user, 'Snow forecast');
+        await user.api.patch(`/sources/${sourceId}`).send({ muted: true }).expect(200);
+        await receiveNewsletter(user, { attachments });
+        const { id } = await openItemByTitle(user, 'Snow forecast', 'archived');
+        const { message } = await createTransport({ streamTransport: true }).sendMail({
+            attachments,
+        });
+        const directory = getItemDirectory(server.context.config, { id, userId: user.id });
+        await writeFile(path.join(directory, 'original.eml'), message);
+
+        await server.runDueJobs();
+
+        expect((await user.api.get(`/items/${id}`)).body.html).toBe('<p>Snow all day.</p>');
     });
 });
 
@@ -207,7 +275,7 @@ describe('faults', () => {
 
     it('shows mail as a failed item once the extractor has thrown three times', async () => {
         const user = await server.createUser();
-        vi.spyOn(server.context.extractionPool, 'runTask').mockRejectedValue(new Error('Fault'));
+        failExtractionTask(server, 'extractMail', new Error('Fault'));
 
         await receiveNewsletter(user);
         await runJobsAfter(server, [10, 10]);
@@ -215,29 +283,31 @@ describe('faults', () => {
         expect(await fetchItems(user)).toMatchObject([{ failureCause: 'internal_error' }]);
     });
 
-    it('completes the same item when an interrupted job runs again', async () => {
-        const user = await server.createUser();
+    /** Leaves the mail's job due for a retry, with its item inserted. */
+    async function receiveWithDiskFailure(user: TestUser): Promise<void> {
         const itemsDirectory = path.join(getUserDirectory(server.context.config, user.id), 'items');
         await writeDataFile(itemsDirectory, Buffer.from('A file at the path of the directory'));
         await receiveNewsletter(user);
-        const { id } = await openNewestItem(user);
         await rm(itemsDirectory);
+    }
+
+    it('completes the same item when an interrupted job runs again', async () => {
+        const user = await server.createUser();
+        await receiveWithDiskFailure(user);
+        const { id } = await openNewestItem(user);
 
         await runJobsAfter(server, [10]);
 
         expect(await fetchItems(user)).toMatchObject([{ id, status: 'ready' }]);
     });
 
-    it('extracts the raw message again when a failed item is retried', async () => {
+    it('fails the item of an interrupted job whose extraction then times out', async () => {
         const user = await server.createUser();
-        const { restoreExtraction } = failExtractionTask(server, 'extractMail');
-        await receiveNewsletter(user);
+        await receiveWithDiskFailure(user);
+        failExtractionTask(server, 'extractMail');
+
         await runJobsAfter(server, [10, 10]);
-        restoreExtraction();
 
-        await user.api.post(`/items/${(await openNewestItem(user)).id}/retry`).expect(200);
-        await server.runDueJobs();
-
-        expect((await openNewestItem(user)).html).toBe('<p>The gauge read four metres.</p>');
+        expect(await fetchItems(user)).toMatchObject([{ status: 'failed' }]);
     });
 });

@@ -1,8 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { eq, inArray } from 'drizzle-orm';
-import type { ExtractedMail } from '../extraction/extractionTasks.js';
-import { completeItem } from '../items/completeItem.js';
+import { completeItem, failItem } from '../items/completeItem.js';
 import { deleteOrphanedFiles } from '../items/deleteOrphanedFiles.js';
 import { getRawMailPath } from '../items/itemFiles.js';
 import { items, type Item } from '../items/itemTables.js';
@@ -10,7 +9,7 @@ import type { ServerContext } from '../serverContext.js';
 import { writeDataFile } from '../storage/dataFiles.js';
 import { enqueueDirectoryDeletion } from '../storage/directoryDeletion.js';
 import { isResourceLimitError } from '../workers/processPool.js';
-import { insertMailItems, type MailExtraction } from './insertMailItems.js';
+import { insertMailItems, type ParsedMessage } from './insertMailItems.js';
 import { parseMailHeaders } from './mailHeaders.js';
 import { inboundMails } from './newsletterTables.js';
 import { getSpoolFilePath } from './storeMail.js';
@@ -20,11 +19,12 @@ const MAX_EXTRACTION_ATTEMPT_COUNT = 3;
 
 async function runExtraction(
     { extractionPool, logger }: ServerContext,
-    rawMessage: Buffer,
+    rawMessage: Uint8Array,
     attemptNumber: number,
-): Promise<MailExtraction> {
+): Promise<ParsedMessage['extraction']> {
     try {
-        return await extractionPool.runTask('extractMail', rawMessage);
+        const result = await extractionPool.runTask('extractMail', rawMessage);
+        return result.ok ? { ok: true, value: result.value[0]! } : result;
     } catch (error) {
         if (attemptNumber < MAX_EXTRACTION_ATTEMPT_COUNT) throw error;
         logger.error({ error, attemptNumber }, 'Mail extraction failed');
@@ -32,16 +32,32 @@ async function runExtraction(
     }
 }
 
+async function parseMessages(
+    context: ServerContext,
+    rawMail: Uint8Array,
+    attemptNumber: number,
+): Promise<ParsedMessage[]> {
+    const messages: ParsedMessage[] = [];
+    for (const rawMessage of await context.extractionPool.runTask('splitMail', rawMail)) {
+        messages.push({
+            rawMessage,
+            headers: await parseMailHeaders(rawMessage),
+            extraction: await runExtraction(context, rawMessage, attemptNumber),
+        });
+    }
+    return messages;
+}
+
 /** The raw message is kept in the item's directory, so deleting the item deletes it. */
 async function storeItemContent(
     context: ServerContext,
     item: Item,
-    rawMessage: Buffer,
-    newsletter: ExtractedMail | undefined,
+    { rawMessage, extraction }: ParsedMessage,
 ): Promise<void> {
     try {
         await writeDataFile(getRawMailPath(context.config, item), rawMessage);
-        if (newsletter) await completeItem(context, item, newsletter.article);
+        if (extraction.ok) await completeItem(context, item, extraction.value.article);
+        else await failItem(context, item, extraction.cause);
     } finally {
         await deleteOrphanedFiles(context, item);
     }
@@ -58,14 +74,11 @@ export async function processMail(
     if (!mail || mail.isProcessed) return;
 
     const spoolFilePath = getSpoolFilePath(config, mail);
-    const rawMessage = await readFile(spoolFilePath);
-    const headers = await parseMailHeaders(rawMessage);
-    const extraction = await runExtraction(context, rawMessage, attemptNumber);
-    const itemIds = mail.itemIds ?? (await insertMailItems(database, mail, extraction, headers));
-
-    const newsletters = extraction.ok ? extraction.value : [];
+    const messages = await parseMessages(context, await readFile(spoolFilePath), attemptNumber);
+    const itemIds = mail.itemIds ?? (await insertMailItems(database, mail, messages));
     for (const item of await database.select().from(items).where(inArray(items.id, itemIds))) {
-        await storeItemContent(context, item, rawMessage, newsletters[itemIds.indexOf(item.id)]);
+        const message = messages[itemIds.indexOf(item.id)];
+        if (message) await storeItemContent(context, item, message);
     }
     await database.transaction(async (transaction) => {
         await transaction

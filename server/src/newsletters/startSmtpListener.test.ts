@@ -14,6 +14,7 @@ import type { ServerContext } from '../serverContext.js';
 import { getUserDirectory, writeDataFile } from '../storage/dataFiles.js';
 import { inboundMails } from './newsletterTables.js';
 import { startSmtpListener } from './startSmtpListener.js';
+import { storeMail } from './storeMail.js';
 
 const LONGEST_LINE = `${'a'.repeat(998)}\r\n`;
 
@@ -66,6 +67,22 @@ describe('routing', () => {
     });
 });
 
+describe('malformed messages', () => {
+    it.each([
+        ['CR line endings', 'From: editor@example.org\rSubject: Rain\r\rAll day.'],
+        ['CR line endings after a relay header', 'Received: by mx\r\nSubject: Rain\r\rAll day.'],
+        ['a doubled CR', 'From: editor@example.org\r\r\nSubject: Rain\r\n\r\nAll day.'],
+        ['a byte order mark', '\uFEFFSubject: Rain\r\n\r\nAll day.'],
+    ])('reads a message with %s', async (_case, rawMessage) => {
+        const user = await server.createUser();
+
+        await storeMail(server.context, user.id, Buffer.from(rawMessage));
+        await server.runDueJobs();
+
+        expect(await fetchItems(user)).toMatchObject([{ title: 'Rain', wordCount: 2 }]);
+    });
+});
+
 describe('duplicates', () => {
     it('stores a repeated Message-ID once', async () => {
         const user = await server.createUser();
@@ -76,6 +93,17 @@ describe('duplicates', () => {
         await server.runDueJobs();
 
         expect(await fetchItems(user)).toHaveLength(1);
+    });
+
+    it('stores messages that share a Message-ID but not a subject', async () => {
+        const user = await server.createUser();
+        const message = { to: user.forwardingAddress, messageId: '<news@example.org>' };
+
+        await sendNewsletter(server, { ...message, subject: 'Rain' });
+        await sendNewsletter(server, { ...message, subject: 'Snow' });
+        await server.runDueJobs();
+
+        expect(await fetchItems(user)).toHaveLength(2);
     });
 
     it('compares messages without a Message-ID by content', async () => {
@@ -178,6 +206,21 @@ describe('extensions', () => {
         const transport = createTransport({ ...connection, requireTLS: true });
 
         await expect(transport.verify()).rejects.toMatchObject({ responseCode: 500 });
+    });
+
+    it('names the variables when the certificate is not PEM', async () => {
+        const filePath = path.join(config.dataDirectory, 'invalid.pem');
+        await writeDataFile(filePath, Buffer.from('Not a certificate'));
+
+        const starting = startListener({
+            config: {
+                ...config,
+                inboundSmtpKeyFile: filePath,
+                inboundSmtpCertificateFile: filePath,
+            },
+        });
+
+        await expect(starting).rejects.toThrow('INBOUND_SMTP_CERTIFICATE_FILE');
     });
 
     it('offers STARTTLS with the configured certificate', async () => {

@@ -1,4 +1,5 @@
 import { readFile } from 'node:fs/promises';
+import { createSecureContext } from 'node:tls';
 import { eq } from 'drizzle-orm';
 import {
     SMTPServer,
@@ -71,10 +72,13 @@ async function readTlsOptions(config: ServerConfig): Promise<SMTPServerOptions> 
     const { inboundSmtpCertificateFile: certificateFile, inboundSmtpKeyFile: keyFile } = config;
     if (!certificateFile && !keyFile) return { disabledCommands: ['AUTH', 'STARTTLS'] };
     try {
-        return { cert: await readFile(certificateFile ?? ''), key: await readFile(keyFile ?? '') };
+        const cert = await readFile(certificateFile ?? '');
+        const key = await readFile(keyFile ?? '');
+        createSecureContext({ cert, key });
+        return { cert, key };
     } catch {
         throw new ConfigurationError(
-            'INBOUND_SMTP_CERTIFICATE_FILE and INBOUND_SMTP_KEY_FILE must both name readable files',
+            'INBOUND_SMTP_CERTIFICATE_FILE and INBOUND_SMTP_KEY_FILE must name a matching PEM certificate and key',
         );
     }
 }

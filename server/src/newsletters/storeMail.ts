@@ -15,14 +15,22 @@ export function getSpoolFilePath(
     return path.join(getUserDirectory(config, userId), 'spool', messageKey, 'message.eml');
 }
 
+/** mailparser finds no header in mail that starts with a byte order mark or ends lines with CR. */
+function normalizeMessage(receivedMessage: Buffer): Buffer {
+    const text = receivedMessage.toString('latin1');
+    return Buffer.from(text.replace(/^\xEF\xBB\xBF/, '').replace(/\r(?!\r?\n)/g, '\n'), 'latin1');
+}
+
 /** Resolves once the message is on disk and its job is committed, or if it is a duplicate. */
 export async function storeMail(
     { config, database }: ServerContext,
     userId: string,
-    rawMessage: Buffer,
+    receivedMessage: Buffer,
 ): Promise<void> {
-    const { messageId } = await parseMailHeaders(rawMessage);
-    const messageKey = computeSha256(messageId || rawMessage);
+    const rawMessage = normalizeMessage(receivedMessage);
+    const { messageId, subject } = await parseMailHeaders(rawMessage);
+    // Some senders give every message the same Message-ID.
+    const messageKey = computeSha256(messageId ? messageId + subject : rawMessage);
     await database.transaction(async (transaction) => {
         const [mail] = await transaction
             .insert(inboundMails)
