@@ -47,7 +47,7 @@ export const items = pgTable(
         sourceId: uuid().references(() => sources.id, { onDelete: 'set null' }),
         /** The source's title, which outlives the source, or the site's name. Null for a file. */
         sourceTitle: text(),
-        /** SHA-256 of the source's URL, set from the item's import until that of its source. */
+        /** SHA-256 of the source's URL, set while that source is unfollowed or not yet imported. */
         pendingSourceHash: text(),
         origin: itemOriginEnum().notNull(),
         url: text(),
@@ -63,7 +63,7 @@ export const items = pgTable(
         minutes: integer().notNull().default(0),
         /** The text is a feed's summary of the article. */
         isSummary: boolean().notNull().default(false),
-        /** The page and images are fetched only once the item is opened or queued. */
+        /** The page and images are fetched only once the item is opened, queued or unarchived. */
         isDeferred: boolean().notNull().default(false),
         status: itemStatusEnum().notNull().default('processing'),
         failureCause: text({ enum: ITEM_FAILURE_CAUSES }),

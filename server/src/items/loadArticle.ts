@@ -1,32 +1,42 @@
 import { getArticleText } from '../articles/articleText.js';
 import type { ExtractedArticle } from '../extraction/extractionTasks.js';
 import { FetchError } from '../fetching/fetchError.js';
+import { findRefreshUrl } from '../fetching/findRefreshUrl.js';
+import type { FetchedResource } from '../fetching/urlFetcher.js';
 import { listSearchTerms } from '../search/searchTerms.js';
 import type { ServerContext } from '../serverContext.js';
 import { catchResourceLimitError } from '../workers/processPool.js';
 import { extractStoredContent } from './extractStoredContent.js';
 import type { Item, ItemFailureCause } from './itemTables.js';
 
-const PAGE_ACCEPT_HEADER = 'text/html,application/xhtml+xml,application/pdf;q=0.9,*/*;q=0.8';
+const PAGE_HEADERS = { accept: 'text/html,application/xhtml+xml,application/pdf;q=0.9,*/*;q=0.8' };
 /** Many feeds put the whole article in their summary field. */
 const MAX_SUMMARY_WORD_COUNT = 400;
 const MIN_SHARED_TERM_RATIO = 0.5;
+/** A page with fewer words, relative to the summary, is the excerpt in front of a paywall. */
+const MIN_PAGE_WORD_RATIO = 0.8;
 
 export type LoadResult =
     | { ok: true; value: ExtractedArticle; finalUrl?: string; isSummary?: boolean }
     | { ok: false; cause: ItemFailureCause; isTransient?: boolean };
 
+async function extractResource(
+    { extractionPool }: ServerContext,
+    { bytes, url, headers }: FetchedResource,
+): Promise<LoadResult> {
+    const contentType = headers.get('content-type');
+    const page = await extractionPool.runTask('extractPage', { bytes, url, contentType });
+    return page.ok ? { ...page, finalUrl: url } : page;
+}
+
 async function loadPage(context: ServerContext, pageUrl: string): Promise<LoadResult> {
     try {
-        const { bytes, url, headers } = await context.fetchUrl(pageUrl, {
-            accept: PAGE_ACCEPT_HEADER,
-        });
-        const page = await context.extractionPool.runTask('extractPage', {
-            bytes,
-            url,
-            contentType: headers.get('content-type'),
-        });
-        return page.ok ? { ...page, finalUrl: url } : page;
+        const resource = await context.fetchUrl(pageUrl, PAGE_HEADERS);
+        const page = await extractResource(context, resource);
+        // Link shorteners and static sites redirect with a page in place of a status.
+        const refreshUrl = page.ok ? null : findRefreshUrl(resource);
+        if (!refreshUrl) return page;
+        return await extractResource(context, await context.fetchUrl(refreshUrl, PAGE_HEADERS));
     } catch (error) {
         if (!(error instanceof FetchError)) throw error;
         return { ok: false, cause: error.failureCause, isTransient: error.isTransient };
@@ -55,7 +65,9 @@ async function expandSummary(
             ? await catchResourceLimitError(loadPage(context, item.url))
             : null;
     const hasFullText =
-        page?.ok && isPageOfEntry(page.value, [item.title, getArticleText(summary.tree)]);
+        page?.ok &&
+        page.value.wordCount >= summary.wordCount * MIN_PAGE_WORD_RATIO &&
+        isPageOfEntry(page.value, [item.title, getArticleText(summary.tree)]);
     return hasFullText ? page : { ok: true, value: summary, isSummary: true };
 }
 
@@ -67,7 +79,8 @@ export async function loadArticle(
 ): Promise<LoadResult> {
     const stored = await extractStoredContent(context, item, suppliedHtml);
     if (!stored) return item.url ? loadPage(context, item.url) : { ok: false, cause: 'no_article' };
-    if (!stored.ok) return item.url && !item.isDeferred ? loadPage(context, item.url) : stored;
+    const hasContent = stored.ok && stored.value.tree.blocks.length > 0;
+    if (!hasContent) return item.url && !item.isDeferred ? loadPage(context, item.url) : stored;
 
     const isSummary = item.isSummary && stored.value.wordCount <= MAX_SUMMARY_WORD_COUNT;
     return isSummary ? expandSummary(context, item, stored.value) : stored;

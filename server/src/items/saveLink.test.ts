@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { createArticlePage } from '../../test/fixtures/itemFixtures.js';
+import { createArticlePage, fetchItems } from '../../test/fixtures/itemFixtures.js';
 import { advanceClock } from '../../test/testClock.js';
 import { startTestServer, type TestUser } from '../../test/testServer.js';
 import { startTestSite } from '../../test/testSite.js';
@@ -13,10 +13,6 @@ async function saveAndProcess(user: TestUser, url: string, queue = false): Promi
     const response = await user.api.post('/items').send({ url, queue });
     await server.runDueJobs();
     return response.body;
-}
-
-async function listInboxItems(user: TestUser): Promise<Item[]> {
-    return (await user.api.get('/items')).body.items;
 }
 
 describe('POST /items', () => {
@@ -33,6 +29,16 @@ describe('POST /items', () => {
             status: 'processing',
             state: 'inbox',
         });
+    });
+
+    it('titles a link by its decoded path until its page is read', async () => {
+        const user = await server.createUser();
+
+        const response = await user.api
+            .post('/items')
+            .send({ url: `${site.serveContent('')}/Привет` });
+
+        expect(response.body.title).toMatch(/\/Привет$/);
     });
 
     it('refuses text without a link', async () => {
@@ -54,10 +60,7 @@ describe('POST /items', () => {
             .send({ url: `${olderItem.url}?utm_source=share`, origin: 'share' });
 
         expect(response.status).toBe(200);
-        expect(await listInboxItems(user)).toMatchObject([
-            { id: olderItem.id },
-            { id: newerItem.id },
-        ]);
+        expect(await fetchItems(user)).toMatchObject([{ id: olderItem.id }, { id: newerItem.id }]);
     });
 
     it('restores an archived duplicate', async () => {
@@ -98,7 +101,7 @@ describe('POST /items', () => {
 
         await Promise.all([1, 2, 3].map(() => user.api.post('/items').send({ url })));
 
-        expect(await listInboxItems(user)).toHaveLength(1);
+        expect(await fetchItems(user)).toHaveLength(1);
     });
 
     it("does not treat another user's URL as a duplicate", async () => {
@@ -114,16 +117,23 @@ describe('POST /items', () => {
     });
 });
 
-describe('redirected links', () => {
-    const postUrl = site.serveContent(createArticlePage());
-    const shortUrl = site.serveHandler((_request, response) => response.redirect(postUrl));
+const postUrl = site.serveContent(createArticlePage());
 
+describe.each([
+    ['status 302', site.serveHandler((_request, response) => response.redirect(postUrl))],
+    [
+        'a meta refresh',
+        site.serveContent(
+            `<noscript><META http-equiv="Refresh" content="0;URL='${postUrl}'"></noscript>`,
+        ),
+    ],
+])('links redirected by %s', (_case, shortUrl) => {
     it('creates one item for a short URL saved twice and then its target', async () => {
         const user = await server.createUser();
 
         for (const url of [shortUrl, shortUrl, postUrl]) await saveAndProcess(user, url);
 
-        expect(await listInboxItems(user)).toHaveLength(1);
+        expect(await fetchItems(user)).toHaveLength(1);
     });
 
     it('queues the existing item when a queued short URL redirects to it', async () => {
@@ -132,6 +142,6 @@ describe('redirected links', () => {
 
         await saveAndProcess(user, shortUrl, true);
 
-        expect(await listInboxItems(user)).toMatchObject([{ id: item.id, state: 'queued' }]);
+        expect(await fetchItems(user)).toMatchObject([{ id: item.id, state: 'queued' }]);
     });
 });

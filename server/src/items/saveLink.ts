@@ -1,3 +1,4 @@
+import { unescape } from 'node:querystring';
 import { runWithUserLock } from '../accounts/accountQueries.js';
 import { getOnlyRow, type Database } from '../database/database.js';
 import { ApiError } from '../http/apiError.js';
@@ -17,7 +18,7 @@ interface SaveLinkInput {
 
 /** The title of a link until its page supplies one. */
 export function formatUrlAsTitle(url: string): string {
-    return `${getSiteHost(url)}${new URL(url).pathname.replace(/\/$/, '')}`;
+    return `${getSiteHost(url)}${unescape(new URL(url).pathname).replace(/\/$/, '')}`;
 }
 
 async function insertLink(

@@ -26,7 +26,7 @@ export function updateItem(
         const isRead =
             changes.isRead ??
             (item.isRead || (changes.readProgress ?? 0) >= READ_PROGRESS_THRESHOLD);
-        if (item.isDeferred && state === 'queued') {
+        if (item.isDeferred && state !== 'archived') {
             await restartProcessing(transaction, userId, itemId);
         }
 
