@@ -16,8 +16,8 @@ export interface FeedFailure {
     isTransient?: boolean;
     /** The value of the response's `Retry-After` header. */
     retryAfter?: string | null;
-    /** The feeds that the response links to, if it is a web page. */
-    linkedFeedUrls?: string[];
+    /** Set if the response is a web page. Its `url` is the one after redirects. */
+    page?: { url: string; linkedFeedUrls: string[] };
 }
 
 /** Converts an error of the fetch or the parse that the feed caused, and rethrows any other. */

@@ -32,7 +32,7 @@ async function parseResource(
         url,
         contentType: headers.get('content-type'),
     });
-    if (!feed) return { status: 'failed', cause: 'not_a_feed', linkedFeedUrls };
+    if (!feed) return { status: 'failed', cause: 'not_a_feed', page: { url, linkedFeedUrls } };
     return {
         ...feed,
         status: 'fetched',

@@ -1,40 +1,18 @@
-import { and, eq, sql } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import { escapeUTF8 } from 'entities';
 import type { Database } from '../database/database.js';
 import type { FeedEntry } from '../extraction/feeds/parsedFeed.js';
 import { insertItems, type NewItem } from '../items/insertItems.js';
-import { items, itemUrls, type Item } from '../items/itemTables.js';
-import { hashUrl } from '../items/itemUrls.js';
+import type { Item } from '../items/itemTables.js';
 import { enqueueJobs } from '../jobs/enqueueJob.js';
 import { sources, type Source } from '../sources/sourceTables.js';
 import type { FetchedFeed } from './fetchFeed.js';
+import { omitDuplicates } from './omitDuplicates.js';
 import { registerEntries } from './registerEntries.js';
 
 const FIRST_FOLLOW_INBOX_COUNT = 5;
 /** Bounds how long the user's lock is held: 20 MB of feed can hold 400,000 entries. */
 const MAX_ENTRY_COUNT = 5000;
-
-/** Entries of one source may share a URL, so only an item from elsewhere makes one a duplicate. */
-async function omitDuplicates(
-    transaction: Database,
-    source: Source,
-    newItems: NewItem[],
-): Promise<NewItem[]> {
-    const urlHashes = newItems.flatMap(({ url }) => (url ? hashUrl(url) : []));
-    const duplicates = await transaction
-        .select({ urlHash: itemUrls.urlHash })
-        .from(itemUrls)
-        .innerJoin(items, eq(items.id, itemUrls.itemId))
-        .where(
-            and(
-                eq(itemUrls.userId, source.userId),
-                sql`${itemUrls.urlHash} = any(${sql.param(urlHashes)})`,
-                sql`${items.sourceId} is distinct from ${source.id}`,
-            ),
-        );
-    const duplicateHashes = new Set(duplicates.map(({ urlHash }) => urlHash));
-    return newItems.filter(({ url }) => !url || !duplicateHashes.has(hashUrl(url)));
-}
 
 /** Returns at most `MAX_ENTRY_COUNT` entries, newest first. One without a date has `arrivedAt`. */
 export function listNewestEntries<Entry extends Pick<FeedEntry, 'publishedAt'>>(

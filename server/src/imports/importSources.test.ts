@@ -1,5 +1,5 @@
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
-import { serveFeed } from '../../test/fixtures/feedFixtures.js';
+import { fetchSources, serveFeed } from '../../test/fixtures/feedFixtures.js';
 import { importFile } from '../../test/fixtures/importFixtures.js';
 import { advanceClock } from '../../test/testClock.js';
 import { startTestServer, type TestUser } from '../../test/testServer.js';
@@ -76,7 +76,15 @@ describe('OPML import', () => {
         expect(await listFolderNames(user)).toEqual(['News']);
     });
 
-    it('cuts a folder name to 40 characters', async () => {
+    it('creates no folder for a group named Unfiled', async () => {
+        const user = await server.createUser();
+
+        await importFile(server, user, createOpml({ Unfiled: [createFeedUrl()] }));
+
+        expect(await fetchSources(user)).toMatchObject([{ folderId: null }]);
+    });
+
+    it('truncates a folder name to 40 characters', async () => {
         const user = await server.createUser();
 
         await importFile(server, user, createOpml({ ['x'.repeat(50)]: [createFeedUrl()] }));

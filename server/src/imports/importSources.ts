@@ -2,11 +2,10 @@ import { and, eq, gte } from 'drizzle-orm';
 import pMap from 'p-map';
 import type { Database } from '../database/database.js';
 import { toSingleLine } from '../database/storableText.js';
-import type { FeedFailure } from '../feeds/feedFailure.js';
-import { items } from '../items/itemTables.js';
+import type { FeedFailureCause } from '../feeds/feedFailure.js';
 import { findOrCreateNewsletterSource } from '../newsletters/newsletterSources.js';
-import { computeSha256 } from '../security/secrets.js';
 import type { ServerContext } from '../serverContext.js';
+import { attachItems } from '../sources/detachedItems.js';
 import { findOrCreateFolder } from '../sources/folderQueries.js';
 import { followFeed, type FollowResult } from '../sources/followFeed.js';
 import { sources } from '../sources/sourceTables.js';
@@ -22,7 +21,12 @@ import type { Import, ImportBatch } from './importTables.js';
 const FETCH_CONCURRENCY = 8;
 const MAX_NEWSLETTER_KEY_LENGTH = 320;
 
-function getFailureReason(cause: FeedFailure['cause']): ImportFailure['reason'] {
+interface SourceOutcome {
+    entry: SourceEntry;
+    result: FollowResult;
+}
+
+function getFailureReason(cause: FeedFailureCause): ImportFailure['reason'] {
     switch (cause) {
         case 'invalid_url':
         case 'unknown_host':
@@ -80,7 +84,7 @@ async function listUncountedSourceIds(
 
 /** A feed that is listed twice belongs to its first entry, whichever fetch ended first. */
 function mapAddedEntries(
-    outcomes: { entry: SourceEntry; result: FollowResult }[],
+    outcomes: SourceOutcome[],
     uncountedSourceIds: string[],
 ): Map<string, SourceEntry> {
     const newSourceIds = new Set([
@@ -95,33 +99,31 @@ function mapAddedEntries(
     return entriesBySourceId;
 }
 
-/** Inkfold's export lists items before their sources. */
-async function linkRestoredItems(
-    transaction: Database,
-    userId: string,
-    sourceId: string,
-    { url }: SourceEntry,
-): Promise<void> {
-    await transaction
-        .update(items)
-        .set({ sourceId, pendingSourceHash: null })
-        .where(and(eq(items.userId, userId), eq(items.pendingSourceHash, computeSha256(url))));
-}
-
 async function initializeAddedSource(
     transaction: Database,
     userId: string,
     sourceId: string,
-    entry: SourceEntry,
+    { folderName, muted }: SourceEntry,
 ): Promise<void> {
-    const { folderName, muted } = entry;
     const folder = folderName ? await findOrCreateFolder(transaction, userId, folderName) : null;
-    const { rowCount } = await transaction
+    await transaction
         .update(sources)
         .set({ folderId: folder?.id, muted })
         .where(eq(sources.id, sourceId));
+}
+
+/** Covers the exported items of a feed that was already followed, or that has moved since. */
+async function attachExportedItems(
+    transaction: Database,
+    { entry, result }: SourceOutcome,
+): Promise<void> {
+    if (result.status === 'failed') return;
     // The user may already have deleted the source.
-    if (rowCount) await linkRestoredItems(transaction, userId, sourceId, entry);
+    const [source] = await transaction
+        .select()
+        .from(sources)
+        .where(eq(sources.id, result.sourceId));
+    if (source) await attachItems(transaction, { ...source, url: entry.url });
 }
 
 /** Only an added source is filed, so a failed or skipped one leaves no empty folder. */
@@ -148,6 +150,7 @@ export async function importSources(
         for (const [sourceId, entry] of addedEntriesBySourceId) {
             await initializeAddedSource(transaction, userId, sourceId, entry);
         }
+        for (const outcome of outcomes) await attachExportedItems(transaction, outcome);
         const addedCount = addedEntriesBySourceId.size;
         return {
             addedCount,

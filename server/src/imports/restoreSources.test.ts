@@ -1,12 +1,13 @@
 import { describe, expect, it } from 'vitest';
-import { copyToNewAccount } from '../../test/fixtures/exportFixtures.js';
+import { copyToNewAccount, downloadExport } from '../../test/fixtures/exportFixtures.js';
 import {
     createFollower,
     createPost,
     fetchSources,
+    runPolls,
     serveFeed,
 } from '../../test/fixtures/feedFixtures.js';
-import { listLibraryItems } from '../../test/fixtures/importFixtures.js';
+import { importFile, listLibraryItems } from '../../test/fixtures/importFixtures.js';
 import { insertReadyItem } from '../../test/fixtures/itemFixtures.js';
 import {
     createUserWithMutedNewsletter,
@@ -41,7 +42,7 @@ describe("importing the sources of Inkfold's export", () => {
         const newUser = await copyToNewAccount(server, user);
 
         const { folders } = (await newUser.api.get('/folders')).body;
-        expect((await newUser.api.get('/sources')).body.sources).toMatchObject([
+        expect(await fetchSources(newUser)).toMatchObject([
             {
                 kind: 'newsletter',
                 title: 'Weekly',
@@ -82,6 +83,29 @@ describe("importing the sources of Inkfold's export", () => {
         const newUser = await copyToNewAccount(server, user);
 
         expect(await fetchSources(newUser)).toMatchObject([{ unreadCount: 1 }, { unreadCount: 1 }]);
+    });
+
+    it('restores an item to a feed that the account already follows', async () => {
+        const feed = serveFeed(site, [createPost(1)]);
+        const zip = await downloadExport(await createFollower(server, feed.url));
+        feed.items = [];
+        const newUser = await createFollower(server, feed.url);
+
+        await importFile(server, newUser, zip);
+
+        expect(await fetchSources(newUser)).toMatchObject([{ unreadCount: 1 }]);
+    });
+
+    it('adds no second copy of an entry whose feed was unavailable during the import', async () => {
+        const feed = serveFeed(site, [createPost(1)]);
+        const user = await createFollower(server, feed.url);
+        feed.override = { status: 503 };
+        const newUser = await copyToNewAccount(server, user);
+        feed.override = undefined;
+
+        await runPolls(server);
+
+        expect(await listLibraryItems(newUser)).toHaveLength(1);
     });
 
     it('restores unopened mail of a muted newsletter', async () => {

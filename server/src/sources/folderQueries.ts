@@ -28,8 +28,21 @@ async function insertFolder(transaction: Database, userId: string, name: string)
     );
 }
 
-function createNameTakenError(name: string): ApiError {
-    return new ApiError('folder_name_taken', `A folder with name=${name} exists`);
+/** The app shows the sources outside any folder under this name. */
+function isUnfiled(name: string): boolean {
+    return name.toLowerCase() === 'unfiled';
+}
+
+async function requireAvailableName(
+    transaction: Database,
+    userId: string,
+    name: string,
+    renamedFolderId?: string,
+): Promise<void> {
+    const folder = await findFolderByName(transaction, userId, name);
+    if (isUnfiled(name) || (folder && folder.id !== renamedFolderId)) {
+        throw new ApiError('folder_name_taken', `A folder with name=${name} exists`);
+    }
 }
 
 export function listFolders(database: Database, userId: string): Promise<Folder[]> {
@@ -51,18 +64,19 @@ export async function getFolder(
 
 export function createFolder(database: Database, userId: string, name: string): Promise<Folder> {
     return runWithUserLock(database, userId, async (transaction) => {
-        if (await findFolderByName(transaction, userId, name)) throw createNameTakenError(name);
+        await requireAvailableName(transaction, userId, name);
         return insertFolder(transaction, userId, name);
     });
 }
 
-/** Truncates `importedName` to the length limit and matches it case-insensitively. */
-export function findOrCreateFolder(
+/** Truncates `importedName` and matches it case-insensitively. Returns null for Unfiled. */
+export async function findOrCreateFolder(
     database: Database,
     userId: string,
     importedName: string,
-): Promise<Folder> {
+): Promise<Folder | null> {
     const name = toSingleLine(importedName, MAX_FOLDER_NAME_LENGTH) || 'Untitled';
+    if (isUnfiled(name)) return null;
     return runWithUserLock(database, userId, async (transaction) => {
         const folder = await findFolderByName(transaction, userId, name);
         return folder ?? insertFolder(transaction, userId, name);
@@ -77,8 +91,7 @@ export function renameFolder(
 ): Promise<Folder> {
     return runWithUserLock(database, userId, async (transaction) => {
         const folder = await getFolder(transaction, userId, folderId);
-        const folderWithName = await findFolderByName(transaction, userId, name);
-        if (folderWithName && folderWithName.id !== folder.id) throw createNameTakenError(name);
+        await requireAvailableName(transaction, userId, name, folder.id);
         await transaction.update(folders).set({ name }).where(eq(folders.id, folder.id));
         return { ...folder, name };
     });

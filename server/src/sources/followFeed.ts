@@ -10,6 +10,7 @@ import { fetchFeed, type FetchedFeed } from '../feeds/fetchFeed.js';
 import { ingestEntries } from '../feeds/ingestEntries.js';
 import { getSiteHost, parseLink } from '../items/parseLink.js';
 import type { ServerContext } from '../serverContext.js';
+import { attachItems } from './detachedItems.js';
 import { getFolder } from './folderQueries.js';
 import { MAX_SOURCE_TITLE_LENGTH, sources } from './sourceTables.js';
 
@@ -71,6 +72,7 @@ async function addSource(
             .values({ userId, feedId, folderId, url, title, muted, kind: fetched?.kind ?? 'rss' })
             .returning(),
     );
+    await attachItems(transaction, source);
     if (fetched) await ingestEntries(transaction, source, fetched, { isInteractive: !isImported });
     return { status: 'added', sourceId: source.id };
 }

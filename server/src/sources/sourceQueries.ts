@@ -7,16 +7,13 @@ import { requireRow } from '../http/apiError.js';
 import { isUnread } from '../items/itemConditions.js';
 import { items } from '../items/itemTables.js';
 import { indexSourceTitle } from '../search/searchIndex.js';
+import { detachItems } from './detachedItems.js';
 import { getFolder } from './folderQueries.js';
 import type { SourceChanges, SourceDetail } from './sourceSchemas.js';
 import { sources, type Source } from './sourceTables.js';
 
 const MIN_FLAGGED_ERROR_COUNT = 5;
 const TITLE_COLLATOR = new Intl.Collator('en', { numeric: true });
-
-function matchUserSource(userId: string, sourceId: string): SQL | undefined {
-    return and(eq(sources.userId, userId), eq(sources.id, sourceId));
-}
 
 function createSourceDetail(source: Source, feed: Feed | null, unreadCount: number): SourceDetail {
     const errorCount = feed?.errorCount ?? 0;
@@ -79,7 +76,10 @@ export async function getSource(
     userId: string,
     sourceId: string,
 ): Promise<Source> {
-    const rows = await database.select().from(sources).where(matchUserSource(userId, sourceId));
+    const rows = await database
+        .select()
+        .from(sources)
+        .where(and(eq(sources.userId, userId), eq(sources.id, sourceId)));
     return requireRow(rows, 'source', sourceId);
 }
 
@@ -110,11 +110,8 @@ export function updateSource(
 /** The source's items stay. A newsletter's source returns with its next mail. */
 export function deleteSource(database: Database, userId: string, sourceId: string): Promise<void> {
     return runWithUserLock(database, userId, async (transaction) => {
-        const rows = await transaction
-            .delete(sources)
-            .where(matchUserSource(userId, sourceId))
-            .returning();
-        requireRow(rows, 'source', sourceId);
+        await detachItems(transaction, await getSourceDetail(transaction, userId, sourceId));
+        await transaction.delete(sources).where(eq(sources.id, sourceId));
         await deleteUnfollowedFeeds(transaction);
     });
 }

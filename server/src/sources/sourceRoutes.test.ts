@@ -46,13 +46,17 @@ describe('sources', () => {
         ]);
     });
 
-    it('adds no duplicate items when a feed is followed again', async () => {
-        const user = await createFollower(server, url);
+    it.each([
+        ['with', createPost(1)],
+        ['without', { title: 'Note', description: 'Rain.' }],
+    ])('gives a feed that is followed again its item %s a link', async (_case, entry) => {
+        const feed = serveFeed(site, [entry]);
+        const user = await createFollower(server, feed.url);
         await user.api.delete(user.sourcePath).expect(204);
 
-        await user.api.post('/sources').send({ url }).expect(201);
+        const response = await user.api.post('/sources').send({ url: feed.url }).expect(201);
 
-        expect(await fetchItems(user)).toHaveLength(1);
+        expect(await fetchItems(user)).toMatchObject([{ sourceId: response.body.id }]);
     });
 
     it("answers 404 to a move into another user's folder", async () => {
@@ -89,6 +93,7 @@ describe('folders', () => {
         [' ', 'invalid_request'],
         ['n'.repeat(41), 'invalid_request'],
         ['NATURE', 'folder_name_taken'],
+        ['unfiled', 'folder_name_taken'],
     ])('refuses name="%s" with code=%s', async (name, code) => {
         const user = await server.createUser();
         await createFolder(database, user.id, 'Nature');

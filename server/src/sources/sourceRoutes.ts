@@ -1,7 +1,7 @@
 import type { FeedFailureCause } from '../feeds/feedFailure.js';
 import { MAX_FEED_URL_LENGTH } from '../feeds/feedTables.js';
 import { pollFeed } from '../feeds/pollFeed.js';
-import { MAX_BODY_MEGABYTES } from '../fetching/urlFetcher.js';
+import { MAX_BODY_MEGABYTES, MAX_REDIRECT_COUNT, TIMEOUT_SECONDS } from '../fetching/urlFetcher.js';
 import { ApiError } from '../http/apiError.js';
 import { idParamsSchema } from '../http/commonSchemas.js';
 import { defineRoute, type Route } from '../http/defineRoute.js';
@@ -36,6 +36,16 @@ function createFollowError(cause: FeedFailureCause): ApiError {
             return new ApiError(
                 'feed_too_large',
                 `The feed exceeds the limit of ${MAX_BODY_MEGABYTES} MB`,
+            );
+        case 'timed_out':
+            return new ApiError(
+                'feed_unreachable',
+                `The feed did not load within ${TIMEOUT_SECONDS} seconds`,
+            );
+        case 'too_many_redirects':
+            return new ApiError(
+                'feed_unreachable',
+                `The feed exceeds the limit of ${MAX_REDIRECT_COUNT} redirects`,
             );
         default:
             return new ApiError('feed_unreachable', `Cannot fetch the feed: cause=${cause}`);
