@@ -5,7 +5,11 @@ import {
     listLibraryItems,
     readSampleExport,
 } from '../../test/fixtures/importFixtures.js';
-import { createArticlePage, insertReadyItem } from '../../test/fixtures/itemFixtures.js';
+import {
+    createArticlePage,
+    fetchItemTitles,
+    insertReadyItem,
+} from '../../test/fixtures/itemFixtures.js';
 import { startTestServer } from '../../test/testServer.js';
 import { startTestSite } from '../../test/testSite.js';
 
@@ -138,6 +142,16 @@ describe('imported links', () => {
         const result = await importFile(server, user, `${pocketCsv}${pocketRows[1]}`);
 
         expect(result).toMatchObject({ totalCount: 3, addedCount: 2, skippedCount: 1 });
+    });
+
+    it('lists links without a saved date in the order of the file', async () => {
+        const user = await server.createUser();
+        const titles = [...'ABCDEFGH'];
+        const rows = titles.map((title) => `${baseUrl}/${title},${title},Unread`);
+
+        await importFile(server, user, ['URL,Title,Folder', ...rows].join('\n'));
+
+        expect(await fetchItemTitles(user)).toEqual(titles);
     });
 
     it('lists an entry without a web address as failed', async () => {

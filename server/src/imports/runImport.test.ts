@@ -67,7 +67,7 @@ describe('runImport', () => {
         expect(waitingItems).toMatchObject([{ title: 'Entry 0', status: 'processing' }]);
     });
 
-    it('processes the remaining items when their time comes', async () => {
+    it('processes the remaining items after the group interval', async () => {
         const user = await server.createUser();
         await importFile(server, user, createExport(21));
 

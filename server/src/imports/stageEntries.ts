@@ -25,6 +25,20 @@ async function* readEntries(files: ImportFiles): AsyncGenerator<ImportEntry> {
     }
 }
 
+/** Lists sort by the saved date, so a millisecond per entry keeps the order of the file. */
+async function* fillMissingDates(
+    entries: AsyncIterable<ImportEntry>,
+    importedAt: Date,
+): AsyncGenerator<ImportEntry> {
+    let defaultTimeMs = importedAt.getTime();
+    for await (const entry of entries) {
+        yield entry.kind === 'article'
+            ? { ...entry, savedAtMs: entry.savedAtMs ?? defaultTimeMs }
+            : entry;
+        defaultTimeMs -= 1;
+    }
+}
+
 /** A batch holds either only sources or none. */
 async function* groupIntoBatches(
     entries: AsyncIterable<ImportEntry>,
@@ -57,8 +71,9 @@ export async function stageEntries(
 
     let totalCount = 0;
     await runWithImportFiles(uploadPath, async (files) => {
+        const allEntries = fillMissingDates(readEntries(files), runningImport.createdAt);
         let batchIndex = 0;
-        for await (const entries of groupIntoBatches(readEntries(files))) {
+        for await (const entries of groupIntoBatches(allEntries)) {
             await database.insert(importBatches).values({ importId, batchIndex, entries });
             batchIndex += 1;
             totalCount += entries.filter(({ kind }) => kind !== 'folder').length;

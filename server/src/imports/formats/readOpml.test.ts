@@ -38,6 +38,11 @@ describe('readOpml', () => {
             expected: { title: 'Café' },
         },
         {
+            name: 'a title that is escaped twice',
+            body: `<outline text="Ada&amp;#8217;s" xmlUrl="${FEED_URL}"/>`,
+            expected: { title: 'Ada’s' },
+        },
+        {
             name: 'a group with the attributes of a feed',
             body: `<outline type="rss" text="News" xmlUrl=""><outline xmlUrl="${FEED_URL}"/></outline>`,
             expected: { folderName: 'News' },

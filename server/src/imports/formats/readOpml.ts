@@ -1,11 +1,13 @@
+import { decodeHTMLStrict } from 'entities';
 import { createFailedEntry, type ImportEntry } from '../importEntries.js';
 import type { ImportFile } from '../importFiles.js';
 import { readMarkupEvents, type MarkupAttributes } from './markupEvents.js';
 
 const FEED_TYPE_PATTERN = /^(?:rss|atom|json)/i;
 
+/** Readers that store a feed's title as HTML export it escaped twice. */
 function getOutlineTitle({ text, title }: MarkupAttributes): string | null {
-    return text?.trim() || title?.trim() || null;
+    return decodeHTMLStrict(text?.trim() || title?.trim() || '') || null;
 }
 
 /** Returns undefined for a group or a note, and an empty string for a feed without an address. */
