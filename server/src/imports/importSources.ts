@@ -6,7 +6,7 @@ import type { FeedFailureCause } from '../feeds/feedFailure.js';
 import { findOrCreateNewsletterSource } from '../newsletters/newsletterSources.js';
 import type { ServerContext } from '../serverContext.js';
 import { attachItems } from '../sources/detachedItems.js';
-import { findOrCreateFolder } from '../sources/folderQueries.js';
+import { findOrCreateFolder, isUnfiled } from '../sources/folderQueries.js';
 import { followFeed, type FollowResult } from '../sources/followFeed.js';
 import { sources } from '../sources/sourceTables.js';
 import { commitBatch, markBatchStarted } from './importBatches.js';
@@ -105,7 +105,10 @@ async function initializeAddedSource(
     sourceId: string,
     { folderName, muted }: SourceEntry,
 ): Promise<void> {
-    const folder = folderName ? await findOrCreateFolder(transaction, userId, folderName) : null;
+    const folder =
+        folderName && !isUnfiled(folderName)
+            ? await findOrCreateFolder(transaction, userId, folderName)
+            : null;
     await transaction
         .update(sources)
         .set({ folderId: folder?.id, muted })

@@ -29,7 +29,7 @@ async function insertFolder(transaction: Database, userId: string, name: string)
 }
 
 /** The app shows the sources outside any folder under this name. */
-function isUnfiled(name: string): boolean {
+export function isUnfiled(name: string): boolean {
     return name.toLowerCase() === 'unfiled';
 }
 
@@ -69,14 +69,13 @@ export function createFolder(database: Database, userId: string, name: string): 
     });
 }
 
-/** Truncates `importedName` and matches it case-insensitively. Returns null for Unfiled. */
-export async function findOrCreateFolder(
+/** Truncates `importedName` to the length limit and matches it case-insensitively. */
+export function findOrCreateFolder(
     database: Database,
     userId: string,
     importedName: string,
-): Promise<Folder | null> {
+): Promise<Folder> {
     const name = toSingleLine(importedName, MAX_FOLDER_NAME_LENGTH) || 'Untitled';
-    if (isUnfiled(name)) return null;
     return runWithUserLock(database, userId, async (transaction) => {
         const folder = await findFolderByName(transaction, userId, name);
         return folder ?? insertFolder(transaction, userId, name);
