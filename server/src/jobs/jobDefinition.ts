@@ -3,12 +3,12 @@ import type { JobName } from './enqueueJob.js';
 
 /** Each pool has its own workers, so a backlog or a hanging peer in one never delays another. */
 export const JOB_POOLS = [
-    { name: 'interactive', concurrency: 16 },
-    { name: 'issues', concurrency: 4 },
-    { name: 'deliveries', concurrency: 8 },
-    { name: 'feeds', concurrency: 24 },
-    { name: 'imports', concurrency: 4 },
-    { name: 'background', concurrency: 6 },
+    { name: 'interactive', concurrency: 16, isLatencySensitive: true },
+    { name: 'issues', concurrency: 4, isLatencySensitive: true },
+    { name: 'deliveries', concurrency: 8, isLatencySensitive: false },
+    { name: 'feeds', concurrency: 24, isLatencySensitive: false },
+    { name: 'imports', concurrency: 4, isLatencySensitive: false },
+    { name: 'background', concurrency: 6, isLatencySensitive: false },
 ] as const;
 
 /** A job must be idempotent: it runs again if it throws or if its process dies. */

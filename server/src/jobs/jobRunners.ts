@@ -16,6 +16,11 @@ import { runWithHeartbeat } from './stalledJobs.js';
 const RESTART_DELAY_MS = 2000;
 /** A job that is still running after this time is abandoned, and later requeued as stalled. */
 const SHUTDOWN_TIMEOUT_MS = 20_000;
+const POLL_INTERVAL_MS = 500;
+/** A prefetched job is locked and has no heartbeat, so it is returned before it counts as stalled. */
+const PREFETCH_TTL_MS = 30_000;
+/** Any new job makes every runner search the whole backlog. This throttles one that found nothing. */
+const REFETCH_DELAY = { durationMs: 250, maxAbortThreshold: Infinity };
 
 const jobPayloadSchema = z.object({ id: z.string() });
 
@@ -36,7 +41,10 @@ export function createTaskList(context: ServerContext, jobs: JobDefinition[]): T
     return Object.fromEntries(jobs.map((job) => [job.name, createTask(context, job)]));
 }
 
-export function createRunnerOptions({ database, logger }: ServerContext): RunnerOptions {
+export function createRunnerOptions(
+    { database, logger }: ServerContext,
+    workerOptions?: GraphileConfig.WorkerOptions,
+): RunnerOptions {
     return {
         pgPool: database.$client,
         noHandleSignals: true,
@@ -45,7 +53,7 @@ export function createRunnerOptions({ database, logger }: ServerContext): Runner
                 logger[level === 'error' ? 'error' : 'debug'](message),
         ),
         // Without batching, a failure to store a job's result is an unhandled rejection.
-        preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
+        preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0, ...workerOptions } },
     };
 }
 
@@ -64,7 +72,7 @@ async function superviseRunner(
 ): Promise<void> {
     while (!shutdownSignal.aborted) {
         try {
-            await runUntilStopped({ ...createRunnerOptions(context), ...options }, shutdownSignal);
+            await runUntilStopped(options, shutdownSignal);
         } catch (error) {
             context.logger.error({ error }, 'A job runner failed');
         }
@@ -78,7 +86,15 @@ export function startJobRunners(
     jobs: JobDefinition[],
     cronTasks: CronTask[],
 ): { close: (timeoutMs?: number) => Promise<void> } {
-    const poolOptions = JOB_POOLS.map(({ name, concurrency }) => ({
+    const poolOptions = JOB_POOLS.map(({ name, concurrency, isLatencySensitive }) => ({
+        ...createRunnerOptions(context, {
+            pollInterval: POLL_INTERVAL_MS,
+            localQueue: {
+                size: concurrency,
+                ttl: PREFETCH_TTL_MS,
+                refetchDelay: isLatencySensitive ? undefined : REFETCH_DELAY,
+            },
+        }),
         concurrency,
         taskList: createTaskList(
             context,
@@ -87,6 +103,9 @@ export function startJobRunners(
         parsedCronItems: [],
     }));
     const cronOptions = {
+        ...createRunnerOptions(context, {
+            localQueue: { size: cronTasks.length, refetchDelay: REFETCH_DELAY },
+        }),
         concurrency: cronTasks.length,
         taskList: Object.fromEntries(
             cronTasks.map((task) => [task.name, () => task.runTask(context)]),
