@@ -3,6 +3,7 @@
 #import "math.typ": render-display-math
 #import "theme.typ": *
 
+#let max-unbroken-stanza-line-count = 8
 #let heading-styles = (
   "2": (size: 1.35em, weight: 700),
   "3": (size: 1.13em, weight: 700),
@@ -100,10 +101,13 @@
 }
 
 // Each line is a paragraph, so that its continuation is indented under it.
-#let render-stanza(node) = block(spacing: 1.7em, {
-  set par(justify: false, first-line-indent: 0pt, hanging-indent: paragraph-indent, spacing: 0.8em)
-  for line in node.children.split((type: "lineBreak")) { par[#render-inlines(line)] }
-})
+#let render-stanza(node) = {
+  let lines = node.children.split((type: "lineBreak"))
+  block(spacing: 1.7em, breakable: lines.len() > max-unbroken-stanza-line-count, {
+    set par(justify: false, first-line-indent: 0pt, spacing: 0.8em)
+    for line in lines { par(hanging-indent: paragraph-indent)[#render-inlines(line)] }
+  })
+}
 
 #let render-blocks(blocks) = for (index, node) in blocks.enumerate() {
   let previous-type = if index > 0 { blocks.at(index - 1).type }

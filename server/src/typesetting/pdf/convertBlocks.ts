@@ -12,6 +12,8 @@ const HEADING_SCALE = 1.45;
 const MAX_BOLD_HEADING_LENGTH = 90;
 const MAX_BOLD_QUESTION_LENGTH = 400;
 const MAX_VERSE_LINE_LENGTH = 120;
+/** A stanza is kept on one page, which it could exceed in a narrower column. */
+const MIN_STANZA_WIDTH_EM = 28;
 const MAX_CODE_INDENT = 32;
 const CODE_CHARACTER_WIDTH_EM = 0.45;
 const TAB_SPACES = '    ';
@@ -83,7 +85,9 @@ function convertParagraph(inlines: Inline[], context: BlockContext): PdfBlock {
     const maxLength = text.endsWith('?') ? MAX_BOLD_QUESTION_LENGTH : MAX_BOLD_HEADING_LENGTH;
     if (isBold && text.length <= maxLength) return { type: 'heading', level: 4, children };
     if (!text.includes('\n')) return { type: 'paragraph', children };
-    const isVerse = text.split('\n').every((line) => line.length <= MAX_VERSE_LINE_LENGTH);
+    const isVerse =
+        context.lineWidthEm >= MIN_STANZA_WIDTH_EM &&
+        text.split('\n').every((line) => line.length <= MAX_VERSE_LINE_LENGTH);
     return { type: isVerse ? 'stanza' : 'lineGroup', children };
 }
 
@@ -93,8 +97,7 @@ function convertCodeLine(line: string, { lineWidthEm }: BlockContext): CodeLine 
     const maxIndent = Math.max(0, (MAX_CODE_INDENT * lineWidthEm) / LINE_WIDTH_EM);
     const indent = Math.min(expandedLine.length - text.length, maxIndent);
     if (indent + text.length <= lineWidthEm / CODE_CHARACTER_WIDTH_EM) return { indent, text };
-    // The greatest indent leaves half of the line.
-    return { indent, text: addLineBreaks(text, lineWidthEm / 2) };
+    return { indent, text: addLineBreaks(text, lineWidthEm - indent * CODE_CHARACTER_WIDTH_EM) };
 }
 
 function convertFigure(
