@@ -69,8 +69,9 @@ export function findElement(
     nodes: HtmlNode[],
     predicate: (element: HtmlElement) => boolean,
 ): HtmlElement | undefined {
-    for (const element of nodes.filter(isElement)) {
-        const match = predicate(element) ? element : findElement(element.childNodes, predicate);
+    for (const node of nodes) {
+        if (!isElement(node)) continue;
+        const match = predicate(node) ? node : findElement(node.childNodes, predicate);
         if (match) return match;
     }
     return undefined;

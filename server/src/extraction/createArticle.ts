@@ -1,3 +1,4 @@
+import { unescape } from 'node:querystring';
 import { listArticleImages } from '../articles/articleImages.js';
 import { countWords, getArticleText } from '../articles/articleText.js';
 import type { ArticleTree } from '../articles/articleTree.js';
@@ -6,14 +7,12 @@ import { collapseWhitespace, sanitizeText } from '../articles/safeValues.js';
 import type { ExtractedArticle } from './extractionTasks.js';
 
 const MAX_LABEL_LENGTH = 300;
+const BASE64_URL_PATTERN = /^[^,]*; *base64,/i;
 
 export type ArticleMetadata = Partial<Omit<ExtractedArticle, 'tree' | 'wordCount'>>;
 
 /** Combines `tree` with `metadata` as the input declared it, which is validated here. */
-export async function createArticle(
-    tree: ArticleTree,
-    metadata: ArticleMetadata = {},
-): Promise<ExtractedArticle> {
+export function createArticle(tree: ArticleTree, metadata: ArticleMetadata = {}): ExtractedArticle {
     const { publishedAt, embeddedImages = [] } = metadata;
     return {
         title: normalizeLabel(metadata.title),
@@ -24,7 +23,7 @@ export async function createArticle(
         tree,
         wordCount: countWords(getArticleText(tree)),
         leadImageUrl: metadata.leadImageUrl ?? null,
-        embeddedImages: new Map([...embeddedImages, ...(await decodeDataImages(tree))]),
+        embeddedImages: new Map([...embeddedImages, ...decodeDataImages(tree)]),
         pdfPageCount: metadata.pdfPageCount ?? null,
     };
 }
@@ -39,13 +38,13 @@ function isPlausibleDate(date: Date): boolean {
     return /^[12]\d{3}$/.test(String(date.getUTCFullYear()));
 }
 
-async function decodeDataImages(tree: ArticleTree): Promise<Map<string, Uint8Array>> {
-    const bytesBySrc = new Map<string, Uint8Array>();
-    for (const { src } of listArticleImages(tree)) {
-        if (!src.startsWith('data:')) continue;
-        // `fetch` decodes a data URL in memory. A malformed one is left to become its alt text.
-        const response = await fetch(src).catch(() => null);
-        if (response) bytesBySrc.set(src, new Uint8Array(await response.arrayBuffer()));
-    }
-    return bytesBySrc;
+/** Malformed data gives bytes that are no image, which then becomes its alt text. */
+function decodeDataImages(tree: ArticleTree): [src: string, bytes: Uint8Array][] {
+    const sources = listArticleImages(tree).map(({ src }) => src);
+    return sources.filter((src) => src.startsWith('data:')).map((src) => [src, decodeDataUrl(src)]);
+}
+
+function decodeDataUrl(url: string): Uint8Array {
+    const data = unescape(url.slice(url.indexOf(',') + 1));
+    return new Uint8Array(Buffer.from(data, BASE64_URL_PATTERN.test(url) ? 'base64' : 'utf8'));
 }

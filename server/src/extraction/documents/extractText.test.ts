@@ -45,8 +45,8 @@ describe('extractText', () => {
             '<b>D&D</b> #set page() $x$ ]',
             '<p>&lt;b&gt;D&amp;D&lt;/b&gt; #set page() $x$ ]</p>',
         ],
-    ])('%s', async (_title, text, expectedHtml) => {
-        const { tree } = await extractText(Buffer.from(text));
+    ])('%s', (_title, text, expectedHtml) => {
+        const { tree } = extractText(Buffer.from(text));
 
         expect(renderArticleHtml(tree)).toBe(expectedHtml);
     });
@@ -64,25 +64,20 @@ describe('extractText', () => {
             'shift_jis',
             '港の管理人は夜明けに潮の高さを読み、それを帳面に書いてから事務所の戸に貼ります。',
         ],
-    ])('decodes %s', async (encoding, text) => {
-        const { tree } = await extractText(iconv.encode(text, encoding));
+    ])('decodes %s', (encoding, text) => {
+        const { tree } = extractText(iconv.encode(text, encoding));
 
         expect(getArticleText(tree)).toBe(text);
     });
 
-    it.each(['utf-8', 'utf-16le', 'utf-16be'])(
-        'decodes %s after a byte order mark',
-        async (encoding) => {
-            const { tree } = await extractText(
-                iconv.encode('潮の café', encoding, { addBOM: true }),
-            );
+    it.each(['utf-8', 'utf-16le', 'utf-16be'])('decodes %s after a byte order mark', (encoding) => {
+        const { tree } = extractText(iconv.encode('潮の café', encoding, { addBOM: true }));
 
-            expect(getArticleText(tree)).toBe('潮の café');
-        },
-    );
+        expect(getArticleText(tree)).toBe('潮の café');
+    });
 
-    it('decodes UTF-8 whose first accent follows 300 kB of ASCII', async () => {
-        const { tree } = await extractText(Buffer.from(`${'Ebb.\n\n'.repeat(50_000)}café`));
+    it('decodes UTF-8 whose first accent follows 300 kB of ASCII', () => {
+        const { tree } = extractText(Buffer.from(`${'Ebb.\n\n'.repeat(50_000)}café`));
 
         expect(getArticleText(tree).slice(-4)).toBe('café');
     });
@@ -91,8 +86,8 @@ describe('extractText', () => {
         ['Tide Tables', 'Tide Tables'],
         ['Dear Ana,', null],
         ['Chapter 1', null],
-    ])('reads the first line "%s" as the title %s', async (firstLine, expectedTitle) => {
-        const { title } = await extractText(Buffer.from(`${firstLine}\n\n${PARAGRAPH}`));
+    ])('reads the first line "%s" as the title %s', (firstLine, expectedTitle) => {
+        const { title } = extractText(Buffer.from(`${firstLine}\n\n${PARAGRAPH}`));
 
         expect(title).toBe(expectedTitle);
     });

@@ -10,7 +10,7 @@ import { parsePlainText } from './parsePlainText.js';
 /** One short line that starts and ends with a letter, unlike a greeting, a date or "Chapter 1". */
 const TITLE_PATTERN = /^\p{L}.{1,80}\p{L}$/u;
 
-export async function extractText(bytes: Uint8Array): Promise<ExtractedArticle> {
+export function extractText(bytes: Uint8Array): ExtractedArticle {
     const tree = parsePlainText(decodeText(bytes));
     if (tree.blocks.length === 0) throw new ExtractionError('no_article');
     const title = findTitle(tree.blocks);

@@ -62,7 +62,7 @@ async function extractMessage(mail: ParsedMail): Promise<ExtractedMail> {
     const blocks = forward ? removeForwardHeader(body.tree.blocks, forward) : body.tree.blocks;
     const tree = tidyTree({ ...body.tree, blocks: removeMailControls(blocks) }, title);
     return {
-        article: await createArticle(tree, {
+        article: createArticle(tree, {
             title,
             author: sender?.name,
             language: body.language,

@@ -31,14 +31,11 @@ export async function extractHtmlPage(html: string, url: string): Promise<Extrac
     const { result, getTextShare } = runReadability(document);
     const metadata = readPageMetadata(document, result, pageUrl);
     const contentHtml = selectContentHtml(document.body, getTextShare, metadata);
-    const article = await createTidyArticle(
-        parseContent(contentHtml + endnotesHtml, pageUrl),
-        metadata,
-    );
+    const article = createTidyArticle(parseContent(contentHtml + endnotesHtml, pageUrl), metadata);
     if (article.wordCount >= MIN_ARTICLE_WORD_COUNT) return article;
 
     // A page that renders its text with a script often also declares it as JSON-LD.
-    const fallback = await createTidyArticle(await readJsonLdBody(document, pageUrl), metadata);
+    const fallback = createTidyArticle(await readJsonLdBody(document, pageUrl), metadata);
     return fallback.wordCount >= MIN_ARTICLE_WORD_COUNT ? fallback : article;
 }
 
@@ -60,9 +57,6 @@ function parseContent(html: string, { hostname }: URL): ArticleTree {
     return { ...tree, blocks: isIndexPage ? [] : removeBoilerplate(tree.blocks, hostname) };
 }
 
-function createTidyArticle(
-    tree: ArticleTree,
-    metadata: ArticleMetadata,
-): Promise<ExtractedArticle> {
+function createTidyArticle(tree: ArticleTree, metadata: ArticleMetadata): ExtractedArticle {
     return createArticle(tidyTree(tree, metadata.title ?? null), metadata);
 }

@@ -16,7 +16,7 @@ export async function extractPdf(bytes: Uint8Array): Promise<ExtractedArticle> {
 
     const { title: printedTitle, blocks } = reflowLines(textPages);
     const title = printedTitle ?? omitPlaceholder(info.Title);
-    const article = await createArticle(tidyTree({ blocks, footnotes: [] }, title), {
+    const article = createArticle(tidyTree({ blocks, footnotes: [] }, title), {
         title,
         author: omitPlaceholder(info.Author),
         language: info.Language,
