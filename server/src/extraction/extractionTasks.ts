@@ -83,8 +83,7 @@ export interface ExtractionTasks {
     }) => Promise<ExtractionResult<ExtractedArticle>>;
     /** Returns the messages that a mail forwards as attachments, else the mail itself. */
     splitMail: (rawMessage: Uint8Array) => Promise<Uint8Array[]>;
-    /** Returns one entry per newsletter: several if the mail forwards several as attachments. */
-    extractMail: (rawMessage: Uint8Array) => Promise<ExtractionResult<ExtractedMail[]>>;
+    extractMail: (rawMessage: Uint8Array) => Promise<ExtractionResult<ExtractedMail>>;
     parseFeed: (page: FetchedPage) => Promise<FeedDocument>;
     /** Returns null for an undecodable image, a tracking pixel, or one over 100 megapixels. */
     convertImage: (image: { bytes: Uint8Array; size: ImageSize }) => Promise<ConvertedImage | null>;

@@ -27,7 +27,7 @@ async function extractRawMail(
     const messages = await extractionPool.runTask('splitMail', rawMail);
     const rawMessage = messages[mail.itemIds.indexOf(item.id)] ?? rawMail;
     const result = await extractionPool.runTask('extractMail', rawMessage);
-    return result.ok ? { ok: true, value: result.value[0]!.article } : result;
+    return result.ok ? { ok: true, value: result.value.article } : result;
 }
 
 /** Extracts the item's uploaded file, supplied HTML or raw mail. Returns null if it has none. */

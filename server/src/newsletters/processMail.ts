@@ -23,8 +23,7 @@ async function runExtraction(
     attemptNumber: number,
 ): Promise<ParsedMessage['extraction']> {
     try {
-        const result = await extractionPool.runTask('extractMail', rawMessage);
-        return result.ok ? { ok: true, value: result.value[0]! } : result;
+        return await extractionPool.runTask('extractMail', rawMessage);
     } catch (error) {
         if (attemptNumber < MAX_EXTRACTION_ATTEMPT_COUNT) throw error;
         logger.error({ error, attemptNumber }, 'Mail extraction failed');

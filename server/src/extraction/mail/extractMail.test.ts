@@ -2,7 +2,7 @@ import { createTransport, type SendMailOptions } from 'nodemailer';
 import { assert, describe, expect, it } from 'vitest';
 import { renderArticleHtml } from '../../articles/renderArticleHtml.js';
 import type { ExtractedMail } from '../extractionTasks.js';
-import { extractMail } from './extractMail.js';
+import { extractMail, splitMail } from './extractMail.js';
 
 const composer = createTransport({ streamTransport: true, buffer: true });
 const FORWARD = { from: 'reader@example.com', subject: 'Fwd: Weekly' };
@@ -27,8 +27,7 @@ async function composeMessage(options: SendMailOptions): Promise<Buffer> {
 }
 
 async function extractMessage(options: SendMailOptions): Promise<ExtractedMail & { html: string }> {
-    const [mail] = await extractMail(await composeMessage(options));
-    assert(mail);
+    const mail = await extractMail(await composeMessage(options));
     return { ...mail, html: renderArticleHtml(mail.article.tree) };
 }
 
@@ -187,6 +186,14 @@ describe('forwards', () => {
             '<p>Tonight: doors open at 19:30</p>',
         );
     });
+});
+
+describe('splitMail', () => {
+    it('returns a message without attached messages unchanged', async () => {
+        const message = await composeMessage({ text: 'Text' });
+
+        expect(await splitMail(message)).toEqual([message]);
+    });
 
     it.each(['attachment', 'inline'] as const)(
         'returns each message attached with disposition %s',
@@ -200,10 +207,11 @@ describe('forwards', () => {
                 contentDisposition,
             }));
 
-            const mails = await extractMail(
+            const messages = await splitMail(
                 await composeMessage({ ...FORWARD, text: 'Look', attachments }),
             );
 
+            const mails = await Promise.all(messages.map(extractMail));
             expect(mails.map(({ article }) => article.title)).toEqual(['One', 'Two']);
         },
     );

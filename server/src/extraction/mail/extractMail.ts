@@ -34,11 +34,6 @@ export async function splitMail(rawMessage: Uint8Array, depth = 0): Promise<Uint
     return messages;
 }
 
-export async function extractMail(rawMessage: Uint8Array): Promise<ExtractedMail[]> {
-    const messages = await splitMail(rawMessage);
-    return Promise.all(messages.map(async (message) => extractMessage(await parseMail(message))));
-}
-
 function parseMail(rawMessage: Uint8Array): Promise<ParsedMail> {
     return simpleParser(Buffer.from(rawMessage), PARSER_OPTIONS).catch((error: unknown) => {
         throw new ExtractionError('damaged', { cause: error });
@@ -49,7 +44,8 @@ function isMessage({ contentType, filename = '' }: Attachment): boolean {
     return contentType === 'message/rfc822' || /\.eml$/i.test(filename);
 }
 
-async function extractMessage(mail: ParsedMail): Promise<ExtractedMail> {
+export async function extractMail(rawMessage: Uint8Array): Promise<ExtractedMail> {
+    const mail = await parseMail(rawMessage);
     const body = await readMailBody(mail);
     // A mail client may wrap the sender's line in the text part, so the HTML part is also read.
     const forwards = [mail.text ?? '', getArticleText(body.tree)].map((text) =>
