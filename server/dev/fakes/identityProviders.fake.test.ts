@@ -16,6 +16,16 @@ describe('fake identity providers', () => {
         expect(account.body.email).toBe(DEMO_EMAIL);
     });
 
+    it('signs in directly with an address under inkfold.test', async () => {
+        const identityToken = 'fake-identity:reader@e2e.inkfold.test';
+
+        const { body } = await server.api
+            .post('/auth/google')
+            .send({ identityToken, timezone: 'UTC' });
+
+        expect(body.status).toBe('signed_in');
+    });
+
     it('requires an e-mail code for another address', async () => {
         const identityToken = 'fake-identity:reader@example.org';
 

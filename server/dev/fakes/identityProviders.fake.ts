@@ -3,11 +3,12 @@ import { ApiError } from '../../src/http/apiError.js';
 import { DEMO_EMAIL } from '../demoAccount.js';
 
 const TOKEN_PATTERN = /^fake-identity(?::(?<email>[\w.+-]+@[\w.-]+))?$/;
+const HOSTED_ADDRESS_PATTERN = /[@.]inkfold\.test$/;
 
 /**
  * - `fake-identity` signs in to the demo account.
- * - `fake-identity:<email>` reports an address that the provider does not host, so its first
- *   sign-in asks for a mailed code.
+ * - `fake-identity:<email>` reports that address. The provider hosts inkfold.test and its
+ *   subdomains; the first sign-in with any other address asks for a mailed code.
  */
 async function verifyToken(identityToken: string): Promise<VerifiedIdentity> {
     const match = TOKEN_PATTERN.exec(identityToken);
@@ -15,7 +16,7 @@ async function verifyToken(identityToken: string): Promise<VerifiedIdentity> {
         throw new ApiError('invalid_identity_token', `identityToken must match ${TOKEN_PATTERN}`);
     }
     const email = match.groups?.email?.toLowerCase() ?? DEMO_EMAIL;
-    return { subject: email, email, isEmailAuthoritative: email === DEMO_EMAIL };
+    return { subject: email, email, isEmailAuthoritative: HOSTED_ADDRESS_PATTERN.test(email) };
 }
 
 export function createFakeIdentityProviders(): IdentityProviders {
