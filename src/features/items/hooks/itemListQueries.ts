@@ -1,32 +1,30 @@
-import { useIsFocused } from '@react-navigation/native';
 import {
     queryOptions,
     useInfiniteQuery,
-    useQuery,
     useQueryClient,
     type QueryClient,
     type QueryKey,
 } from '@tanstack/react-query';
 import { useCallback } from 'react';
 
-import { getApi, unwrapResponse } from '@/api/client';
 import type { Item } from '@/api/generated/schema';
 import { queryKeys } from '@/api/queryKeys';
+import { useListPolling } from '@/features/items/hooks/useListPolling';
 import {
     useOptimisticQuery,
     type OptimisticQuery,
 } from '@/features/items/hooks/useOptimisticQuery';
 import { invalidateItems } from '@/features/items/itemCache';
-import type { ItemListParams } from '@/features/items/itemFilters';
+import { isInList, type ItemListParams } from '@/features/items/itemFilters';
+import { fetchPage, getListKey } from '@/features/items/itemListRequests';
 import {
     createLoadedPage,
     listPageItems,
-    mergeFreshPage,
     updatePages,
     type ItemListData,
     type LoadedPage,
 } from '@/features/items/itemPages';
-import { getPollIntervalMs, IDLE_POLL_INTERVAL_MS } from '@/features/items/itemPolling';
+import { getPollIntervalMs } from '@/features/items/itemPolling';
 import { collectChangedItems } from '@/features/items/pendingChanges';
 import type { Operation } from '@/features/offline/operations';
 
@@ -34,21 +32,6 @@ export interface ItemListQuery extends OptimisticQuery<Item[]> {
     hasNextPage: boolean;
     isFetchNextPageError: boolean;
     loadNextPage: () => void;
-}
-
-function getListKey(params: ItemListParams): QueryKey {
-    return [...queryKeys.items.lists, params];
-}
-
-async function fetchPage(
-    params: ItemListParams,
-    cursor: string | null | undefined,
-    signal: AbortSignal,
-): Promise<LoadedPage> {
-    const query = { ...params, cursor: cursor ?? undefined };
-    return createLoadedPage(
-        await unwrapResponse(getApi().GET('/items', { params: { query }, signal })),
-    );
 }
 
 /** The first page of unread items, which is the newest 50. */
@@ -59,44 +42,12 @@ export const newestUnreadQueryOptions = queryOptions({
     meta: { isPersisted: false },
 });
 
-/** Refreshes the first page, and the next page that has a processing or sending item. */
-async function pollList(
-    queryClient: QueryClient,
-    params: ItemListParams,
-    signal: AbortSignal,
-): Promise<null> {
-    const queryKey = getListKey(params);
-    const list = queryClient.getQueryData<ItemListData>(queryKey);
-    if (!list || queryClient.isFetching({ queryKey, exact: true })) return null;
+/** Filters the cached inbox, so that a list that was never loaded has rows at once, and offline. */
+function createPlaceholderList(queryClient: QueryClient, params: ItemListParams): ItemListData {
+    const inbox = queryClient.getQueryData<ItemListData>(getListKey({ filter: 'all' }));
+    const items = listPageItems(inbox?.pages ?? []).filter((item) => isInList(item, params));
 
-    const changingPageIndex = list.pages.findIndex(
-        ({ items }, index) => index > 0 && getPollIntervalMs(items) < IDLE_POLL_INTERVAL_MS,
-    );
-    for (const pageIndex of changingPageIndex > 0 ? [0, changingPageIndex] : [0]) {
-        const cursor = list.pageParams[pageIndex];
-        const freshPage = await fetchPage(params, cursor, signal);
-        queryClient.setQueryData<ItemListData>(queryKey, (data) => {
-            if (!data || data.pageParams[pageIndex] !== cursor) return undefined;
-            const pages = mergeFreshPage(data.pages, pageIndex, freshPage, params);
-            return { pages, pageParams: data.pageParams.slice(0, pages.length) };
-        });
-    }
-
-    void queryClient.invalidateQueries({ queryKey: queryKeys.items.counts });
-    return null;
-}
-
-/** A `refetchInterval` on the list itself would request every loaded page. */
-function useListPolling(params: ItemListParams, items: Item[] | undefined): void {
-    useQuery({
-        queryKey: [...queryKeys.items.listPolls, params],
-        queryFn: ({ client, signal }) => pollList(client, params, signal),
-        enabled: useIsFocused(),
-        refetchInterval: getPollIntervalMs(items),
-        staleTime: 0,
-        gcTime: 0,
-        meta: { isPersisted: false },
-    });
+    return { pages: [createLoadedPage({ items, nextCursor: null })], pageParams: [null] };
 }
 
 export function useItemListQuery({ filter, sourceId }: ItemListParams): ItemListQuery {
@@ -107,6 +58,7 @@ export function useItemListQuery({ filter, sourceId }: ItemListParams): ItemList
         queryFn: ({ pageParam, signal }) => fetchPage({ filter, sourceId }, pageParam, signal),
         initialPageParam: null,
         getNextPageParam: (page) => page.nextCursor,
+        placeholderData: () => createPlaceholderList(queryClient, { filter, sourceId }),
     });
 
     const applyToList = useCallback(
@@ -117,6 +69,8 @@ export function useItemListQuery({ filter, sourceId }: ItemListParams): ItemList
         [filter, sourceId],
     );
     const optimisticQuery = useOptimisticQuery(query, applyToList);
+    // An empty placeholder does not imply an empty list.
+    const isUnknown = query.isPlaceholderData && !optimisticQuery.data?.length;
     useListPolling({ filter, sourceId }, optimisticQuery.data);
 
     function loadNextPage(): void {
@@ -133,7 +87,8 @@ export function useItemListQuery({ filter, sourceId }: ItemListParams): ItemList
 
     return {
         ...optimisticQuery,
-        hasNextPage: query.hasNextPage,
+        data: isUnknown ? undefined : optimisticQuery.data,
+        hasNextPage: query.isPlaceholderData ? !isUnknown : query.hasNextPage,
         isFetchNextPageError: query.isFetchNextPageError,
         loadNextPage,
         refetch: refetchFirstPage,
