@@ -22,6 +22,7 @@ interface PendingSaveListProps {
 export function PendingSaveList({ saves }: PendingSaveListProps): ReactElement {
     const { t } = useTranslation(['offline', 'inbox', 'common']);
     const menu = useSheet<PendingSave>();
+    const isMenuSavePending = saves.some(({ id }) => id === menu.value?.id);
 
     function listActions(save: PendingSave): (SheetAction | false)[] {
         return [
@@ -52,7 +53,8 @@ export function PendingSaveList({ saves }: PendingSaveListProps): ReactElement {
             ))}
             {menu.value && (
                 <ActionSheet
-                    {...menu.props}
+                    isOpen={menu.props.isOpen && isMenuSavePending}
+                    onClose={menu.close}
                     title={formatLink(menu.value.url)}
                     subtitle={t(
                         menu.value.status === 'failed'

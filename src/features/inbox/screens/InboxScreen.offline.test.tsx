@@ -1,5 +1,11 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import {
+    act,
+    screen,
+    userEvent,
+    waitFor,
+    waitForElementToBeRemoved,
+} from '@testing-library/react-native';
 
 import type { ItemPage } from '@/api/generated/schema';
 import { archiveItem, queueItem } from '@/features/items/itemActions';
@@ -53,6 +59,42 @@ describe('without a connection', () => {
         expect(await findRow('example.org/a', 'Waiting to save')).toBeOnTheScreen();
     });
 
+    it('derives a filter that was never loaded from the cached inbox', async () => {
+        act(() => network.setConnected(false));
+
+        await userEvent.press(screen.getByRole('radio', { name: 'Unread' }));
+
+        expect(await findRow('Tides')).toBeOnTheScreen();
+    });
+
+    it('lists a pending change under a filter that was never loaded', async () => {
+        act(() => network.setConnected(false));
+        await act(async () => archiveItem(item));
+
+        await userEvent.press(screen.getByRole('radio', { name: 'Archived' }));
+
+        expect(await findRow('Tides', 'Archived')).toBeOnTheScreen();
+    });
+
+    it('shows the offline state for a filter without cached items', async () => {
+        act(() => network.setConnected(false));
+
+        await userEvent.press(screen.getByRole('radio', { name: 'Archived' }));
+
+        expect(await screen.findByText('You’re offline')).toBeOnTheScreen();
+    });
+
+    it('closes the menu of a pending save once the save is sent', async () => {
+        act(() => network.setConnected(false));
+        await act(() => saveLink(URL_A));
+        await userEvent.press(await findRow('example.org/a', 'Waiting to save'));
+        await screen.findByText('Don’t save');
+
+        act(() => network.setConnected(true));
+
+        await waitForElementToBeRemoved(() => screen.getByText('Don’t save'));
+    });
+
     it('subtracts a pending archive from the unread count', async () => {
         await screen.findByText(/2 unread/);
         act(() => network.setConnected(false));
@@ -96,13 +138,13 @@ describe('with a failing server', () => {
 
 it('does not revert a confirmed archive when an older list response arrives', async () => {
     const stalePage = { items: api.items, nextCursor: null };
-    const responders: ((page: ItemPage) => void)[] = [];
-    api.setHandler('get', '/items', () => new Promise((resolve) => responders.push(resolve)));
+    const resolvers: ((page: ItemPage) => void)[] = [];
+    api.setHandler('get', '/items', () => new Promise((resolve) => resolvers.push(resolve)));
     act(() => screen.getByTestId('itemList').props.refreshControl.props.onRefresh());
     await act(async () => archiveItem(item));
     await waitFor(() => expect(api.items[0]?.state).toBe('archived'));
 
-    await act(async () => responders.forEach((respond) => respond(stalePage)));
+    await act(async () => resolvers.forEach((resolve) => resolve(stalePage)));
 
     await waitFor(() =>
         expect(screen.getByTestId('itemList').props.refreshControl.props.refreshing).toBe(false),
