@@ -39,13 +39,13 @@ export function createCacheWriter(fileCache: FileCache): FileCache['writeFile'] 
 export async function loadCachedJson<Value>(
     fileCache: FileCache,
     key: string,
-    download: () => Promise<Value>,
+    downloadValue: () => Promise<Value>,
 ): Promise<Value> {
     const writeFile = createCacheWriter(fileCache);
     const cachedValue = await readCachedJson<Value>(fileCache, key);
     if (cachedValue !== null) return cachedValue;
 
-    const value = await download();
+    const value = await downloadValue();
     await writeFile(key, JSON.stringify(value));
     return value;
 }

@@ -57,10 +57,10 @@ export async function enqueueOperation(operation: Operation): Promise<void> {
     const stored = createStoredOperation(coalesced ?? operation);
 
     // The write starts first, so that it precedes the deletion that follows a successful request.
-    const write = writeStoredOperation(ownerId, stored);
+    const pendingWrite = writeStoredOperation(ownerId, stored);
     if (ownerId !== SIGNED_OUT_OWNER_ID) addPendingOperations([stored]);
     try {
-        await write;
+        await pendingWrite;
     } catch (error) {
         removePendingOperation(stored.id);
         throw error;

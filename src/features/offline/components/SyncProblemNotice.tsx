@@ -10,6 +10,7 @@ import { Row } from '@/components/Row';
 import { RowGroup } from '@/components/RowGroup';
 import { BottomSheet } from '@/components/sheets/BottomSheet';
 import { useSheet } from '@/components/sheets/useSheet';
+import { describeOperation } from '@/features/offline/describeOperation';
 import {
     discardUnreadableOperations,
     loadOperations,
@@ -65,7 +66,7 @@ export function SyncProblemNotice(): ReactElement {
                     {failedOperations.map((operation) => (
                         <Row
                             key={operation.id}
-                            title={t(`operations.${operation.type}`)}
+                            title={describeOperation(operation)}
                             subtitle={'item' in operation ? operation.item.title : undefined}
                         />
                     ))}

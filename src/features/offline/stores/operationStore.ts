@@ -26,9 +26,11 @@ export function getPendingOperations(): PendingOperation[] {
 }
 
 export function updatePendingOperations(
-    update: (operations: PendingOperation[]) => PendingOperation[],
+    transformOperations: (operations: PendingOperation[]) => PendingOperation[],
 ): void {
-    useOperationStore.setState(({ operations }) => ({ operations: update(operations) }));
+    useOperationStore.setState(({ operations }) => ({
+        operations: transformOperations(operations),
+    }));
 }
 
 export function usePendingOperations(): PendingOperation[] {
