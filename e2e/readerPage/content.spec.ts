@@ -29,6 +29,17 @@ test('sets a mostly Arabic article right to left, whatever its declared language
     await expect(page.getByText('GPS')).toHaveCSS('direction', 'rtl');
 });
 
+for (const { language, text, expectedWordBreak } of [
+    { language: 'Korean', text: 'GPS 없이 두 개의 時計로 사는 섬', expectedWordBreak: 'keep-all' },
+    { language: 'Japanese', text: '二つの時計がある島は섬と呼ばれる', expectedWordBreak: 'normal' },
+]) {
+    test(`sets word-break: ${expectedWordBreak} for undeclared ${language}`, async ({ page }) => {
+        await openArticle(page, `<p>${text}</p>`);
+
+        await expect(page.getByRole('heading')).toHaveCSS('word-break', expectedWordBreak);
+    });
+}
+
 test('lists the headings with their block indexes', async ({ page }) => {
     const reader = await openArticle(
         page,
@@ -47,6 +58,18 @@ test('opens a footnote in a dialog', async ({ page }) => {
     await page.getByText('1', { exact: true }).tap();
 
     await expect(page.getByRole('dialog')).toHaveText('By fifty minutes.');
+});
+
+test('keeps an open footnote inside a resized viewport', async ({ page }) => {
+    await openArticle(
+        page,
+        '<p>A line.</p>'.repeat(5) + createFootnotedParagraph('By fifty minutes. '.repeat(8)),
+    );
+    await page.getByText('1', { exact: true }).tap();
+
+    await page.setViewportSize({ width: 390, height: 480 });
+
+    await expect(page.getByRole('dialog')).toBeInViewport({ ratio: 1 });
 });
 
 test('closes a footnote on a press outside it', async ({ page }) => {

@@ -56,10 +56,29 @@ for (const [outcome, dataUri] of Object.entries({ arrives: DATA_URI, fails: null
     });
 }
 
+test('requests a failed image again on retryImages', async ({ page }) => {
+    const source = '/images/first.jpg';
+    const reader = await openArticle(page, ARTICLE);
+    await expect.poll(() => listRequestedSources(reader)).toEqual([source]);
+    await reader.sendCommand({ type: 'setImage', source, dataUri: null });
+
+    await reader.sendCommand({ type: 'retryImages' });
+
+    await expect.poll(() => listRequestedSources(reader)).toEqual([source, source]);
+});
+
 test('enlarges a pressed image to the viewport width', async ({ page }) => {
     await openImageViewer(page);
 
     await expect(page.getByRole('dialog').getByAltText('A map')).toHaveCSS('width', '390px');
+});
+
+test('fits the enlarged image to a resized viewport', async ({ page }) => {
+    await openImageViewer(page);
+
+    await page.setViewportSize({ width: 320, height: 568 });
+
+    await expect(page.getByRole('dialog').getByAltText('A map')).toHaveCSS('width', '320px');
 });
 
 test('zooms the enlarged image on a press', async ({ page }) => {

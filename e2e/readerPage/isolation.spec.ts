@@ -9,7 +9,7 @@ import { createArticle } from './sampleContent';
 
 // The server never stores such HTML. These tests cover the document's own defence.
 const SCRIPT = 'top.hasScriptRun = true';
-const SCRIPT_CARRIERS = {
+const SCRIPT_INJECTIONS = {
     'a script element': `<script>${SCRIPT}</script>`,
     'a script element with another nonce': `<script nonce="guess">${SCRIPT}</script>`,
     'an event handler': `<img alt="" src="data:," onerror="${SCRIPT}">`,
@@ -17,7 +17,7 @@ const SCRIPT_CARRIERS = {
     'an inline frame': `<iframe srcdoc="<script>${SCRIPT}</script>"></iframe>`,
 };
 
-for (const [name, html] of Object.entries(SCRIPT_CARRIERS)) {
+for (const [name, html] of Object.entries(SCRIPT_INJECTIONS)) {
     test(`runs no script from ${name}`, async ({ page }) => {
         await openArticle(page, html);
 

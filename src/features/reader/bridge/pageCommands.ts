@@ -33,6 +33,7 @@ export type PageCommand =
     | { type: 'goToBlock'; blockIndex: number }
     | { type: 'turnPage'; step: number }
     | { type: 'setImage'; source: string; dataUri: string | null }
+    | { type: 'retryImages' }
     | { type: 'closeOverlay' }
     | { type: 'setHighlights'; highlights: PageHighlight[] }
     | { type: 'clearSelection' }

@@ -31,8 +31,9 @@ export function usePageImages(bridge: PageBridge, articleHtml: string): void {
 
     useEffect(() => {
         if (!isOnline) return;
+        bridge.sendCommand({ type: 'retryImages' });
         const controller = new AbortController();
         void cacheImages(fileCache, articleHtml, controller.signal);
         return () => controller.abort();
-    }, [fileCache, articleHtml, isOnline]);
+    }, [bridge, fileCache, articleHtml, isOnline]);
 }

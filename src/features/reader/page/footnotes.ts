@@ -17,12 +17,14 @@ export function openFootnote(reference: HTMLElement): void {
     text.dataset.number = reference.textContent;
     text.lang = article.lang;
     text.dir = article.dir;
-    positionCard(reference.getBoundingClientRect());
+    positionCard(reference);
+    window.onresize = () => positionCard(reference);
     openOverlay('footnote');
 }
 
 /** Uses the side of the reference that has more space. */
-function positionCard(referenceBounds: DOMRect): void {
+function positionCard(reference: HTMLElement): void {
+    const referenceBounds = reference.getBoundingClientRect();
     const readingArea = getReadingArea();
     const spaceAbove = referenceBounds.top - readingArea.top;
     const spaceBelow = readingArea.bottom - referenceBounds.bottom;

@@ -6,29 +6,27 @@ const TAP_ZOOM = 2.5;
 const MAX_ZOOM = 5;
 
 const enlargedImage = new Image();
-let fittedWidth = 0;
 let zoom = 1;
 
 export function openImageViewer({ src, alt, naturalWidth, naturalHeight }: HTMLImageElement): void {
-    fittedWidth = Math.min(window.innerWidth, (window.innerHeight * naturalWidth) / naturalHeight);
     zoom = 1;
     enlargedImage.src = src;
     enlargedImage.alt = alt;
-    enlargedImage.style.width = `${fittedWidth}px`;
+    enlargedImage.style.cssText = `--aspect-ratio: ${naturalWidth / naturalHeight}`;
     openOverlay('image-viewer');
 }
 
 /** Keeps the point of the image at the viewport coordinates `x` and `y` stationary. */
 function setZoom(requestedZoom: number, x: number, y: number): void {
-    const before = enlargedImage.getBoundingClientRect();
+    const oldBounds = enlargedImage.getBoundingClientRect();
     zoom = clampNumber(requestedZoom, 1, MAX_ZOOM);
-    enlargedImage.style.width = `${fittedWidth * zoom}px`;
+    enlargedImage.style.setProperty('--zoom', String(zoom));
 
-    const after = enlargedImage.getBoundingClientRect();
-    const scale = after.width / before.width;
+    const newBounds = enlargedImage.getBoundingClientRect();
+    const scale = newBounds.width / oldBounds.width;
     getElement('image-viewport').scrollBy(
-        after.left + (x - before.left) * scale - x,
-        after.top + (y - before.top) * scale - y,
+        newBounds.left + (x - oldBounds.left) * scale - x,
+        newBounds.top + (y - oldBounds.top) * scale - y,
     );
 }
 

@@ -31,6 +31,14 @@ export function setUpImages(viewport: Element | Document): void {
             }
         }
     });
+
+    onCommand('retryImages', () => {
+        for (const image of images.filter(({ src }) => !src)) {
+            // A new observation reports the image's current intersection.
+            observer.unobserve(image);
+            observer.observe(image);
+        }
+    });
 }
 
 function requestImages(entries: IntersectionObserverEntry[]): void {

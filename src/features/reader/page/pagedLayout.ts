@@ -1,5 +1,5 @@
-import { findBlockIndex, getBlockBounds } from './blocks';
 import { clampNumber } from '../clampNumber';
+import { findBlockIndex, getBlockBounds } from './blocks';
 import { getElement } from './elements';
 import type { Layout } from './location';
 

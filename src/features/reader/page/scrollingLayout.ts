@@ -1,6 +1,6 @@
+import { clampNumber } from '../clampNumber';
 import { getReadingArea } from './appearance';
 import { findBlockIndex, getBlockBounds } from './blocks';
-import { clampNumber } from '../clampNumber';
 import type { Layout } from './location';
 
 const READING_LINE_MARGIN_PX = 16;

@@ -22,6 +22,19 @@ figure img {
 }
 
 figure img:not([src]) {
+    position: relative;
+}
+
+/* Covers the broken-image icon that Chromium draws beside the alt text. */
+figure img:not([src])::after {
+    content: attr(alt);
+    position: absolute;
+    inset: 0;
+    background: inherit;
+}
+
+figure img:not([src]),
+figure img:not([src])::after {
     padding: 16px;
     align-content: center;
     text-align: center;

@@ -71,6 +71,7 @@ dialog::backdrop {
 
 #image-viewport img {
     flex: none;
+    width: calc(min(100vw, 100vh * var(--aspect-ratio)) * var(--zoom, 1));
     margin: auto;
 }
 
