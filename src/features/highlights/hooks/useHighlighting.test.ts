@@ -69,6 +69,17 @@ it('adds a note to the selection', async () => {
     await waitForMarks(page, [{ hasNote: true }]);
 });
 
+it('reuses the highlight that has the selected range', async () => {
+    const api = createHighlightApi(ITEM, [{ ...HIGHLIGHT, note: 'Check' }]);
+    const { page } = await renderReader(ITEM, { api });
+    await waitForMarks(page, [{ id: HIGHLIGHT.id }]);
+    await page.sendEvent({ type: 'selectionChanged', passage: HIGHLIGHT });
+
+    await pressButton('Add note');
+
+    expect(await screen.findByLabelText('Note')).toHaveDisplayValue('Check');
+});
+
 it('saves a typed note when the sheet is dismissed', async () => {
     const { api } = await renderOpenHighlight();
     await userEvent.paste(await screen.findByLabelText('Note'), 'Check');

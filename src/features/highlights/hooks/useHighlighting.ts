@@ -1,6 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { shallow } from 'zustand/shallow';
 
 import { useSheet } from '@/components/sheets/useSheet';
 import { showToast } from '@/components/toast/showToast';
@@ -11,7 +12,7 @@ import type { LocalHighlight } from '@/features/highlights/pendingHighlights';
 import { usePageEvent, useSyncedCommand } from '@/features/reader/bridge/bridgeHooks';
 import type { PageBridge } from '@/features/reader/bridge/pageBridge';
 import type { PageHighlight } from '@/features/reader/bridge/pageCommands';
-import type { Passage } from '@/features/reader/bridge/pageEvents';
+import type { Passage, TextRange } from '@/features/reader/bridge/pageEvents';
 
 export interface Highlighting {
     highlights: LocalHighlight[];
@@ -22,13 +23,17 @@ export interface Highlighting {
     sheetProps: HighlightSheetProps | undefined;
 }
 
+function getRange({
+    startBlockIndex,
+    startOffset,
+    endBlockIndex,
+    endOffset,
+}: TextRange): TextRange {
+    return { startBlockIndex, startOffset, endBlockIndex, endOffset };
+}
+
 function createPageHighlight(highlight: LocalHighlight): PageHighlight {
-    const { id, note, startBlockIndex, startOffset, endBlockIndex, endOffset } = highlight;
-    return {
-        id,
-        hasNote: Boolean(note),
-        range: { startBlockIndex, startOffset, endBlockIndex, endOffset },
-    };
+    return { id: highlight.id, hasNote: Boolean(highlight.note), range: getRange(highlight) };
 }
 
 /** Marks the item's highlights in the page, and turns the page's selection into new ones. */
@@ -56,7 +61,15 @@ export function useHighlighting(bridge: PageBridge, itemId: string): Highlightin
             return null;
         }
 
-        const highlight = { ...selection, id: randomUUID(), itemId, note: null };
+        const existingHighlight = highlights.find((highlight) =>
+            shallow(getRange(highlight), getRange(selection)),
+        );
+        const highlight = existingHighlight ?? {
+            ...selection,
+            id: randomUUID(),
+            itemId,
+            note: null,
+        };
         bridge.sendCommand({ type: 'clearSelection' });
         setSelection(null);
         return (await saveHighlight(highlight)) ? highlight : null;
