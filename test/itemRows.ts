@@ -6,7 +6,7 @@ import type { Item } from '@/api/generated/schema';
 
 type RowElement = ReturnType<typeof screen.getByLabelText>;
 
-// A row's label is "title, source and time, status, minutes".
+// A row's label is "title, source, time, status, minutes".
 function getRowPattern(title: string, status = ''): RegExp {
     return new RegExp(`^${title}, .*${status}`);
 }

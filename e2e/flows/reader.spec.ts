@@ -36,6 +36,19 @@ test('lists a highlighted passage on the Highlights screen', async ({ app, accou
     await expect(app.getText(/^The tower on Sallow Holm/)).toBeVisible();
 });
 
+test('ignores the second tap of a double tap on Highlight', async ({ app, account }) => {
+    await account.saveArticle(clocks);
+    await app.launchApp(account);
+    await app.tapButton(clocks.title);
+    await app.reader.getByText('The tower on Sallow Holm').selectText();
+
+    // Queue replaces Highlight at the same position.
+    await app.getButton('Highlight').dblclick();
+
+    await expect(app.reader.locator('mark').first()).toBeVisible();
+    await expect(app.getButton('Queue for next issue')).toBeVisible();
+});
+
 test('pages through the cover, contents, divider and article of an issue', async ({
     app,
     account,

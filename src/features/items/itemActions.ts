@@ -26,6 +26,7 @@ async function changeStateWithUndo(
     const previousState = { state: item.state, ...(queuePosition !== null && { queuePosition }) };
     showToast({
         message,
+        detail: item.title,
         action: {
             label: i18n.t('actions.undo'),
             onPress: () => void updateItem({ ...item, state }, previousState),

@@ -19,26 +19,26 @@ import {
 export interface ItemCommand {
     name: 'queue' | 'unqueue' | 'archive' | 'restore' | 'markRead' | 'markUnread';
     icon: LucideIcon;
-    execute: (item: Item) => void;
+    changeItem: (item: Item) => void;
 }
 
 /** Returns null while the item is being sent in an issue. */
 export function getQueueCommand({ state, reservedIssueId }: Item): ItemCommand | null {
     if (reservedIssueId) return null;
     return state === 'queued'
-        ? { name: 'unqueue', icon: ListMinus, execute: unqueueItem }
-        : { name: 'queue', icon: ListPlus, execute: queueItem };
+        ? { name: 'unqueue', icon: ListMinus, changeItem: unqueueItem }
+        : { name: 'queue', icon: ListPlus, changeItem: queueItem };
 }
 
 export function getArchiveCommand({ state }: Item): ItemCommand {
     return state === 'archived'
-        ? { name: 'restore', icon: ArchiveRestore, execute: restoreItem }
-        : { name: 'archive', icon: Archive, execute: archiveItem };
+        ? { name: 'restore', icon: ArchiveRestore, changeItem: restoreItem }
+        : { name: 'archive', icon: Archive, changeItem: archiveItem };
 }
 
 export function getReadCommand({ isRead, status }: Item): ItemCommand | null {
     if (status !== 'ready') return null;
     return isRead
-        ? { name: 'markUnread', icon: Circle, execute: (item) => setItemRead(item, false) }
-        : { name: 'markRead', icon: CircleCheck, execute: (item) => setItemRead(item, true) };
+        ? { name: 'markUnread', icon: Circle, changeItem: (item) => setItemRead(item, false) }
+        : { name: 'markRead', icon: CircleCheck, changeItem: (item) => setItemRead(item, true) };
 }

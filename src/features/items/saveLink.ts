@@ -2,6 +2,7 @@ import { onlineManager } from '@tanstack/react-query';
 
 import { showToast, type ToastContent } from '@/components/toast/showToast';
 import { getSession } from '@/features/auth/stores/sessionStore';
+import { formatLink } from '@/features/items/itemText';
 import { removeOperation } from '@/features/offline/operationQueue';
 import {
     getTargetKey,
@@ -34,7 +35,7 @@ export async function saveLink(
 /** Saving the link again finds its item, whether or not the first save has been sent. */
 export async function queueSavedLink({ url, origin }: SaveLinkOperation): Promise<void> {
     const isStored = await submitOperation({ type: 'saveLink', url, origin, queue: true });
-    if (isStored) showToast({ message: t('queued'), tone: 'success' });
+    if (isStored) showToast({ message: t('queued'), detail: formatLink(url), tone: 'success' });
 }
 
 export async function discardPendingSave({
@@ -47,6 +48,7 @@ export async function discardPendingSave({
     await removeOperation(id);
     showToast({
         message: t('discarded'),
+        detail: formatLink(url),
         action: {
             label: i18n.t('actions.undo'),
             onPress: () => void submitOperation({ type, url, origin, queue }),
@@ -59,6 +61,7 @@ async function confirmSave(operation: SaveLinkOperation): Promise<void> {
 
     showToast({
         ...describeSaveStatus(operation.url),
+        detail: formatLink(operation.url),
         action: { label: t('queue'), onPress: () => void queueSavedLink(operation) },
     });
 }

@@ -18,7 +18,7 @@ import {
     type ItemCommand,
 } from '@/features/items/itemCommands';
 import { getSourceLabel } from '@/features/items/itemText';
-import { formatMinutes, joinMetadata } from '@/i18n/formatters';
+import { formatMinutes } from '@/i18n/formatters';
 
 export type ListedItem = Item & Partial<Pick<SearchResult, 'snippet'>>;
 
@@ -56,8 +56,8 @@ export const ItemRow = memo(function ItemRow({
         (command) => command !== null,
     );
 
-    function createSwipeAction({ name, icon, execute }: ItemCommand): SwipeAction {
-        return { label: t(`commands.${name}.shortLabel`), icon, onSwipe: () => execute(item) };
+    function createSwipeAction({ name, icon, changeItem }: ItemCommand): SwipeAction {
+        return { label: t(`commands.${name}.shortLabel`), icon, onSwipe: () => changeItem(item) };
     }
 
     return (
@@ -68,7 +68,8 @@ export const ItemRow = memo(function ItemRow({
         >
             {(isSwiping) => (
                 <RowLayout
-                    metadata={joinMetadata([getSourceLabel(item), savedTime])}
+                    source={getSourceLabel(item)}
+                    savedTime={savedTime}
                     title={item.title}
                     isDimmed={item.isRead || item.status !== 'ready'}
                     snippet={item.snippet?.length ? <SearchSnippet snippet={item.snippet} /> : null}
@@ -83,7 +84,9 @@ export const ItemRow = memo(function ItemRow({
                         label: t(`commands.${name}.label`),
                     }))}
                     onAccessibilityAction={({ nativeEvent }) =>
-                        commands.find(({ name }) => name === nativeEvent.actionName)?.execute(item)
+                        commands
+                            .find(({ name }) => name === nativeEvent.actionName)
+                            ?.changeItem(item)
                     }
                 />
             )}

@@ -10,7 +10,7 @@ import { StatusTile } from '@/features/inbox/components/StatusTile';
 import { getQueuedStatus } from '@/features/inbox/itemStatus';
 import { formatLink } from '@/features/items/itemText';
 import type { PendingSave } from '@/features/offline/operations';
-import { formatRelativeTime, joinMetadata } from '@/i18n/formatters';
+import { formatRelativeTime } from '@/i18n/formatters';
 
 const APPEARANCE_BY_PHASE = {
     saving: { tone: 'neutral', icon: undefined },
@@ -32,7 +32,8 @@ export function PendingSaveRow({ save, onOpenMenu }: PendingSaveRowProps): React
 
     return (
         <RowLayout
-            metadata={joinMetadata([getSiteHost(save.url), formatRelativeTime(save.createdAtMs)])}
+            source={getSiteHost(save.url)}
+            savedTime={formatRelativeTime(save.createdAtMs)}
             title={formatLink(save.url)}
             isDimmed
             statuses={save.queue ? [status, getQueuedStatus()] : [status]}

@@ -18,7 +18,8 @@ interface RowLayoutProps extends Pick<
     AccessibilityProps,
     'accessibilityActions' | 'onAccessibilityAction'
 > {
-    metadata: string;
+    source: string;
+    savedTime: string;
     title: string;
     isDimmed?: boolean;
     snippet?: ReactNode;
@@ -30,9 +31,10 @@ interface RowLayoutProps extends Pick<
     onOpenMenu: () => void;
 }
 
-/** The look that item rows and pending-save rows share. */
+/** The layout that item rows and pending-save rows share. */
 export function RowLayout({
-    metadata,
+    source,
+    savedTime,
     title,
     isDimmed = false,
     snippet,
@@ -45,7 +47,13 @@ export function RowLayout({
 }: RowLayoutProps): ReactElement {
     const { t } = useTranslation('inbox');
     const { spacing } = useAppTheme();
-    const labelParts = [title, metadata, ...statuses.map(({ label }) => label), readingTime];
+    const labelParts = [
+        title,
+        source,
+        savedTime,
+        ...statuses.map(({ label }) => label),
+        readingTime,
+    ];
 
     return (
         <Box backgroundColor="background" paddingHorizontal="l">
@@ -64,9 +72,12 @@ export function RowLayout({
                 {...touchableProps}
             >
                 <Box flex={1} gap="xs">
-                    <Text variant="metadata" numberOfLines={1}>
-                        {metadata}
-                    </Text>
+                    <Box flexDirection="row">
+                        <Text variant="metadata" flexShrink={1} numberOfLines={1}>
+                            {source}
+                        </Text>
+                        <Text variant="metadata">{` · ${savedTime}`}</Text>
+                    </Box>
                     <Text
                         variant="itemTitle"
                         color={isDimmed ? 'onSurfaceVariant' : 'onSurface'}
@@ -97,7 +108,7 @@ export function RowLayout({
                     icon={Ellipsis}
                     variant="plain"
                     color="onSurfaceVariant"
-                    accessibilityLabel={t('menu.open')}
+                    accessibilityLabel={t('menu.open', { title })}
                     onPress={onOpenMenu}
                 />
             </Box>

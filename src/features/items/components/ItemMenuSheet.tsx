@@ -23,14 +23,14 @@ interface ItemMenuSheetProps extends SheetProps {
     item: Item;
     /** Listed before the item's own actions. */
     extraActions?: SheetAction[];
-    /** Runs after the item has been archived or deleted. */
-    onRemoved?: () => void;
+    /** Runs after the item has been archived, deleted or marked as unread. */
+    onCloseItem?: () => void;
 }
 
 export function ItemMenuSheet({
     item,
     extraActions = [],
-    onRemoved,
+    onCloseItem,
     ...sheetProps
 }: ItemMenuSheetProps): ReactElement {
     const { t } = useTranslation(['inbox', 'common']);
@@ -44,8 +44,8 @@ export function ItemMenuSheet({
             label: t(`commands.${command.name}.label`),
             icon: command.icon,
             onPress: () => {
-                command.execute(item);
-                if (command.name === 'archive') onRemoved?.();
+                command.changeItem(item);
+                if (command.name === 'archive' || command.name === 'markUnread') onCloseItem?.();
             },
         };
     }
@@ -53,7 +53,7 @@ export function ItemMenuSheet({
     function confirmDeletion(): void {
         deleteSheet.close();
         deleteItem(item);
-        onRemoved?.();
+        onCloseItem?.();
     }
 
     const actions: (SheetAction | false)[] = [

@@ -53,7 +53,7 @@ export function PlayerControls({ narration }: PlayerControlsProps): ReactElement
                 <BarButton
                     accessibilityLabel={t('listening.stop')}
                     icon={X}
-                    onPress={narration.stop}
+                    onPress={narration.stopPlayback}
                 />
             </Box>
         </>

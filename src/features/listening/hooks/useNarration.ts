@@ -14,8 +14,8 @@ export interface Narration {
     /** True while the player is open, playing or paused. */
     isActive: boolean;
     isPlaying: boolean;
-    start: () => void;
-    stop: () => void;
+    startPlayback: () => void;
+    stopPlayback: () => void;
     togglePlaying: () => void;
     skipBack: () => void;
     skipForward: () => void;
@@ -53,8 +53,8 @@ export function useNarration(bridge: PageBridge, language: string | null): Narra
     return {
         isActive: playback !== null,
         isPlaying,
-        start: () => bridge.sendCommand({ type: 'listSentences' }),
-        stop: () => dispatch({ type: 'stop' }),
+        startPlayback: () => bridge.sendCommand({ type: 'listSentences' }),
+        stopPlayback: () => dispatch({ type: 'stop' }),
         togglePlaying: () => dispatch({ type: isPlaying ? 'pause' : 'play' }),
         skipBack: () => dispatch({ type: 'skipBack' }),
         skipForward: () => dispatch({ type: 'skipForward' }),

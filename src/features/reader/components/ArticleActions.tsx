@@ -29,7 +29,7 @@ export function ArticleActions({
     const archiveCommand = getArchiveCommand(item);
 
     function toggleArchived(): void {
-        archiveCommand.execute(item);
+        archiveCommand.changeItem(item);
         if (archiveCommand.name === 'archive') onArchived();
     }
 

@@ -21,6 +21,7 @@ interface ArticleHeaderProps {
     bridge: PageBridge;
     item: Item;
     isVisible: boolean;
+    hasProgressBar: boolean;
     onOpenMenu: () => void;
 }
 
@@ -29,6 +30,7 @@ export function ArticleHeader({
     bridge,
     item,
     isVisible,
+    hasProgressBar,
     onOpenMenu,
 }: ArticleHeaderProps): ReactElement {
     const { t } = useTranslation(['reader', 'common']);
@@ -63,7 +65,13 @@ export function ArticleHeader({
                         }
                     />
                 </Fade>
-                <ProgressBar accessibilityLabel={t('progress')} progress={progress} height={2} />
+                <Fade isVisible={hasProgressBar}>
+                    <ProgressBar
+                        accessibilityLabel={t('progress')}
+                        progress={progress}
+                        height={2}
+                    />
+                </Fade>
             </Box>
         </Animated.View>
     );

@@ -40,7 +40,7 @@ export function ArticleMenu({ bridge, item, ...sheetProps }: ArticleMenuProps): 
                 {...sheetProps}
                 item={item}
                 extraActions={headings.length > 0 ? [contentsAction] : []}
-                onRemoved={navigation.goBack}
+                onCloseItem={navigation.goBack}
             />
             <ContentsSheet
                 {...contentsSheet.props}

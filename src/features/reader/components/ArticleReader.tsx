@@ -39,7 +39,7 @@ export function ArticleReader({ item, html, highlightId }: ArticleReaderProps): 
     const menu = useSheet();
 
     usePageImages(bridge, html);
-    useLocationSaving(bridge, ({ position, progress, hasMoved }) => {
+    const flushLocation = useLocationSaving(bridge, ({ position, progress, hasMoved }) => {
         // An article that fits on the screen is finished without any scrolling.
         const isNewlyFinished = progress === 1 && item.readProgress < 1 && !highlightId;
         if (hasMoved || isNewlyFinished) {
@@ -60,6 +60,12 @@ export function ArticleReader({ item, html, highlightId }: ArticleReaderProps): 
         ? { type: 'restoreRange', range: openedHighlight }
         : { type: 'restorePosition', position: item.readPosition };
 
+    function openMenu(): void {
+        // A location that is saved after "Mark as unread" would mark the item as read again.
+        flushLocation();
+        menu.open();
+    }
+
     return (
         <Box flex={1} backgroundColor="background">
             <ReaderView
@@ -72,7 +78,8 @@ export function ArticleReader({ item, html, highlightId }: ArticleReaderProps): 
                 bridge={bridge}
                 item={item}
                 isVisible={areControlsVisible && !overlay.isOpen}
-                onOpenMenu={menu.open}
+                hasProgressBar={!overlay.isOpen}
+                onOpenMenu={openMenu}
             />
             <ArticleToolbar
                 bridge={bridge}

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import type { Item } from '@/api/generated/schema';
+import { DoubleTapGuard } from '@/components/DoubleTapGuard';
 import { useSheet } from '@/components/sheets/useSheet';
 import { SelectionActions } from '@/features/highlights/components/SelectionActions';
 import type { Highlighting } from '@/features/highlights/hooks/useHighlighting';
@@ -41,14 +42,17 @@ export function ArticleToolbar({
                 item={item}
                 onArchived={navigation.goBack}
                 onOpenTextSettings={textSheet.open}
-                onListen={narration.start}
+                onListen={narration.startPlayback}
             />
         );
     }
 
     return (
         <>
-            <FloatingBar isVisible={isNeeded && !isOverlayOpen}>{renderButtons()}</FloatingBar>
+            <FloatingBar isVisible={isNeeded && !isOverlayOpen}>
+                {renderButtons()}
+                <DoubleTapGuard key={`${highlighting.hasSelection}.${narration.isActive}`} />
+            </FloatingBar>
             <TextSettingsSheet {...textSheet.props} />
         </>
     );

@@ -23,7 +23,8 @@ export function PageIndicator({
     return (
         <Box
             accessible
-            role="slider"
+            // iOS has no trait for role="slider".
+            accessibilityRole="adjustable"
             aria-label={t('issue.page')}
             aria-valuetext={label}
             accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}

@@ -12,22 +12,22 @@ interface QueueButtonProps {
 }
 
 export function QueueButton({ item }: QueueButtonProps): ReactElement {
-    const { t } = useTranslation(['reader', 'inbox']);
+    const { t } = useTranslation('inbox');
     const command = getQueueCommand(item);
     const isQueued = item.state === 'queued';
 
     if (!command) {
-        const label = t('article.sending');
+        const label = t('status.sending');
         return <BarButton accessibilityLabel={label} label={label} icon={Send} isActive />;
     }
 
     return (
         <BarButton
-            accessibilityLabel={t(`inbox:commands.${command.name}.label`)}
-            label={isQueued ? t('article.queued') : t('inbox:commands.queue.shortLabel')}
+            accessibilityLabel={t(`commands.${command.name}.label`)}
+            label={isQueued ? t('status.queued') : t('commands.queue.shortLabel')}
             icon={isQueued ? ListCheck : command.icon}
             isActive={isQueued}
-            onPress={() => command.execute(item)}
+            onPress={() => command.changeItem(item)}
         />
     );
 }

@@ -67,7 +67,7 @@ export function UnreadableItem({ item }: UnreadableItemProps): ReactElement {
                     />
                 )}
             </ReaderFallback>
-            <ItemMenuSheet {...menu.props} item={item} onRemoved={navigation.goBack} />
+            <ItemMenuSheet {...menu.props} item={item} onCloseItem={navigation.goBack} />
         </>
     );
 }

@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent, useRef } from 'react';
 import { AppState } from 'react-native';
 
 import type { PageBridge } from '@/features/reader/bridge/pageBridge';
@@ -6,34 +6,41 @@ import type { PageLocation } from '@/features/reader/bridge/pageEvents';
 
 const SAVE_INTERVAL_MS = 2_000;
 
-/** Passes the latest location to `onSave` at intervals, and when the user leaves the screen or the app. */
+/**
+ * Passes the latest location to `onSave` at intervals, and when the user leaves the screen or the
+ * app. Returns a function that does so at once.
+ */
 export function useLocationSaving(
     bridge: PageBridge,
     onSave: (location: PageLocation) => void,
-): void {
-    const saveLocation = useEffectEvent(onSave);
+): () => void {
+    const unsavedLocationRef = useRef<PageLocation>(null);
+    const timerRef = useRef<ReturnType<typeof setTimeout>>(undefined);
+
+    function flushLocation(): void {
+        clearTimeout(timerRef.current);
+        if (unsavedLocationRef.current) onSave(unsavedLocationRef.current);
+        unsavedLocationRef.current = null;
+    }
+
+    const flushLatestLocation = useEffectEvent(flushLocation);
 
     useEffect(() => {
-        let unsavedLocation: PageLocation | null = null;
-        let timer: ReturnType<typeof setTimeout> | undefined;
-
-        function flushLocation(): void {
-            clearTimeout(timer);
-            if (unsavedLocation) saveLocation(unsavedLocation);
-            unsavedLocation = null;
-        }
-
-        const appStateSubscription = AppState.addEventListener('change', flushLocation);
+        const appStateSubscription = AppState.addEventListener('change', flushLatestLocation);
         const removeListener = bridge.addListener((event) => {
             if (event.type !== 'locationChanged') return;
-            if (!unsavedLocation) timer = setTimeout(flushLocation, SAVE_INTERVAL_MS);
-            unsavedLocation = event.location;
+            if (!unsavedLocationRef.current) {
+                timerRef.current = setTimeout(flushLatestLocation, SAVE_INTERVAL_MS);
+            }
+            unsavedLocationRef.current = event.location;
         });
 
         return () => {
             appStateSubscription.remove();
             removeListener();
-            flushLocation();
+            flushLatestLocation();
         };
     }, [bridge]);
+
+    return flushLocation;
 }

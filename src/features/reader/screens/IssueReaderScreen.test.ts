@@ -74,7 +74,7 @@ it('turns the page on the increment accessibility action', async () => {
     const { page } = await renderIssueReader();
     await page.sendLocation({ pagination: { pageIndex: 4, pageCount: 20 } });
 
-    fireEvent(screen.getByRole('slider'), 'accessibilityAction', {
+    fireEvent(screen.getByRole('adjustable'), 'accessibilityAction', {
         nativeEvent: { actionName: 'increment' },
     });
 

@@ -1,15 +1,14 @@
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
-import { Linking } from 'react-native';
 
+import { saveLink } from '@/features/items/saveLink';
+import { waitForPendingOperations } from '@/features/offline/stores/operationStore';
 import { useTextSettingsStore } from '@/features/reader/stores/textSettingsStore';
 import { navigationRef } from '@/navigation/navigationRef';
 import { createItem } from '@test/fixtures/item';
-import { getRequestBodies } from '@test/fixtures/itemApi';
+import { createItemApi, getRequestBodies } from '@test/fixtures/itemApi';
 import { renderReader } from '@test/fixtures/readerPage';
-import { getCurrentRouteName } from '@test/renderApp';
+import { getCurrentRouteName, renderApp } from '@test/renderApp';
 import { pressButton } from '@test/userActions';
-
-const LINK_URL = 'https://example.org/tides';
 
 beforeEach(() => useTextSettingsStore.setState({}, true));
 
@@ -54,6 +53,20 @@ describe('reading position', () => {
         );
     });
 
+    it('does not save a pending location after the item is marked as unread', async () => {
+        const { api, page } = await renderReader(createItem({ isRead: true }));
+        await page.sendLocation({ position: 40, progress: 0.95 });
+        await pressButton('More');
+
+        await pressButton('Mark as unread');
+        await waitFor(() => expect(page.getHtml()).toBeUndefined());
+        await act(() => waitForPendingOperations());
+
+        expect(getRequestBodies(api, 'patch', '/items/{id}').at(-1)).toMatchObject({
+            isRead: false,
+        });
+    });
+
     it('shows the minutes left', async () => {
         const { page } = await renderReader(createItem({ minutes: 18 }));
 
@@ -81,6 +94,17 @@ describe('controls', () => {
         expect(screen.getByRole('button', { name: 'Listen' })).toBeOnTheScreen();
     });
 
+    it('hides the toast of the previous screen', async () => {
+        const item = createItem();
+        await renderApp({ api: createItemApi([item]) });
+        await act(() => saveLink('https://example.org/tides'));
+        await screen.findByText('Saved');
+
+        await act(async () => navigationRef.navigate('Reader', { itemId: item.id }));
+
+        expect(screen.queryByText('Saved')).not.toBeOnTheScreen();
+    });
+
     it('queues the item', async () => {
         const { api } = await renderReader(createItem());
 
@@ -91,7 +115,7 @@ describe('controls', () => {
         );
     });
 
-    it('closes after archiving the item', async () => {
+    it('archives the item', async () => {
         const { api } = await renderReader(createItem());
 
         await pressButton('Archive');
@@ -99,6 +123,13 @@ describe('controls', () => {
         await waitFor(() =>
             expect(getRequestBodies(api, 'patch', '/items/{id}')).toEqual([{ state: 'archived' }]),
         );
+    });
+
+    it('closes after archiving the item', async () => {
+        await renderReader(createItem());
+
+        await pressButton('Archive');
+
         expect(getCurrentRouteName()).toBe('Inbox');
     });
 
@@ -134,47 +165,5 @@ describe('controls', () => {
 
         expect(page.getLastCommand('closeOverlay')).toBeDefined();
         expect(getCurrentRouteName()).toBe('Reader');
-    });
-});
-
-describe('links and images', () => {
-    it('saves a pressed link', async () => {
-        const { api, page } = await renderReader(createItem());
-        await page.sendEvent({ type: 'linkPressed', url: LINK_URL, text: 'Tides' });
-
-        await pressButton('Save to Inkfold');
-
-        await screen.findByText('Saved');
-        expect(getRequestBodies(api, 'post', '/items')).toMatchObject([{ url: LINK_URL }]);
-    });
-
-    it('opens a pressed link in the browser', async () => {
-        const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
-        const { page } = await renderReader(createItem());
-        await page.sendEvent({ type: 'linkPressed', url: LINK_URL, text: 'Tides' });
-
-        await pressButton('Open in browser');
-
-        await waitFor(() => expect(openUrl).toHaveBeenCalledWith(LINK_URL));
-    });
-
-    it('answers an image request with a data URI', async () => {
-        const { page } = await renderReader(createItem());
-
-        await page.sendEvent({ type: 'imageRequested', source: '/images/figure.jpg' });
-
-        await waitFor(() =>
-            expect(page.getLastCommand('setImage')).toMatchObject({
-                dataUri: `data:image/jpeg;base64,${btoa('image')}`,
-            }),
-        );
-    });
-
-    it('caches the images that the page has not requested', async () => {
-        const { services } = await renderReader(createItem({ state: 'archived' }));
-
-        await waitFor(async () =>
-            expect(await services.fileCache.readText('figure.jpg')).toBe('image'),
-        );
     });
 });

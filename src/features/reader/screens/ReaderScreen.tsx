@@ -1,10 +1,11 @@
 import FileX from 'lucide-react-native/icons/file-x';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { hasErrorCode } from '@/api/errors';
 import { EmptyState } from '@/components/states/EmptyState';
 import { QueryFallback } from '@/components/states/QueryFallback';
+import { hideToast } from '@/components/toast/showToast';
 import { useItemQuery } from '@/features/items/hooks/itemDetailQueries';
 import { ArticleReader } from '@/features/reader/components/ArticleReader';
 import { ArticleSkeleton } from '@/features/reader/components/ArticleSkeleton';
@@ -17,6 +18,9 @@ export function ReaderScreen({ route, navigation }: RootScreenProps<'Reader'>): 
     const { itemId, highlightId } = route.params;
     const itemQuery = useItemQuery(itemId);
     const { data: item, error } = itemQuery;
+
+    // A toast of the previous screen would cover the text, with an action on another item.
+    useEffect(hideToast, []);
 
     if (item?.status === 'ready' && item.html) {
         // The key reloads the page if the full text replaces a cached summary.

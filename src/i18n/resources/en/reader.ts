@@ -6,8 +6,6 @@ export const reader = {
         timeLeft: '{{duration}} left',
         finished: 'Finished',
         summaryOnly: 'Summary only',
-        queued: 'Queued',
-        sending: 'Sending',
     },
     ending: {
         title: 'The end',
@@ -17,7 +15,7 @@ export const reader = {
         readOriginal: 'Read the full article',
     },
     states: {
-        processing: 'Getting this ready to read. It will open by itself.',
+        processing: 'Getting this ready to read. It will open here in a moment.',
         failedTitle: 'Couldn’t get this article',
         emptyTitle: 'Nothing to read here',
         emptyMessage: 'This arrived without any text.',
