@@ -3,29 +3,29 @@ import { applyQueueOperations } from '@/features/items/queueOrder';
 import type { Operation } from '@/features/offline/operations';
 import { createItem } from '@test/fixtures/item';
 
-const first = createItem({ id: 'first', state: 'queued', queuePosition: 3 });
-const second = createItem({ id: 'second', state: 'queued', queuePosition: 7 });
-const added = createItem({ id: 'added' });
+const firstItem = createItem({ id: 'first', state: 'queued', queuePosition: 3 });
+const secondItem = createItem({ id: 'second', state: 'queued', queuePosition: 7 });
+const addedItem = createItem({ id: 'added' });
 
 function createUpdate(item: Item, changes: ItemChanges): Operation {
     return { type: 'updateItem', item, changes };
 }
 
 function getQueuedIds(operations: Operation[]): string[] {
-    return applyQueueOperations([first, second], operations).map(({ id }) => id);
+    return applyQueueOperations([firstItem, secondItem], operations).map(({ id }) => id);
 }
 
 describe('applyQueueOperations', () => {
     it('appends a newly queued item', () => {
-        const ids = getQueuedIds([createUpdate(added, { state: 'queued' })]);
+        const ids = getQueuedIds([createUpdate(addedItem, { state: 'queued' })]);
 
         expect(ids).toEqual(['first', 'second', 'added']);
     });
 
     it('restores the position of an item whose archiving is undone', () => {
         const ids = getQueuedIds([
-            createUpdate(first, { state: 'archived' }),
-            createUpdate(first, { state: 'queued', queuePosition: 3 }),
+            createUpdate(firstItem, { state: 'archived' }),
+            createUpdate(firstItem, { state: 'queued', queuePosition: 3 }),
         ]);
 
         expect(ids).toEqual(['first', 'second']);
@@ -33,7 +33,7 @@ describe('applyQueueOperations', () => {
 
     it('orders the items that a reorder omits last', () => {
         const ids = getQueuedIds([
-            createUpdate(added, { state: 'queued' }),
+            createUpdate(addedItem, { state: 'queued' }),
             { type: 'reorderQueue', itemIds: ['added', 'second'] },
         ]);
 
@@ -42,8 +42,8 @@ describe('applyQueueOperations', () => {
 
     it('does not requeue an archived item for a progress update with an older snapshot', () => {
         const ids = getQueuedIds([
-            createUpdate(first, { state: 'archived' }),
-            { type: 'updateProgress', item: first, changes: { readProgress: 0.5 } },
+            createUpdate(firstItem, { state: 'archived' }),
+            { type: 'updateProgress', item: firstItem, changes: { readProgress: 0.5 } },
         ]);
 
         expect(ids).toEqual(['second']);

@@ -1,13 +1,11 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 
 import { Box } from '@/components/Box';
-import { useContentBottomInset } from '@/components/screen/ScreenBody';
-import { useRefreshControl } from '@/components/screen/useRefreshControl';
 import { NextPageFooter } from '@/components/states/NextPageFooter';
-import { RowGroupSkeleton } from '@/components/states/RowGroupSkeleton';
+import { VirtualList } from '@/components/VirtualList';
 import { ArticleHeading } from '@/features/highlights/components/ArticleHeading';
 import { HighlightCard } from '@/features/highlights/components/HighlightCard';
+import { HighlightListSkeleton } from '@/features/highlights/components/HighlightListSkeleton';
 import type { HighlightedArticlesQuery } from '@/features/highlights/hooks/highlightQueries';
 import type { ArticleHighlights, LocalHighlight } from '@/features/highlights/pendingHighlights';
 
@@ -22,13 +20,10 @@ function isArticle(row: ArticleHighlights | LocalHighlight): row is ArticleHighl
 }
 
 export function HighlightList({ articles, query, onEdit }: HighlightListProps): ReactElement {
-    const paddingBottom = useContentBottomInset();
-    const refreshControl = useRefreshControl(query.refetch);
-
     const nextPageFooter = (
         <Box padding="l">
             <NextPageFooter
-                skeleton={<RowGroupSkeleton rowCount={1} />}
+                skeleton={<HighlightListSkeleton />}
                 hasError={query.isFetchNextPageError}
                 onRetry={query.loadNextPage}
             />
@@ -36,7 +31,7 @@ export function HighlightList({ articles, query, onEdit }: HighlightListProps): 
     );
 
     return (
-        <FlashList
+        <VirtualList
             data={articles.flatMap((article) => [article, ...article.highlights])}
             keyExtractor={(row) => (isArticle(row) ? row.itemId : row.id)}
             getItemType={(row) => (isArticle(row) ? 'article' : 'highlight')}
@@ -49,10 +44,7 @@ export function HighlightList({ articles, query, onEdit }: HighlightListProps): 
             }
             onEndReached={query.hasNextPage ? query.loadNextPage : undefined}
             ListFooterComponent={query.hasNextPage ? nextPageFooter : null}
-            // A refresh puts newly highlighted articles first, where they must be visible.
-            maintainVisibleContentPosition={{ disabled: true }}
-            refreshControl={refreshControl}
-            contentContainerStyle={{ paddingBottom }}
+            onRefresh={query.refetch}
         />
     );
 }

@@ -9,6 +9,7 @@ import { useSheet } from '@/components/sheets/useSheet';
 import { EmptyState } from '@/components/states/EmptyState';
 import { QueryState } from '@/components/states/QueryState';
 import { HighlightList } from '@/features/highlights/components/HighlightList';
+import { HighlightListSkeleton } from '@/features/highlights/components/HighlightListSkeleton';
 import { HighlightSheet } from '@/features/highlights/components/HighlightSheet';
 import { useHighlightedArticlesQuery } from '@/features/highlights/hooks/highlightQueries';
 import type { LocalHighlight } from '@/features/highlights/pendingHighlights';
@@ -35,7 +36,7 @@ export function HighlightsScreen(): ReactElement {
 
     return (
         <StackScreen title={t('title')}>
-            <QueryState query={articlesQuery}>
+            <QueryState query={articlesQuery} skeleton={<HighlightListSkeleton />}>
                 {(articles) =>
                     articles.length === 0 ? (
                         emptyState

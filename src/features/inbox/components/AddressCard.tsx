@@ -1,4 +1,4 @@
-import Mail from 'lucide-react-native/icons/mail';
+import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -9,16 +9,19 @@ import { Skeleton } from '@/components/states/Skeleton';
 import { useAccountQuery } from '@/features/account/hooks/accountQueries';
 import { sizes } from '@/theme/theme';
 
-export function AddressCard(): ReactElement {
+interface AddressCardProps {
+    icon: LucideIcon;
+    title: string;
+    message: string;
+}
+
+/** A message above the account's forwarding address. */
+export function AddressCard(messageProps: AddressCardProps): ReactElement {
     const { t } = useTranslation('inbox');
     const accountQuery = useAccountQuery();
 
     return (
-        <MessageCard
-            icon={Mail}
-            title={t('gettingStarted.addressTitle')}
-            message={t('gettingStarted.addressMessage')}
-        >
+        <MessageCard {...messageProps}>
             {accountQuery.data ? (
                 <CopyField
                     label={t('gettingStarted.addressLabel')}

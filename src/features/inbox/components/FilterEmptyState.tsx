@@ -11,11 +11,9 @@ import { useTranslation } from 'react-i18next';
 
 import type { ItemFilter } from '@/api/generated/schema';
 import { Box } from '@/components/Box';
-import { CopyField } from '@/components/CopyField';
-import { SectionLabel } from '@/components/SectionLabel';
 import { EmptyState } from '@/components/states/EmptyState';
-import { useAccountQuery } from '@/features/account/hooks/accountQueries';
 import type { AddKind } from '@/features/inbox/addKinds';
+import { AddressCard } from '@/features/inbox/components/AddressCard';
 
 interface EmptyStateContent {
     icon: LucideIcon;
@@ -40,30 +38,23 @@ interface FilterEmptyStateProps {
 
 export function FilterEmptyState({ filter, onAdd }: FilterEmptyStateProps): ReactElement {
     const { t } = useTranslation('inbox');
-    const account = useAccountQuery().data;
     const { icon, addKind, hasAddress } = CONTENT_BY_FILTER[filter];
+    const content = {
+        icon,
+        title: t(`empty.${filter}.title`),
+        message: t(`empty.${filter}.message`),
+    };
+    const action = addKind && {
+        label: t(`empty.actions.${addKind}`),
+        onPress: () => onAdd(addKind),
+    };
 
     return (
-        <Box paddingHorizontal="l">
-            <EmptyState
-                icon={icon}
-                title={t(`empty.${filter}.title`)}
-                message={t(`empty.${filter}.message`)}
-                action={
-                    addKind && {
-                        label: t(`empty.actions.${addKind}`),
-                        onPress: () => onAdd(addKind),
-                    }
-                }
-            />
-            {hasAddress && account && (
-                <Box gap="s">
-                    <SectionLabel label={t('empty.address')} />
-                    <CopyField
-                        label={t('gettingStarted.addressLabel')}
-                        value={account.forwardingAddress}
-                    />
-                </Box>
+        <Box flexGrow={1} paddingHorizontal="l" paddingTop="xs">
+            {hasAddress ? (
+                <AddressCard {...content} />
+            ) : (
+                <EmptyState {...content} action={action} />
             )}
         </Box>
     );

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import Mail from 'lucide-react-native/icons/mail';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -24,7 +25,11 @@ export function GettingStarted({ onSaveLink, onRefresh }: GettingStartedProps): 
 
     return (
         <ScrollBody onRefresh={onRefresh}>
-            <AddressCard />
+            <AddressCard
+                icon={Mail}
+                title={t('gettingStarted.addressTitle')}
+                message={t('gettingStarted.addressMessage')}
+            />
             <RowGroup label={t('gettingStarted.steps')}>
                 {steps.map(({ name, onPress }, index) => (
                     <Row

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { useIsOnline } from '@/api/connectivity';
 import type { ItemFilter } from '@/api/generated/schema';
 import { Box } from '@/components/Box';
 import type { AddKind } from '@/features/inbox/addKinds';
@@ -25,17 +26,22 @@ function isSaveInFilter(save: PendingSave, filter: ItemFilter): boolean {
 }
 
 export function InboxList({ filter, query, onAdd }: InboxListProps): ReactElement {
+    const isOnline = useIsOnline();
+    const isLoading = !query.data && !query.error && isOnline;
     const pendingSaves = usePendingOperations()
         .filter((operation) => operation.type === 'saveLink')
         .filter((save) => isSaveInFilter(save, filter))
         .reverse();
+    const hasRows = Boolean(query.data?.length) || pendingSaves.length > 0;
+    // On a small phone, the card would push the action of an empty or error state off the screen.
+    const hasIssueCard = GENERAL_FILTERS.includes(filter) && (query.data ? hasRows : isLoading);
 
     return (
         <PagedItemList
             query={query}
             header={
                 <>
-                    {GENERAL_FILTERS.includes(filter) && (
+                    {hasIssueCard && (
                         <Box paddingHorizontal="l" paddingVertical="xs">
                             <NextIssueCard isListEmpty={!query.data?.length} />
                         </Box>

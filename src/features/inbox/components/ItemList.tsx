@@ -1,11 +1,10 @@
 import { useNavigation, useScrollToTop } from '@react-navigation/native';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { useCallback, useEffect, useRef, type ReactElement } from 'react';
 
 import type { Item } from '@/api/generated/schema';
-import { useContentBottomInset } from '@/components/screen/ScreenBody';
-import { useRefreshControl } from '@/components/screen/useRefreshControl';
 import { useSheet } from '@/components/sheets/useSheet';
+import { VirtualList } from '@/components/VirtualList';
 import { ItemRow, type ListedItem } from '@/features/inbox/components/ItemRow';
 import { ItemMenuSheet } from '@/features/items/components/ItemMenuSheet';
 import { formatRelativeTime } from '@/i18n/formatters';
@@ -31,8 +30,6 @@ export function ItemList({
 }: ItemListProps): ReactElement {
     const navigation = useNavigation();
     const menu = useSheet<Item>();
-    const paddingBottom = useContentBottomInset();
-    const refreshControl = useRefreshControl(onRefresh);
     const listRef = useRef<FlashListRef<ListedItem>>(null);
     const isAtTopRef = useRef(true);
     const firstItemId = items[0]?.id;
@@ -50,7 +47,7 @@ export function ItemList({
 
     return (
         <>
-            <FlashList
+            <VirtualList
                 ref={listRef}
                 testID="itemList"
                 data={items}
@@ -66,16 +63,14 @@ export function ItemList({
                 ListHeaderComponent={header}
                 ListFooterComponent={footer}
                 ListEmptyComponent={emptyState}
-                contentContainerStyle={{ paddingBottom }}
+                contentContainerStyle={{ flexGrow: 1 }}
                 maintainVisibleContentPosition={{ autoscrollToTopThreshold: MAX_TOP_OFFSET }}
                 onScroll={({ nativeEvent }) => {
                     isAtTopRef.current = nativeEvent.contentOffset.y <= MAX_TOP_OFFSET;
                 }}
-                refreshControl={refreshControl}
+                onRefresh={onRefresh}
                 onEndReached={onEndReached}
                 onEndReachedThreshold={1}
-                keyboardDismissMode="on-drag"
-                keyboardShouldPersistTaps="handled"
             />
             {menu.value && <ItemMenuSheet {...menu.props} item={menu.value} />}
         </>

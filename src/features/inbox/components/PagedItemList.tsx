@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { Box } from '@/components/Box';
 import { NextPageFooter } from '@/components/states/NextPageFooter';
-import { QueryState } from '@/components/states/QueryState';
+import { QueryFallback } from '@/components/states/QueryFallback';
 import { ItemList, type ItemListProps } from '@/features/inbox/components/ItemList';
 import { ItemListSkeleton } from '@/features/inbox/components/ItemListSkeleton';
 import type { ItemListQuery } from '@/features/items/hooks/itemListQueries';
@@ -28,22 +28,22 @@ export function PagedItemList({ query, header, emptyState }: PagedItemListProps)
         </Box>
     );
 
+    // It is inside the list, so that the pending saves in the header show and scroll with it.
+    const fallback = (
+        <Box flexGrow={1} paddingHorizontal="l">
+            <QueryFallback query={query} skeleton={<ItemListSkeleton />} />
+        </Box>
+    );
+    const loadedEmptyState = query.hasNextPage ? null : emptyState;
+
     return (
-        <>
-            {/* The header holds the pending saves, which must show even if the list cannot load. */}
-            {!query.data && header}
-            <QueryState query={query} skeleton={<ItemListSkeleton />}>
-                {(items) => (
-                    <ItemList
-                        items={items}
-                        header={header}
-                        footer={query.hasNextPage ? nextPageFooter : null}
-                        emptyState={query.hasNextPage ? null : emptyState}
-                        onRefresh={refreshList}
-                        onEndReached={query.loadNextPage}
-                    />
-                )}
-            </QueryState>
-        </>
+        <ItemList
+            items={query.data ?? []}
+            header={header}
+            footer={query.hasNextPage ? nextPageFooter : null}
+            emptyState={query.data ? loadedEmptyState : fallback}
+            onRefresh={refreshList}
+            onEndReached={query.loadNextPage}
+        />
     );
 }

@@ -1,15 +1,12 @@
-import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useIsOnline } from '@/api/connectivity';
-import { ScrollBody } from '@/components/screen/ScrollBody';
-import { EmptyState } from '@/components/states/EmptyState';
 import { QueryState } from '@/components/states/QueryState';
-import { ItemList } from '@/features/inbox/components/ItemList';
 import { ItemListSkeleton } from '@/features/inbox/components/ItemListSkeleton';
 import { OfflineSearchResults } from '@/features/inbox/components/OfflineSearchResults';
-import { useSearchQuery } from '@/features/items/hooks/searchQueries';
+import { SearchResultList } from '@/features/inbox/components/SearchResultList';
+import { MAX_RESULT_COUNT, useSearchQuery } from '@/features/items/hooks/searchQueries';
 
 interface SearchResultsProps {
     searchText: string;
@@ -22,22 +19,15 @@ export function SearchResults({ searchText }: SearchResultsProps): ReactElement 
 
     if (!isOnline && !searchQuery.data) return <OfflineSearchResults searchText={searchText} />;
 
-    if (searchQuery.data?.length === 0) {
-        return (
-            <ScrollBody>
-                <EmptyState
-                    icon={SearchX}
-                    tone="neutral"
-                    title={t('search.emptyTitle')}
-                    message={t('search.emptyMessage')}
-                />
-            </ScrollBody>
-        );
-    }
+    const count = searchQuery.data?.length ?? 0;
+    const limitMessage =
+        count >= MAX_RESULT_COUNT ? t('search.limitMessage', { count }) : undefined;
 
     return (
         <QueryState query={searchQuery} skeleton={<ItemListSkeleton />}>
-            {(results) => <ItemList key={searchText} items={results} />}
+            {(results) => (
+                <SearchResultList key={searchText} results={results} limitMessage={limitMessage} />
+            )}
         </QueryState>
     );
 }

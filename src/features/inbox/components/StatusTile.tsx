@@ -11,7 +11,7 @@ interface StatusTileProps {
     icon?: LucideIcon;
 }
 
-/** Stands in for the thumbnail of a row that has no article yet. */
+/** Replaces the thumbnail of a row that has no article yet. */
 export function StatusTile({ icon }: StatusTileProps): ReactElement {
     return (
         <Box

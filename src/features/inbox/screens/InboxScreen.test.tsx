@@ -87,6 +87,15 @@ describe('swipes', () => {
         await waitFor(() => expect(api.items).toMatchObject([{ state: 'archived' }]));
     });
 
+    it('names the archived item in the toast', async () => {
+        await renderInbox();
+
+        await swipeRow(item, -SWIPE_THRESHOLD);
+
+        await screen.findByRole('button', { name: 'Undo' });
+        expect(screen.getByText('Tides')).toBeOnTheScreen();
+    });
+
     it('ignores a swipe that ends before the threshold', async () => {
         await renderInbox();
 
@@ -126,7 +135,7 @@ describe('swipes', () => {
 describe('item menu', () => {
     it('deletes an item after confirmation', async () => {
         const api = await renderInbox();
-        await pressButton('More actions');
+        await pressButton('More actions for Tides');
         await pressButton('Delete');
         await screen.findByText('Delete this article?');
 
@@ -138,7 +147,7 @@ describe('item menu', () => {
     it('retries a failed item', async () => {
         const api = await renderInbox({ ...item, status: 'failed', failureCause: 'timed_out' });
         api.setHandler('post', '/items/{id}/retry', () => ({ ...item, status: 'processing' }));
-        await pressButton('More actions');
+        await pressButton('More actions for Tides');
 
         await pressButton('Retry');
 

@@ -34,6 +34,7 @@ export function InboxScreen(): ReactElement {
     const navigation = useNavigation();
     const addSheet = useSheet<AddKind>();
     const [filter, setFilter] = useState<ItemFilter>('all');
+    const [addedCount, setAddedCount] = useState(0);
     const listQuery = useItemListQuery({ filter });
     const { unreadCount = 0, hasItems = false } = useItemCountsQuery().data ?? {};
     const hasPendingSaves = usePendingSaveCount() > 0;
@@ -48,6 +49,7 @@ export function InboxScreen(): ReactElement {
     function showAddedItem(): void {
         addSheet.close();
         setFilter('all');
+        setAddedCount((count) => count + 1);
     }
 
     return (
@@ -83,7 +85,8 @@ export function InboxScreen(): ReactElement {
                         onChange={setFilter}
                     />
                     <InboxList
-                        key={filter}
+                        // A new key returns the list to its first row.
+                        key={`${filter}.${addedCount}`}
                         filter={filter}
                         query={listQuery}
                         onAdd={addSheet.open}

@@ -1,8 +1,9 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
 import type { SearchResult } from '@/api/generated/schema';
+import { MAX_RESULT_COUNT } from '@/features/items/hooks/searchQueries';
 import { createItem } from '@test/fixtures/item';
-import { createItemApi, type ItemApi } from '@test/fixtures/itemApi';
+import { createItemApi, createItems, type ItemApi } from '@test/fixtures/itemApi';
 import { findRow } from '@test/itemRows';
 import { renderApp } from '@test/renderApp';
 
@@ -29,6 +30,14 @@ describe('SearchScreen', () => {
         await typeSearchText('tide');
 
         expect(await screen.findByText('the spring tide')).toBeOnTheScreen();
+    });
+
+    it('reports that the results end at MAX_RESULT_COUNT', async () => {
+        await renderSearch(createItems(MAX_RESULT_COUNT).map((item) => ({ ...item, snippet: [] })));
+
+        await typeSearchText('article');
+
+        expect(await screen.findByText(/the 30 best matches/)).toBeOnTheScreen();
     });
 
     it('sends one request for text that is typed without a pause', async () => {

@@ -3,7 +3,6 @@ import Inbox from 'lucide-react-native/icons/inbox';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Box } from '@/components/Box';
 import { FilterPills } from '@/components/FilterPills';
 import { StackScreen } from '@/components/screen/StackScreen';
 import { EmptyState } from '@/components/states/EmptyState';
@@ -52,11 +51,7 @@ export function SourceItemsScreen({ route }: RootScreenProps<'SourceItems'>): Re
                 value={filter}
                 onChange={setFilter}
             />
-            <PagedItemList
-                key={filter}
-                query={listQuery}
-                emptyState={<Box paddingTop="xxl">{emptyState}</Box>}
-            />
+            <PagedItemList key={filter} query={listQuery} emptyState={emptyState} />
         </StackScreen>
     );
 }

@@ -9,6 +9,8 @@ import {
 } from '@/features/items/hooks/useOptimisticQuery';
 import { applyOperations } from '@/features/items/pendingChanges';
 
+/** The server returns at most this many results. */
+export const MAX_RESULT_COUNT = 30;
 const GC_TIME_MS = 60_000;
 
 export function useSearchQuery(searchText: string): OptimisticQuery<SearchResult[]> {

@@ -34,7 +34,7 @@ export const inbox = {
         markUnread: { label: 'Mark as unread', shortLabel: 'Unread' },
     },
     menu: {
-        open: 'More actions',
+        open: 'More actions for {{title}}',
         openOriginal: 'Open original',
         deleteTitle: 'Delete this article?',
         deleteMessage:
@@ -98,7 +98,7 @@ export const inbox = {
     empty: {
         all: {
             title: 'Your inbox is clear',
-            message: 'New links, newsletters and posts will land here.',
+            message: 'New links and posts land here, and so does mail to your newsletter address.',
         },
         unread: { title: 'All caught up', message: 'You’ve read everything in your inbox.' },
         queued: {
@@ -122,7 +122,6 @@ export const inbox = {
             message:
                 'Swipe an article to the left when you’re done with it. You can still search for it.',
         },
-        address: 'Your newsletter address',
         actions: { link: 'Save a link', feed: 'Follow a feed', file: 'Add a file' },
     },
     add: {
@@ -151,6 +150,7 @@ export const inbox = {
         introMessage: 'Search titles, authors, sources and the full text, your archive included.',
         emptyTitle: 'No matches',
         emptyMessage: 'Check the spelling or try fewer words.',
+        limitMessage: 'These are the {{count}} best matches. Add a word to narrow the search.',
         offlineMessage: 'Searching the full text and your archive needs a connection.',
     },
     sourceItems: {
