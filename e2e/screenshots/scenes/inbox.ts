@@ -1,3 +1,5 @@
+import type { Item, ItemPage } from '@/api/generated/schema';
+
 import { SAMPLE_SITE_URL } from '../../support/addresses';
 import { ARTICLES } from '../../support/sampleArticles';
 import { createTextFile } from '../../support/sampleFiles';
@@ -10,6 +12,7 @@ import {
     LONG_TEXTS,
 } from '../sceneAccounts';
 import {
+    editResponses,
     enableAirplaneMode,
     failRequests,
     fillField,
@@ -24,6 +27,14 @@ import {
 
 const waitForItems = scrollToText(ARTICLES.clocks.title);
 const openFileForm = [tapButtons('Add'), selectOption('File')];
+const shareOffline = [waitForItems, enableAirplaneMode, shareText(`${SAMPLE_SITE_URL}/unsaved`)];
+const failItemChanges = failRequests(/^\/items\/[\da-f-]{36}$/);
+const ITEM_STATUSES: Partial<Item>[] = [
+    { status: 'processing', state: 'inbox', minutes: 0 },
+    { reservedIssueId: 'issue-1' },
+    { isSummary: true },
+    { isRead: true },
+];
 
 function searchLibrary(query: string): Step[] {
     return [tapButtons('Search'), fillField('Search your library', query)];
@@ -34,6 +45,14 @@ defineScenes('inbox', [
     { name: 'list-empty', account: createAccount, text: 'Deliver' },
     { name: 'list-long-text', account: createAccountWithLongText, text: LONG_TEXTS.latin.title },
     { name: 'list-cached-offline', steps: [waitForItems, enableAirplaneMode], text: /^Offline/ },
+    {
+        name: 'list-statuses',
+        network: editResponses<ItemPage>('/items', (page) => ({
+            ...page,
+            items: page.items.map((item, index) => ({ ...item, ...ITEM_STATUSES[index] })),
+        })),
+        text: 'Sending',
+    },
     ...createFallbackScenes('list', '/items', []),
     ...['Unread', 'Queued', 'Feeds', 'Newsletters', 'Files', 'Archived'].map((filter) => ({
         name: `filter-${filter.toLowerCase()}`,
@@ -45,6 +64,12 @@ defineScenes('inbox', [
         account: createAccountWithArticle,
         steps: [selectOption(filter)],
         text: /^(No|Nothing) /,
+    })),
+    ...['Unread', 'Queued'].map((filter) => ({
+        name: `filter-${filter.toLowerCase()}-empty`,
+        network: editResponses<ItemPage>('/items', () => ({ items: [], nextCursor: null })),
+        steps: [selectOption(filter)],
+        text: /^(All caught up|Nothing queued)$/,
     })),
     { name: 'failed-item', account: createAccountWithFailedItem, text: 'Not found' },
     {
@@ -68,7 +93,7 @@ defineScenes('inbox', [
     },
     {
         name: 'share-offline',
-        steps: [waitForItems, enableAirplaneMode, shareText(`${SAMPLE_SITE_URL}/unsaved`)],
+        steps: shareOffline,
         text: 'Will save when online',
         isTransient: true,
     },
@@ -78,6 +103,29 @@ defineScenes('inbox', [
         steps: [shareText(`${SAMPLE_SITE_URL}/unsaved`)],
         text: /^Not saved yet/,
         isTransient: true,
+    },
+    {
+        name: 'share-signed-out',
+        account: null,
+        steps: [shareText(ARTICLES.clocks.url)],
+        text: 'Sign in to save this link',
+    },
+    {
+        name: 'pending-save-menu',
+        steps: [...shareOffline, tapButtons('Waiting to save')],
+        text: 'Don’t save',
+    },
+    {
+        name: 'sync-error',
+        network: failItemChanges,
+        steps: [tapButtons(/^More actions/, 'Mark as read')],
+        text: 'Review',
+    },
+    {
+        name: 'sync-error-review',
+        network: failItemChanges,
+        steps: [tapButtons(/^More actions/, 'Mark as read', 'Review')],
+        text: 'Discard changes',
     },
     { name: 'add-link', steps: [tapButtons('Add')], text: 'Save link' },
     {
@@ -93,6 +141,8 @@ defineScenes('inbox', [
     },
     {
         name: 'add-file-uploading',
+        // The stalled upload reaches the server when the page closes.
+        account: createAccountWithArticle,
         network: stallRequests('/items/files'),
         steps: [...openFileForm, pickFile('Choose a file', createTextFile('Notes.txt', 'Tides'))],
         text: 'Uploading Notes.txt',

@@ -1,3 +1,5 @@
+import type { ItemDetail } from '@/api/generated/schema';
+
 import { ARTICLES } from '../../support/sampleArticles';
 import { createFallbackScenes, defineScenes } from '../defineScenes';
 import {
@@ -7,9 +9,10 @@ import {
     createAccountWithLongText,
     LONG_TEXTS,
 } from '../sceneAccounts';
-import { openTab, tapButtons, type Step } from '../steps';
+import { editResponses, failRequests, openTab, tapButtons, type Step } from '../steps';
 
 const ITEM_PATH = /^\/items\/[\da-f-]{36}$/;
+const SUMMARY_HTML = `<p>An island votes on its tidal road, a year after <a href="${ARTICLES.apples.url}">the apple count</a>.</p>`;
 const account = createAccountWithArticle;
 const openHighlights = [openTab('Account'), tapButtons('Highlights')];
 const selectParagraph: Step = (app) =>
@@ -28,6 +31,10 @@ function scrollToElement(selector: string): Step {
 
 function tapElement(selector: string): Step {
     return (app) => app.reader.locator(selector).first().tap();
+}
+
+function editItem(changes: Partial<ItemDetail>): Step {
+    return editResponses<ItemDetail>(ITEM_PATH, (item) => ({ ...item, ...changes }));
 }
 
 defineScenes('reader', [
@@ -71,6 +78,37 @@ defineScenes('reader', [
         account: createAccountWithFailedItem,
         steps: [tapButtons('Not found')],
         text: /^The page has moved/,
+    },
+    {
+        name: 'processing',
+        account,
+        network: editItem({ status: 'processing', html: null }),
+        steps: [tapButtons(ARTICLES.clocks.title)],
+        text: /^Getting this ready/,
+    },
+    {
+        name: 'summary',
+        account,
+        network: editItem({ isSummary: true, html: SUMMARY_HTML }),
+        steps: [openArticle()],
+    },
+    {
+        name: 'link',
+        account,
+        network: editItem({ html: SUMMARY_HTML }),
+        steps: [openArticle(), tapElement('.prose a')],
+        text: 'Save to Inkfold',
+    },
+    {
+        name: 'image-missing',
+        account,
+        network: failRequests(/^\/images\//),
+        steps: [openArticle()],
+    },
+    {
+        name: 'highlighted',
+        account: createAccountWithHighlight,
+        steps: [...openHighlights, tapButtons(/^The tower/), scrollToElement('mark')],
     },
     { name: 'selection', account, steps: [openArticle(), selectParagraph], text: 'Highlight' },
     { name: 'note', account, steps: [openArticle(), selectParagraph, tapButtons('Add note')] },
