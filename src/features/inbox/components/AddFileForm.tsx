@@ -2,11 +2,10 @@ import FileText from 'lucide-react-native/icons/file-text';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useIsOnline } from '@/api/connectivity';
 import type { DocumentUpload } from '@/api/useDocumentUpload';
 import { Box } from '@/components/Box';
-import { Button } from '@/components/Button';
 import { FieldError } from '@/components/FieldError';
+import { OnlineButton } from '@/components/OnlineButton';
 import { Text } from '@/components/Text';
 import { Tile } from '@/components/Tile';
 import { UploadProgress } from '@/components/UploadProgress';
@@ -16,8 +15,7 @@ interface AddFileFormProps {
 }
 
 export function AddFileForm({ upload }: AddFileFormProps): ReactElement {
-    const { t } = useTranslation(['inbox', 'common']);
-    const isOnline = useIsOnline();
+    const { t } = useTranslation('inbox');
     const { fileName, progress, errorMessage } = upload;
 
     return (
@@ -27,9 +25,7 @@ export function AddFileForm({ upload }: AddFileFormProps): ReactElement {
                     <Tile content={FileText} tone="accent" size={50} />
                     <Box flex={1}>
                         <Text variant="rowLabel">{t('add.file.types')}</Text>
-                        <Text variant="metadata">
-                            {t(isOnline ? 'add.file.limit' : 'common:offline.needsConnection')}
-                        </Text>
+                        <Text variant="metadata">{t('add.file.limit')}</Text>
                     </Box>
                 </Box>
                 {errorMessage ? (
@@ -45,9 +41,9 @@ export function AddFileForm({ upload }: AddFileFormProps): ReactElement {
                     onCancel={upload.cancelUpload}
                 />
             ) : (
-                <Button
+                <OnlineButton
                     label={t('add.file.choose')}
-                    isDisabled={!isOnline}
+
                     onPress={upload.pickFile}
                 />
             )}
