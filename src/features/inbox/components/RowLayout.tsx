@@ -76,7 +76,7 @@ export function RowLayout({
                         <Text variant="metadata" flexShrink={1} numberOfLines={1}>
                             {source}
                         </Text>
-                        <Text variant="metadata">{` · ${savedTime}`}</Text>
+                        <Text variant="metadata" flexShrink={0}>{` · ${savedTime}`}</Text>
                     </Box>
                     <Text
                         variant="itemTitle"

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Box } from '@/components/Box';
 import { Text } from '@/components/Text';
-import { LIMITED_FONT_SCALE } from '@/theme/theme';
+import { LIMITED_FONT_SCALE, sizes } from '@/theme/theme';
 
 interface PageIndicatorProps {
     pageIndex: number;
@@ -31,7 +31,9 @@ export function PageIndicator({
             onAccessibilityAction={({ nativeEvent }) =>
                 onTurnPage(nativeEvent.actionName === 'increment' ? 1 : -1)
             }
-            padding="m"
+            minHeight={sizes.touchTarget}
+            justifyContent="center"
+            paddingHorizontal="m"
         >
             <Text variant="metadata" maxFontSizeMultiplier={LIMITED_FONT_SCALE}>
                 {label}
