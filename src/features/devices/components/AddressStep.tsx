@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import type { Device } from '@/api/generated/schema';
 import { getErrorMessage } from '@/api/getErrorMessage';
-import { Button } from '@/components/Button';
 import { InstructionList } from '@/components/InstructionList';
+import { OnlineButton } from '@/components/OnlineButton';
 import { TextField } from '@/components/TextField';
 import { useFormError } from '@/components/useFormError';
 import { MailInStep } from '@/features/devices/components/MailInStep';
@@ -46,7 +46,7 @@ export function AddressStep({ onLinked }: AddressStepProps): ReactElement {
             title={t('address.title')}
             message={t('address.message')}
             footer={
-                <Button
+                <OnlineButton
                     label={t('address.submit')}
                     isLoading={linkMutation.isPending}
                     onPress={submitAddress}

@@ -6,6 +6,7 @@ import { Button } from '@/components/Button';
 import { CopyField } from '@/components/CopyField';
 import { InstructionList } from '@/components/InstructionList';
 import { Notice } from '@/components/Notice';
+import { OnlineButton } from '@/components/OnlineButton';
 import { QueryFallback } from '@/components/states/QueryFallback';
 import { Skeleton } from '@/components/states/Skeleton';
 import { useAccountQuery } from '@/features/account/hooks/accountQueries';
@@ -39,7 +40,7 @@ export function ApprovalStep({
             title={t(`approval.${vendor}.title`)}
             message={t('approval.message', { name: device.name })}
             footer={
-                <Button
+                <OnlineButton
                     label={t('deviceMenu.sendTestPage')}
                     isLoading={testMutation.isPending}
                     onPress={() => testMutation.mutate(device, { onSuccess: onTestPageSent })}

@@ -5,8 +5,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Catalog } from '@/api/generated/schema';
-import { Button } from '@/components/Button';
 import { InstructionList } from '@/components/InstructionList';
+import { OnlineButton } from '@/components/OnlineButton';
 import { Row } from '@/components/Row';
 import { RowGroup } from '@/components/RowGroup';
 import { ScrollBody } from '@/components/screen/ScrollBody';
@@ -85,7 +85,7 @@ export function LinkCatalogScreen(): ReactElement {
             footer={
                 catalogQuery.data &&
                 !username && (
-                    <Button
+                    <OnlineButton
                         label={t('linkCatalog.create')}
                         isLoading={createMutation.isPending}
                         onPress={() => requireSubscription(createPassword)}

@@ -4,9 +4,9 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getErrorMessage } from '@/api/getErrorMessage';
-import { Button } from '@/components/Button';
 import { FormHeading } from '@/components/FormHeading';
 import { InstructionList } from '@/components/InstructionList';
+import { OnlineButton } from '@/components/OnlineButton';
 import { ScrollBody } from '@/components/screen/ScrollBody';
 import { StackScreen } from '@/components/screen/StackScreen';
 import { TextField } from '@/components/TextField';
@@ -47,7 +47,7 @@ export function LinkTabletScreen(): ReactElement {
         <StackScreen
             title={t('linkTablet.title')}
             footer={
-                <Button
+                <OnlineButton
                     label={t('linkTablet.submit')}
                     isLoading={linkMutation.isPending}
                     onPress={submitCode}

@@ -12,6 +12,7 @@ import { PreviewCover } from '@/features/issues/components/PreviewCover';
 import { formatMinutes } from '@/i18n/formatters';
 import { useAppTheme } from '@/theme/theme';
 import { useHasLargeText } from '@/theme/useHasLargeText';
+import { useIsShortWindow } from '@/theme/useIsShortWindow';
 
 /** The height at the default text size, for the skeleton. */
 export const CONTENTS_CARD_HEIGHT = 190;
@@ -19,7 +20,6 @@ export const CONTENTS_CARD_HEIGHT = 190;
 const REGULAR_LAYOUT = { maxSectionCount: 3, maxTitleLineCount: 2, maxCoverWidth: 116 };
 /** Keeps the first row of the queue visible in a short window. */
 const COMPACT_LAYOUT = { maxSectionCount: 1, maxTitleLineCount: 1, maxCoverWidth: 56 };
-const MIN_REGULAR_WINDOW_HEIGHT = 700;
 const COVER_WIDTH_RATIO = 0.3;
 
 interface ContentsCardProps {
@@ -31,8 +31,8 @@ export function ContentsCard({ preview }: ContentsCardProps): ReactElement {
     const navigation = useNavigation();
     const { colors, spacing, borderRadii } = useAppTheme();
     const hasLargeText = useHasLargeText();
-    const { width, height } = useWindowDimensions();
-    const layout = height < MIN_REGULAR_WINDOW_HEIGHT ? COMPACT_LAYOUT : REGULAR_LAYOUT;
+    const { width } = useWindowDimensions();
+    const layout = useIsShortWindow() ? COMPACT_LAYOUT : REGULAR_LAYOUT;
     const coverWidth = Math.min(layout.maxCoverWidth, width * COVER_WIDTH_RATIO);
     const { sections, title } = preview;
     const hiddenSectionCount = sections.length - layout.maxSectionCount;

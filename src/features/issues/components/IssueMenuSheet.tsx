@@ -3,7 +3,6 @@ import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import FileText from 'lucide-react-native/icons/file-text';
 import Send from 'lucide-react-native/icons/send';
-import Tablet from 'lucide-react-native/icons/tablet';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -12,6 +11,7 @@ import type { Device, Issue } from '@/api/generated/schema';
 import { ActionSheet, type SheetAction } from '@/components/sheets/ActionSheet';
 import type { SheetProps } from '@/components/sheets/useSheet';
 import { hideToast, showToast } from '@/components/toast/showToast';
+import { DEVICE_ICONS } from '@/features/devices/deviceKinds';
 import { formatIssueLength } from '@/features/issues/formatIssueLength';
 import {
     useReturnItemsMutation,
@@ -75,7 +75,7 @@ export function IssueMenuSheet({
         ...devices.map(createSendAction),
         devices.length === 0 && {
             label: t('targets.linkDevice'),
-            icon: Tablet,
+            icon: DEVICE_ICONS.mailin,
             onPress: () => navigation.navigate('Devices'),
         },
         createShareAction('epub'),

@@ -14,7 +14,7 @@ import { Touchable } from '@/components/Touchable';
 import { SwipeableRow } from '@/features/inbox/components/SwipeableRow';
 import { unqueueItem } from '@/features/items/itemActions';
 import { getSourceLabel } from '@/features/items/itemText';
-import { formatMinutes, joinMetadata } from '@/i18n/formatters';
+import { formatMinutes } from '@/i18n/formatters';
 import { sizes } from '@/theme/theme';
 
 interface QueueRowProps {
@@ -57,18 +57,24 @@ export function QueueRow({ item, actions, onPress }: QueueRowProps): ReactElemen
                         <Text variant="compactTitle" numberOfLines={2}>
                             {item.title}
                         </Text>
-                        <Text
-                            variant="metadata"
-                            color={status === 'failed' ? 'error' : 'onSurfaceVariant'}
-                            numberOfLines={2}
-                        >
-                            {joinMetadata([
-                                getSourceLabel(item),
-                                status === 'ready'
-                                    ? formatMinutes(item.minutes)
-                                    : t(`omissionReasons.${status}`),
-                            ])}
-                        </Text>
+                        {status === 'ready' ? (
+                            <Box flexDirection="row">
+                                <Text variant="metadata" flexShrink={1} numberOfLines={1}>
+                                    {getSourceLabel(item)}
+                                </Text>
+                                <Text
+                                    variant="metadata"
+                                    flexShrink={0}
+                                >{` · ${formatMinutes(item.minutes)}`}</Text>
+                            </Box>
+                        ) : (
+                            <Text
+                                variant="metadata"
+                                color={status === 'failed' ? 'error' : 'onSurfaceVariant'}
+                            >
+                                {t(`omissionReasons.${status}`)}
+                            </Text>
+                        )}
                     </Touchable>
                     <Sortable.Handle style={styles.handle}>
                         <Icon icon={GripVertical} size={20} color="onSurfaceVariant" />

@@ -3,15 +3,14 @@ import Smartphone from 'lucide-react-native/icons/smartphone';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useIsOnline } from '@/api/connectivity';
 import type { DeliveryTarget, Device, DeviceKind } from '@/api/generated/schema';
 import { Box } from '@/components/Box';
 import { Button } from '@/components/Button';
 import { FieldError } from '@/components/FieldError';
+import { OnlineButton } from '@/components/OnlineButton';
 import { Row } from '@/components/Row';
 import { RowGroup } from '@/components/RowGroup';
 import { SelectableRow } from '@/components/SelectableRow';
-import { Text } from '@/components/Text';
 import { DEVICE_ICONS, getDeviceSubtitle } from '@/features/devices/deviceKinds';
 import { toggleValue } from '@/features/schedule/toggleValue';
 
@@ -30,8 +29,7 @@ export function TargetForm({
     onSubmit,
     onOpenDevices,
 }: TargetFormProps): ReactElement {
-    const { t } = useTranslation(['issues', 'common']);
-    const isOnline = useIsOnline();
+    const { t } = useTranslation('issues');
     const [excludedKinds, setExcludedKinds] = useState<DeviceKind[]>([]);
     const kinds = devices.map(({ kind }) => kind);
     const selectedKinds = kinds.filter((kind) => !excludedKinds.includes(kind));
@@ -72,16 +70,11 @@ export function TargetForm({
             </RowGroup>
             {errorMessage ? <FieldError message={errorMessage} /> : null}
             <Box gap="xs">
-                {!isOnline && (
-                    <Text variant="metadata" textAlign="center">
-                        {t('common:offline.needsConnection')}
-                    </Text>
-                )}
-                <Button
+                <OnlineButton
                     label={t(isAppOnly ? 'targets.build' : 'targets.send')}
                     icon={isAppOnly ? undefined : Send}
                     isLoading={isSubmitting}
-                    isDisabled={!isOnline}
+
                     onPress={() => onSubmit(isAppOnly ? ['app'] : selectedKinds)}
                 />
                 {devices.length > 0 && (

@@ -39,6 +39,14 @@ export function IssueScreen(): ReactElement {
     const summary = hasItems
         ? formatIssueLength(items.length, sumMinutes(items))
         : t('issue.nothingQueued');
+    const mainAction = hasItems ? (
+        <BuildButton hasReadyItem={hasReadyItem} onPress={targetSheet.open} />
+    ) : (
+        <Button
+            label={t('queue.emptyAction')}
+            onPress={() => navigation.navigate('Tabs', { screen: 'Inbox' })}
+        />
+    );
 
     return (
         <TabScreen
@@ -51,16 +59,7 @@ export function IssueScreen(): ReactElement {
                     onPress={() => navigation.navigate('IssueHistory')}
                 />
             }
-            footer={
-                hasItems ? (
-                    <BuildButton hasReadyItem={hasReadyItem} onPress={targetSheet.open} />
-                ) : (
-                    <Button
-                        label={t('queue.emptyAction')}
-                        onPress={() => navigation.navigate('Tabs', { screen: 'Inbox' })}
-                    />
-                )
-            }
+            footer={queueQuery.data && mainAction}
         >
             <QueryState query={queueQuery} skeleton={skeleton}>
                 {() => <IssueDraft items={items} onRefreshItems={queueQuery.refetch} />}

@@ -22,7 +22,11 @@ export function WhenSection({ savedSchedule, draft, onEdit }: ScheduleSectionPro
                     weekdays={draft.weekdays}
                     onChange={(weekdays) => onEdit({ weekdays })}
                 />
-                {isWeekdayMissing(draft) && <FieldError message={t('when.weekdayRequired')} />}
+                {isWeekdayMissing(draft) && (
+                    <Box paddingHorizontal="s">
+                        <FieldError message={t('when.weekdayRequired')} />
+                    </Box>
+                )}
             </Box>
             <Row
                 title={t('when.time')}

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Schedule } from '@/api/generated/schema';
-import { Button } from '@/components/Button';
+import { OnlineButton } from '@/components/OnlineButton';
 import { ScrollBody } from '@/components/screen/ScrollBody';
 import { StackScreen } from '@/components/screen/StackScreen';
 import { QueryState } from '@/components/states/QueryState';
@@ -91,7 +91,7 @@ export function ScheduleScreen(): ReactElement {
             title={t('schedule.title')}
             footer={
                 schedule && (
-                    <Button
+                    <OnlineButton
                         label={t('schedule.save')}
                         isLoading={saveMutation.isPending}
                         onPress={() => submitDraft(createDraft(schedule, edits))}

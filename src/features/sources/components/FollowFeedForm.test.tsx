@@ -66,7 +66,7 @@ it('disables the button while offline', async () => {
 
     await renderScreen(<FollowFeedForm onFollowed={jest.fn()} />, { services: { network } });
 
-    expect(screen.getByRole('button', { name: 'Follow feed' })).toBeDisabled();
+    expect(screen.getByRole('button', { name: 'Needs connection' })).toBeDisabled();
 });
 
 describe('dismissed before the response', () => {

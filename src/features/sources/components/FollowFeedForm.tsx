@@ -2,9 +2,8 @@ import Rss from 'lucide-react-native/icons/rss';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useIsOnline } from '@/api/connectivity';
 import { getErrorMessage } from '@/api/getErrorMessage';
-import { Button } from '@/components/Button';
+import { OnlineButton } from '@/components/OnlineButton';
 import { useFormError } from '@/components/useFormError';
 import { LinkField } from '@/features/items/components/LinkField';
 import { useFollowFeedMutation } from '@/features/sources/hooks/sourceMutations';
@@ -16,8 +15,7 @@ interface FollowFeedFormProps {
 
 /** The content of a sheet. The server resolves a site's address to its feed. */
 export function FollowFeedForm({ onFollowed }: FollowFeedFormProps): ReactElement {
-    const { t } = useTranslation(['sources', 'common']);
-    const isOnline = useIsOnline();
+    const { t } = useTranslation('sources');
     const address = useFeedDraft();
     const followMutation = useFollowFeedMutation();
     const [errorMessage, setErrorMessage] = useFormError();
@@ -38,17 +36,17 @@ export function FollowFeedForm({ onFollowed }: FollowFeedFormProps): ReactElemen
                 label={t('follow.label')}
                 icon={Rss}
                 placeholder={t('follow.label')}
-                hint={t(isOnline ? 'follow.hint' : 'common:offline.needsConnection')}
+                hint={t('follow.hint')}
                 value={address}
                 onChangeText={setFeedDraft}
                 errorMessage={errorMessage}
                 onChangeErrorMessage={setErrorMessage}
                 onSubmitEditing={submitAddress}
             />
-            <Button
+            <OnlineButton
                 label={t('follow.submit')}
                 isLoading={followMutation.isPending}
-                isDisabled={!isOnline}
+
                 onPress={submitAddress}
             />
         </>

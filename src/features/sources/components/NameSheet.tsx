@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getErrorMessage } from '@/api/getErrorMessage';
-import { Button } from '@/components/Button';
+import { OnlineButton } from '@/components/OnlineButton';
 import { BottomSheet } from '@/components/sheets/BottomSheet';
 import type { SheetProps } from '@/components/sheets/useSheet';
 import { TextField } from '@/components/TextField';
@@ -76,7 +76,7 @@ export function NameSheet<Result>({
                 enterKeyHint="done"
                 onSubmitEditing={submitName}
             />
-            <Button
+            <OnlineButton
                 label={submitLabel ?? t('common:actions.save')}
                 isLoading={mutation.isPending}
                 onPress={submitName}

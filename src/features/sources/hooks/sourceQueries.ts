@@ -1,7 +1,7 @@
 import { queryOptions, useQuery, type QueryClient } from '@tanstack/react-query';
 
 import { getApi, unwrapResponse } from '@/api/client';
-import type { Source, SourceList } from '@/api/generated/schema';
+import type { Source } from '@/api/generated/schema';
 import { queryKeys } from '@/api/queryKeys';
 
 export const sourcesQueryOptions = queryOptions({

@@ -45,7 +45,7 @@ export const devices = {
             label: 'Find it on Amazon’s website',
             steps: [
                 { title: 'Open Content & Devices', subtitle: 'Then choose Preferences' },
-                { title: 'Personal Document Settings', subtitle: 'It ends in @kindle.com' },
+                { title: 'Personal Document Settings', subtitle: 'Your Kindle is listed there' },
             ],
         },
     },
@@ -73,7 +73,7 @@ export const devices = {
             },
         },
         other: {
-            title: 'Let it know it’s us',
+            title: 'Approve our address',
             instructions: {
                 label: 'In your e-reader’s account',
                 steps: [

@@ -96,7 +96,7 @@ export const issues = {
         tablet_unavailable: 'reMarkable’s cloud didn’t answer.',
         mail_unavailable: 'The e-mail to your {{name}} couldn’t be sent.',
         too_large: 'This issue is too large for your {{name}}. Try one with fewer articles.',
-        internal_error: 'Something went wrong on our side while sending to your {{name}}.',
+        internal_error: 'Sending to your {{name}} failed on our side.',
     },
     remedies: {
         relinked: 'Your {{name}} is linked again, but it missed this issue.',

@@ -21,7 +21,7 @@ export const schedule = {
         paused: 'Paused',
         planEnded: 'Your plan has ended.',
         renew: 'Renew',
-        noDevice: 'With no e\u2011reader linked, issues wait in the app.',
+        noDevice: 'No e-reader is linked yet.',
         linkDevice: 'Link one',
     },
     runTime: { long: '{{weekday}}, {{date}} at {{time}}', short: '{{weekday}},\u00A0{{time}}' },
