@@ -1,6 +1,7 @@
 import { eq } from 'drizzle-orm';
 import { runWithUserLock } from '../accounts/accountQueries.js';
 import { getOnlyRow, type Database } from '../database/database.js';
+import { indexSavedAt } from '../search/searchIndex.js';
 import { matchUserItem } from './itemConditions.js';
 import { getItem, restartProcessing } from './itemQueries.js';
 import { items, itemUrls, type Item } from './itemTables.js';
@@ -17,13 +18,15 @@ export async function moveItemToTop(
 ): Promise<Item> {
     await restartProcessing(transaction, userId, itemId);
     const { state } = await getItem(transaction, userId, itemId);
-    return getOnlyRow(
+    const item = getOnlyRow(
         await transaction
             .update(items)
             .set({ savedAt: new Date(), state: state === 'archived' ? 'inbox' : state })
             .where(matchUserItem(userId, itemId))
             .returning(),
     );
+    await indexSavedAt(transaction, item);
+    return item;
 }
 
 /**

@@ -38,6 +38,10 @@ export async function indexItems(
         });
 }
 
+export async function indexSavedAt(database: Database, { id, savedAt }: Item): Promise<void> {
+    await database.update(searchDocuments).set({ savedAt }).where(eq(searchDocuments.itemId, id));
+}
+
 /** Makes a source's items findable by its new title as well as by its former one. */
 export async function indexSourceTitle(
     database: Database,

@@ -1,6 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { insertReadyItem } from '../../test/fixtures/itemFixtures.js';
 import { startTestServer, type TestUser } from '../../test/testServer.js';
+import { insertItems } from '../items/insertItems.js';
 
 const server = await startTestServer();
 
@@ -53,6 +54,31 @@ describe('GET /search results', () => {
         const results = await searchAs(user, 'lighthouse');
 
         expect(results).toMatchObject([{ title: 'Lighthouses' }, { title: 'Coasts' }]);
+    });
+
+    it('finds an old item that is saved again after 200 newer matches', async () => {
+        const user = await server.createUser();
+        const url = 'http://127.0.0.1/lighthouses';
+        const { id } = await insertReadyItem(server, user, {
+            title: 'Lighthouses',
+            url,
+            savedAt: new Date('2020-01-01'),
+        });
+        const newerItem = {
+            userId: user.id,
+            origin: 'feed',
+            title: 'Lighthouses',
+            savedAt: new Date('2021-01-01'),
+        } as const;
+        await insertItems(
+            server.context.database,
+            Array.from({ length: 200 }, () => newerItem),
+        );
+
+        await user.api.post('/items').send({ url }).expect(200);
+
+        const [firstResult] = await searchAs(user, 'lighthouse');
+        expect(firstResult).toMatchObject({ id });
     });
 
     it('marks the match in a snippet from the middle of the text', async () => {
