@@ -4,7 +4,6 @@ import { isResourceLimitError } from '../workers/processPool.js';
 import { completeItem, failItem } from './completeItem.js';
 import { deleteOrphanedFiles } from './deleteOrphanedFiles.js';
 import { registerFinalUrl } from './duplicates.js';
-import { matchProcessingItem } from './itemConditions.js';
 import { itemContents, items, type Item } from './itemTables.js';
 import { loadArticle } from './loadArticle.js';
 

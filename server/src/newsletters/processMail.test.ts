@@ -115,7 +115,10 @@ describe('sources', () => {
 });
 
 describe('newsletters forwarded as attachments', () => {
-    const createAttachment = (name: string, html = `<p>${name} all day.</p>`) => ({
+    const createAttachment = (
+        name: string,
+        html = `<p>${name} all day.</p>`,
+    ): { filename: string; content: string } => ({
         filename: `${name}.eml`,
         content: [
             `From: ${name} <${name}@example.org>`,
