@@ -13,8 +13,12 @@ type MarkupEvent =
     | { type: 'close'; name: string; isImplied: boolean }
     | { type: 'text'; text: string };
 
+export async function readMarkup(file: ImportFile): Promise<string> {
+    return decodeBuffer(await readFileBytes(file), { defaultEncoding: 'utf-8' });
+}
+
 /** Parses by HTML's rules, since real OPML has bare ampersands and HTML entities too. */
-export async function* readMarkupEvents(file: ImportFile): AsyncGenerator<MarkupEvent> {
+export async function* readMarkupEvents(markup: string): AsyncGenerator<MarkupEvent> {
     const events: MarkupEvent[] = [];
     let depth = 0;
     const parser = new Parser(
@@ -33,7 +37,6 @@ export async function* readMarkupEvents(file: ImportFile): AsyncGenerator<Markup
         { recognizeSelfClosing: true },
     );
 
-    const markup = decodeBuffer(await readFileBytes(file), { defaultEncoding: 'utf-8' });
     for await (const chunk of readTextChunks(markup)) {
         parser.write(chunk);
         yield* events.splice(0);

@@ -43,6 +43,11 @@ describe('readOpml', () => {
             expected: { title: 'Ada’s' },
         },
         {
+            name: 'unescaped HTML in a description',
+            body: `<outline description="By <a href="/ada">Ada</a>" xmlUrl="${FEED_URL}"/>`,
+            expected: { url: FEED_URL },
+        },
+        {
             name: 'a group with the attributes of a feed',
             body: `<outline type="rss" text="News" xmlUrl=""><outline xmlUrl="${FEED_URL}"/></outline>`,
             expected: { folderName: 'News' },

@@ -1,9 +1,15 @@
 import { decodeHTMLStrict } from 'entities';
 import { createFailedEntry, type ImportEntry } from '../importEntries.js';
 import type { ImportFile } from '../importFiles.js';
-import { readMarkupEvents, type MarkupAttributes } from './markupEvents.js';
+import { readMarkup, readMarkupEvents, type MarkupAttributes } from './markupEvents.js';
 
 const FEED_TYPE_PATTERN = /^(?:rss|atom|json)/i;
+const EMBEDDED_TAG_PATTERN = /<(?!opml|outline)[a-z]+ [\w-]+="[^<>]*>/gi;
+
+/** Some readers copy a description's HTML into its attribute, where a quote would end the tag. */
+function escapeEmbeddedQuotes(opml: string): string {
+    return opml.replace(EMBEDDED_TAG_PATTERN, (tag) => tag.replaceAll('"', '&quot;'));
+}
 
 /** Readers that store a feed's title as HTML export it escaped twice. */
 function getOutlineTitle({ text, title }: MarkupAttributes): string | null {
@@ -24,7 +30,7 @@ export async function* readOpml(file: ImportFile): AsyncGenerator<ImportEntry> {
     const openOutlines: MarkupAttributes[] = [];
     let lastOpenedOutline: MarkupAttributes | undefined;
 
-    for await (const event of readMarkupEvents(file)) {
+    for await (const event of readMarkupEvents(escapeEmbeddedQuotes(await readMarkup(file)))) {
         if (event.type === 'open' && event.name === 'outline') {
             openOutlines.push(event.attributes);
             lastOpenedOutline = event.attributes;

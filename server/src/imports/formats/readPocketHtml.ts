@@ -1,7 +1,7 @@
 import type { ImportEntry } from '../importEntries.js';
 import type { ImportFile } from '../importFiles.js';
 import { createLinkEntry } from './linkEntry.js';
-import { readMarkupEvents, type MarkupAttributes } from './markupEvents.js';
+import { readMarkup, readMarkupEvents, type MarkupAttributes } from './markupEvents.js';
 import { parseSavedDate } from './savedDates.js';
 
 export async function* readPocketHtml(file: ImportFile): AsyncGenerator<ImportEntry> {
@@ -9,7 +9,7 @@ export async function* readPocketHtml(file: ImportFile): AsyncGenerator<ImportEn
     let attributes: MarkupAttributes = {};
     let text = '';
 
-    for await (const event of readMarkupEvents(file)) {
+    for await (const event of readMarkupEvents(await readMarkup(file))) {
         if (event.type === 'text') {
             text += event.text;
         } else if (event.type === 'open' && ['a', 'h1'].includes(event.name)) {
