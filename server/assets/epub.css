@@ -44,6 +44,23 @@ h3 {
 h4 {
     font-size: 1em;
 }
+.bold-heading {
+    margin-top: 1.2em;
+    page-break-after: avoid;
+}
+.bold-heading + h2,
+.bold-heading + h3 {
+    margin-top: 0.3em;
+}
+.line-group {
+    margin: 0.8em 0;
+}
+.bold-heading,
+.bold-heading + p,
+.line-group,
+.line-group + p {
+    text-indent: 0;
+}
 
 blockquote {
     margin: 1em 0;
@@ -235,4 +252,5 @@ aside {
 [dir='rtl'] blockquote {
     border-right: 2px solid #9a3412;
     border-left: 0;
+    font-style: normal;
 }

@@ -18,6 +18,7 @@ interface RenderOptions {
      * popups. The enclosing document must declare the `epub` namespace.
      */
     epubFootnotes?: boolean;
+    getParagraphClass?: (paragraph: Block) => string | undefined;
 }
 
 interface RenderContext extends RenderOptions {
@@ -43,7 +44,9 @@ function renderBlocks(blocks: Block[], context: RenderContext): string {
 function renderBlock(block: Block, context: RenderContext): string {
     switch (block.type) {
         case 'paragraph':
-            return renderElement('p', renderInlines(block.children, context));
+            return renderElement('p', renderInlines(block.children, context), {
+                class: context.getParagraphClass?.(block),
+            });
         case 'heading':
             return renderElement(`h${block.level}`, renderInlines(block.children, context));
         case 'quote':

@@ -1,9 +1,10 @@
 import { replaceArticleImages } from '../../articles/articleImages.js';
-import { getArticleText } from '../../articles/articleText.js';
-import type { ArticleTree } from '../../articles/articleTree.js';
+import { getArticleText, getBlockText } from '../../articles/articleText.js';
+import type { ArticleTree, Block } from '../../articles/articleTree.js';
 import { parseArticleHtml } from '../../articles/parseArticleHtml.js';
 import { renderArticleHtml } from '../../articles/renderArticleHtml.js';
 import { getArticleLocale } from '../articleLocale.js';
+import { isBoldHeading } from '../boldHeading.js';
 import { findMaxImageBytes, readFileSizes } from '../imageBudget.js';
 import type { IssueArticle } from '../issueContent.js';
 import { formatByline } from '../issueLabels.js';
@@ -40,7 +41,7 @@ export async function createChapter(request: ChapterRequest): Promise<Chapter> {
         article.language,
         getArticleText(tree),
     );
-    const text = renderArticleHtml(tree, { epubFootnotes: true });
+    const text = renderArticleHtml(tree, { epubFootnotes: true, getParagraphClass });
     const page = createXhtmlFile({
         name: `${id}.xhtml`,
         title: article.title,
@@ -50,6 +51,11 @@ export async function createChapter(request: ChapterRequest): Promise<Chapter> {
     });
     const properties = text.includes('<math') ? 'mathml' : undefined;
     return { article, languageTag, page: { ...page, properties }, images };
+}
+
+function getParagraphClass(paragraph: Block): string | undefined {
+    if (isBoldHeading(paragraph)) return 'bold-heading';
+    return getBlockText(paragraph).includes('\n') ? 'line-group' : undefined;
 }
 
 function readArticleTree(html: string): ArticleTree {

@@ -67,6 +67,17 @@ describe('typesetEpub', () => {
         expect(paragraph?.textContent).toBe('#set page() $x$ ]');
     });
 
+    it.each([
+        ['<p><strong>Why two tides?</strong></p>', 'bold-heading'],
+        ['<p>Ebb<br/>Flood</p>', 'line-group'],
+    ])('gives %s the class %s', async (html, expectedClass) => {
+        const epub = await buildArticleEpub({ html });
+
+        expect(epub.readXml(FIRST_ARTICLE).querySelector('body > p')?.className).toBe(
+            expectedClass,
+        );
+    });
+
     it('sets the direction of a right-to-left article that declares no language', async () => {
         const epub = await buildArticleEpub({ language: null, html: '<p>שלום עולם</p>' });
 

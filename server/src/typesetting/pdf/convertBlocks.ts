@@ -1,5 +1,6 @@
-import { getInlineText, isBoldParagraph } from '../../articles/articleText.js';
+import { getInlineText } from '../../articles/articleText.js';
 import type { Block, Inline } from '../../articles/articleTree.js';
+import { isBoldHeading } from '../boldHeading.js';
 import { convertInlines, convertMath, type InlineContext } from './convertInlines.js';
 import { addLineBreaks, LINE_WIDTH_EM } from './lineBreaks.js';
 import { canFloat, isShortTable, isStickyParagraph } from './pageBreaks.js';
@@ -9,8 +10,6 @@ import { getCellWidthEm, layOutTable } from './tableLayout.js';
 
 const CONTAINER_INDENT_EM = 2.5;
 const HEADING_SCALE = 1.45;
-const MAX_BOLD_HEADING_LENGTH = 90;
-const MAX_BOLD_QUESTION_LENGTH = 400;
 const MAX_VERSE_LINE_LENGTH = 120;
 /** A stanza is kept on one page, which it could exceed in a narrower column. */
 const MIN_STANZA_WIDTH_EM = 28;
@@ -80,10 +79,9 @@ function convertBlock(block: Block, context: BlockContext): PdfBlock | PdfBlock[
 function convertParagraph(inlines: Inline[], context: BlockContext): PdfBlock {
     const children = convertInlines(inlines, context);
     const text = getInlineText(inlines);
-    // Like a heading, a bold line or an interviewer's question must stay with the text below it.
-    const isBold = isBoldParagraph({ type: 'paragraph', children: inlines });
-    const maxLength = text.endsWith('?') ? MAX_BOLD_QUESTION_LENGTH : MAX_BOLD_HEADING_LENGTH;
-    if (isBold && text.length <= maxLength) return { type: 'heading', level: 4, children };
+    if (isBoldHeading({ type: 'paragraph', children: inlines })) {
+        return { type: 'heading', level: 4, children };
+    }
     if (!text.includes('\n')) return { type: 'paragraph', children };
     const isVerse =
         context.lineWidthEm >= MIN_STANZA_WIDTH_EM &&
