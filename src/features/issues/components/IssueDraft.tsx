@@ -8,6 +8,7 @@ import Animated, { useAnimatedRef } from 'react-native-reanimated';
 import type { Item } from '@/api/generated/schema';
 import { useContentBottomInset } from '@/components/screen/ScreenBody';
 import { useRefreshControl } from '@/components/screen/useRefreshControl';
+import { useScrollDivider } from '@/components/screen/useScrollDivider';
 import { ActionSheet, type SheetAction } from '@/components/sheets/ActionSheet';
 import { useSheet } from '@/components/sheets/useSheet';
 import { Skeleton } from '@/components/states/Skeleton';
@@ -36,6 +37,7 @@ export function IssueDraft({ items, onRefreshItems }: IssueDraftProps): ReactEle
     const menu = useSheet<Item>();
     const scrollViewRef = useAnimatedRef<Animated.ScrollView>();
     const paddingBottom = useContentBottomInset();
+    const { divider, updateDivider } = useScrollDivider();
     const refreshControl = useRefreshControl(() =>
         Promise.all([onRefreshItems(), previewQuery.refetch(), invalidateSchedule(queryClient)]),
     );
@@ -51,8 +53,10 @@ export function IssueDraft({ items, onRefreshItems }: IssueDraftProps): ReactEle
 
     return (
         <>
+            {divider}
             <Animated.ScrollView
                 ref={scrollViewRef}
+                onScroll={updateDivider}
                 refreshControl={refreshControl}
                 contentContainerStyle={{
                     flexGrow: 1,
