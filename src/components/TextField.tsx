@@ -7,6 +7,7 @@ import { FieldError } from '@/components/FieldError';
 import { Icon } from '@/components/Icon';
 import { InlineAction } from '@/components/InlineAction';
 import type { LabeledAction } from '@/components/labeledAction';
+import { useScrollIntoView } from '@/components/screen/useScrollIntoView';
 import { Text } from '@/components/Text';
 import { useIsDarkTheme } from '@/theme/appearanceStore';
 import { textVariants } from '@/theme/textVariants';
@@ -38,10 +39,11 @@ export function TextField({
     const { colors } = useAppTheme();
     const isDark = useIsDarkTheme();
     const [isFocused, setIsFocused] = useState(false);
+    const fieldRef = useScrollIntoView(isFocused, errorMessage);
     const validBorderColor = isFocused ? 'onSurface' : 'outline';
 
     return (
-        <Box gap="s">
+        <Box ref={fieldRef} gap="s">
             {!isLabelHidden && (
                 <Text aria-hidden variant="controlLabel">
                     {label}

@@ -1,10 +1,11 @@
-import type { ReactElement, ReactNode } from 'react';
-import { ScrollView } from 'react-native';
+import { useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { ScrollView, type View } from 'react-native';
 
+import { Box } from '@/components/Box';
 import { useContentBottomInset } from '@/components/screen/ScreenBody';
 import { useRefreshControl } from '@/components/screen/useRefreshControl';
 import { useScrollDivider } from '@/components/screen/useScrollDivider';
-import { useAppTheme } from '@/theme/theme';
+import { ScrollViewportContext } from '@/components/screen/useScrollIntoView';
 
 interface ScrollBodyProps {
     /** Enables pull to refresh. */
@@ -14,28 +15,29 @@ interface ScrollBodyProps {
 
 /** A screen's scrolling content, with the screen margin and a gap between its children. */
 export function ScrollBody({ onRefresh, children }: ScrollBodyProps): ReactElement {
-    const { spacing } = useAppTheme();
     const paddingBottom = useContentBottomInset();
     const refreshControl = useRefreshControl(onRefresh);
     const { divider, updateDivider } = useScrollDivider();
+    const scrollViewRef = useRef<ScrollView>(null);
+    const contentRef = useRef<View>(null);
+    const [height, setHeight] = useState(Infinity);
+    const viewport = useMemo(() => ({ scrollViewRef, contentRef, height }), [height]);
 
     return (
-        <>
+        <ScrollViewportContext value={viewport}>
             {divider}
             <ScrollView
+                ref={scrollViewRef}
+                onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
                 onScroll={updateDivider}
                 refreshControl={refreshControl}
                 keyboardShouldPersistTaps="handled"
-                contentContainerStyle={{
-                    flexGrow: 1,
-                    gap: spacing.l,
-                    paddingTop: spacing.xs,
-                    paddingHorizontal: spacing.l,
-                    paddingBottom,
-                }}
+                contentContainerStyle={{ flexGrow: 1, paddingBottom }}
             >
-                {children}
+                <Box ref={contentRef} flexGrow={1} gap="l" paddingTop="xs" paddingHorizontal="l">
+                    {children}
+                </Box>
             </ScrollView>
-        </>
+        </ScrollViewportContext>
     );
 }

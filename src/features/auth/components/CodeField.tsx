@@ -4,6 +4,7 @@ import { StyleSheet, TextInput } from 'react-native';
 
 import { Box } from '@/components/Box';
 import { FieldError } from '@/components/FieldError';
+import { useScrollIntoView } from '@/components/screen/useScrollIntoView';
 import { Text } from '@/components/Text';
 import { CODE_LENGTH, normalizeCode } from '@/features/auth/signInCode';
 import { useIsDarkTheme } from '@/theme/appearanceStore';
@@ -19,6 +20,7 @@ interface CodeFieldProps {
 export function CodeField({ code, errorMessage, onChange }: CodeFieldProps): ReactElement {
     const { t } = useTranslation('auth');
     const isDark = useIsDarkTheme();
+    const fieldRef = useScrollIntoView(true, errorMessage);
 
     function getBorderColor(index: number): ColorName {
         if (errorMessage) return 'error';
@@ -26,7 +28,7 @@ export function CodeField({ code, errorMessage, onChange }: CodeFieldProps): Rea
     }
 
     return (
-        <Box gap="s">
+        <Box ref={fieldRef} gap="s">
             <Box flexDirection="row" gap="s">
                 {Array.from({ length: CODE_LENGTH }, (_value, index) => (
                     <Box
