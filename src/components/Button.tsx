@@ -5,13 +5,20 @@ import { Icon } from '@/components/Icon';
 import { Spinner } from '@/components/Spinner';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
-import { DISABLED_OPACITY, sizes } from '@/theme/theme';
+import { sizes } from '@/theme/theme';
 
 const VARIANT_COLORS = {
     primary: { background: 'inverseSurface', border: 'transparent', label: 'onInverseSurface' },
     secondary: { background: 'surface', border: 'track', label: 'onSurface' },
     text: { background: 'transparent', border: 'transparent', label: 'accent' },
     destructive: { background: 'error', border: 'transparent', label: 'onInverseSurface' },
+} as const;
+
+/** A disabled label can state the reason, so it keeps its contrast instead of fading. */
+const DISABLED_COLORS = {
+    background: 'surfaceVariant',
+    border: 'outline',
+    label: 'onSurfaceVariant',
 } as const;
 
 interface ButtonProps {
@@ -37,7 +44,7 @@ export function Button({
     isDisabled = false,
     accessibilityLabel = label,
 }: ButtonProps): ReactElement {
-    const colors = VARIANT_COLORS[variant];
+    const colors = isDisabled ? DISABLED_COLORS : VARIANT_COLORS[variant];
 
     return (
         <Touchable
@@ -57,7 +64,6 @@ export function Button({
             borderWidth={1}
             borderColor={colors.border}
             backgroundColor={colors.background}
-            opacity={isDisabled ? DISABLED_OPACITY : 1}
         >
             {isLoading && <Spinner color={colors.label} />}
             {icon && !isLoading && (

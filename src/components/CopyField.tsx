@@ -37,7 +37,9 @@ export function CopyField({ label, value }: CopyFieldProps): ReactElement {
                 variant="code"
                 flexGrow={VALUE_FLEX_GROW}
                 maxWidth="100%"
-                padding="s"
+                paddingVertical="s"
+                paddingLeft="s"
+                paddingRight="xs"
             >
                 {hasLargeText ? value.replace('@', '\n@') : value}
             </Text>

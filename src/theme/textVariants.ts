@@ -18,7 +18,7 @@ export const textVariants = {
     actionLabel: { fontFamily: sansSemiBold, fontSize: 14, lineHeight: 20 },
     metadata: { fontFamily: sans, fontSize: 13, lineHeight: 18, color: 'onSurfaceVariant' },
     // Inter draws "2x9" as "2×9", and React Native cannot turn its contextual alternates off.
-    code: { fontFamily: monospace, fontSize: 13, lineHeight: 18 },
+    code: { fontFamily: monospace, fontSize: 13, lineHeight: 18, letterSpacing: -0.4 },
     sectionLabel: {
         fontFamily: sansSemiBold,
         fontSize: 12,

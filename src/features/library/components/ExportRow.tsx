@@ -25,15 +25,13 @@ export function ExportRow({ kind }: ExportRowProps): ReactElement {
     if (exportMutation.isPending) {
         return <Row {...content} subtitle={t('exports.preparing')} trailing={<Spinner />} />;
     }
+    if (!isOnline) return <Row {...content} subtitle={t('common:offline.needsConnection')} />;
 
     return (
         <Row
             {...content}
-            subtitle={t(
-                isOnline ? `exports.${kind}.description` : 'common:offline.needsConnection',
-            )}
+            subtitle={t(`exports.${kind}.description`)}
             trailing={<Icon icon={Share} size={18} color="onSurfaceVariant" />}
-            isDisabled={!isOnline}
             onPress={exportMutation.mutate}
         />
     );
