@@ -17,7 +17,13 @@ export function RootStack({ children }: PropsWithChildren): ReactElement {
 
     return (
         <Stack.Navigator
-            screenOptions={{ headerShown: false, cardStyle: { flex: 1 }, cardStyleInterpolator }}
+            screenOptions={{
+                headerShown: false,
+                cardStyle: { flex: 1 },
+                cardStyleInterpolator,
+                // A virtualized list loses its scroll offset while its screen is detached.
+                detachPreviousScreen: false,
+            }}
             screenLayout={(props) => <ScreenLayout {...props} />}
         >
             {children}
