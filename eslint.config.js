@@ -9,6 +9,7 @@ const restrictedPaths = [
         message: 'Import lucide-react-native/icons/<name>: the index bundles every icon.',
     },
     { name: 'react-native', importNames: ['Alert'], message: 'Use ConfirmSheet or showToast.' },
+    { name: '@shopify/flash-list', importNames: ['FlashList'], message: 'Use VirtualList.' },
 ];
 
 module.exports = defineConfig(
@@ -59,6 +60,10 @@ module.exports = defineConfig(
                 { paths: restrictedPaths, patterns: ['**/dev/**', '@test/*'] },
             ],
         },
+    },
+    {
+        files: ['src/components/VirtualList.tsx'],
+        rules: { '@typescript-eslint/no-restricted-imports': 'off' },
     },
     {
         // Playwright requires `async ({}, use)` for a fixture without dependencies.

@@ -10,6 +10,7 @@ const LAYOUT_EVENT = { nativeEvent: { layout: { width: 390, height: 100 } } };
 function createList(names: string[]): ReactElement {
     return (
         <VirtualList
+            testID="list"
             data={names}
             keyExtractor={(name) => name}
             renderItem={({ item }) => <Text>{item}</Text>}
@@ -22,9 +23,9 @@ it.each([
     ['moved to a lower index', ['third']],
 ])('accepts a late layout event of a row that %s', (_change, remainingNames) => {
     render(createList(['first', 'second', 'third']), { wrapper: AppThemeProvider });
-    const lastCell = screen.root.find(
-        ({ type, props }) => typeof type === 'string' && props.index === 2,
-    );
+    const lastCell = screen
+        .getByTestId('list')
+        .find(({ type, props }) => typeof type === 'string' && props.index === 2);
     const { onLayout } = lastCell.props;
 
     screen.rerender(createList(remainingNames));
