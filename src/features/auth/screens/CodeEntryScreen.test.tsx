@@ -71,10 +71,17 @@ it('retries the same code after a connection error', async () => {
     await waitFor(() => expect(getSession()).toEqual(TEST_SESSION));
 });
 
-it('offers a new code only after RESEND_DELAY_MS', async () => {
+it('offers no new code at first', async () => {
+    jest.useFakeTimers();
+
+    await renderCodeEntry();
+
+    expect(screen.queryByRole('button', { name: 'Send a new code' })).not.toBeOnTheScreen();
+});
+
+it('offers a new code after RESEND_DELAY_MS', async () => {
     jest.useFakeTimers();
     await renderCodeEntry();
-    expect(screen.queryByRole('button', { name: 'Send a new code' })).not.toBeOnTheScreen();
 
     await act(() => jest.advanceTimersByTimeAsync(RESEND_DELAY_MS));
 
