@@ -1,6 +1,7 @@
 import { expect } from '@playwright/test';
 
 import { API_URL } from '../support/addresses';
+import { readSignInCode } from '../support/devServer';
 import { test } from '../support/fixtures';
 import { ARTICLES } from '../support/sampleArticles';
 import { createAccount } from '../support/TestAccount';
@@ -75,6 +76,26 @@ test('ends the session on sign-out', async ({ app, account }) => {
 
     await expect(app.getButton('Continue with e-mail')).toBeVisible();
     await expect(account.listItems()).rejects.toThrow('status=401');
+});
+
+test('keeps a pending save through a 401 and sends it after the next sign-in', async ({
+    app,
+    account,
+}) => {
+    await app.launchApp(account);
+    await app.enableAirplaneMode();
+    await app.shareText(apples.url);
+    await app.getText('Will save when online').first().waitFor();
+    await account.api.DELETE('/auth/session');
+    await app.disableAirplaneMode();
+
+    await app.tapButton('Continue with e-mail');
+    await app.getField('E-mail address').fill(account.email);
+    await app.tapButton('Send code');
+    await app.getField('Six-digit code').waitFor();
+    await app.getField('Six-digit code').fill(await readSignInCode(account.email));
+
+    await expect(app.getButton(apples.title)).toBeVisible();
 });
 
 test('leaves no item behind when the account is deleted', async ({ app, account }) => {

@@ -3,9 +3,14 @@ import { randomUUID } from 'node:crypto';
 import { expect } from '@playwright/test';
 
 import { SAMPLE_SITE_URL } from '../support/addresses';
-import { createApiClient, readBody, sendNewsletter } from '../support/devServer';
+import { readBody, sendNewsletter } from '../support/devServer';
 import { ARTICLES } from '../support/sampleArticles';
-import { createAccount, createEmailAddress, TestAccount } from '../support/TestAccount';
+import {
+    createAccount,
+    createEmailAddress,
+    signInToAccount,
+    type TestAccount,
+} from '../support/TestAccount';
 
 export const LONG_TEXTS = {
     latin: {
@@ -30,11 +35,8 @@ export const LONG_TEXTS = {
     },
 };
 
-export async function signInToDemoAccount(): Promise<TestAccount> {
-    const body = { identityToken: 'fake-identity', timezone: 'UTC' };
-    const result = await readBody(createApiClient().POST('/auth/google', { body }));
-    if (result.status !== 'signed_in') throw new Error(`Unexpected status=${result.status}`);
-    return new TestAccount('demo@inkfold.test', { token: result.token, userId: result.userId });
+export function signInToDemoAccount(): Promise<TestAccount> {
+    return signInToAccount('demo@inkfold.test');
 }
 
 export async function createSubscriber(

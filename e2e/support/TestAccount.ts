@@ -5,7 +5,7 @@ import type { Client } from 'openapi-fetch';
 
 import type { Item, paths, Session } from '@/api/generated/schema';
 
-import { callControlRoute, createApiClient, readBody, readSignInCode } from './devServer';
+import { callControlRoute, createApiClient, readBody } from './devServer';
 
 export const TIME_ZONE = 'Europe/Lisbon';
 
@@ -13,12 +13,19 @@ export function createEmailAddress(domain = 'inkfold.test'): string {
     return `reader-${randomBytes(4).toString('hex')}@${domain}`;
 }
 
-/** Signs up through the API. Each test has its own account, so tests can run in any order. */
-export async function createAccount(email = createEmailAddress()): Promise<TestAccount> {
-    const api = createApiClient();
-    await api.POST('/auth/email/code', { body: { email } });
-    const body = { email, code: await readSignInCode(email), timezone: TIME_ZONE };
-    return new TestAccount(email, await readBody(api.POST('/auth/email/verify', { body })));
+/** Signs in through the fake provider, since a run would exceed the hourly limit of mailed codes. */
+export async function signInToAccount(email: string): Promise<TestAccount> {
+    const body = { identityToken: `fake-identity:${email}`, timezone: TIME_ZONE };
+    const result = await readBody(createApiClient().POST('/auth/google', { body }));
+    if (result.status !== 'signed_in') {
+        throw new Error(`Received status=${result.status} for email=${email}`);
+    }
+    return new TestAccount(email, { token: result.token, userId: result.userId });
+}
+
+/** Each test has its own account, so tests can run in any order. */
+export function createAccount(email = createEmailAddress()): Promise<TestAccount> {
+    return signInToAccount(email);
 }
 
 /** Arranges and inspects an account through the API. */
