@@ -95,7 +95,7 @@ defineScenes('reader', [
     {
         name: 'link',
         account,
-        network: editItem({ html: SUMMARY_HTML }),
+        network: editItem({ html: SUMMARY_HTML.repeat(10) }),
         steps: [openArticle(), tapElement('.prose a')],
         text: 'Save to Inkfold',
     },

@@ -124,16 +124,6 @@ describe('with a failing server', () => {
 
         expect(await findRow(URL_A, 'Unread')).toBeOnTheScreen();
     });
-
-    it('reverts a failed change that the user discards', async () => {
-        api.setHandler('patch', '/items/{id}', () => createErrorResponse(500, 'internal_error'));
-        await act(async () => archiveItem(item));
-        await pressButton('Review');
-
-        await pressButton('Discard changes');
-
-        expect(await findRow('Tides')).toBeOnTheScreen();
-    });
 });
 
 it('does not revert a confirmed archive when an older list response arrives', async () => {

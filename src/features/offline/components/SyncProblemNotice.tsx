@@ -30,6 +30,10 @@ export function SyncProblemNotice(): ReactElement {
         .filter((operation) => operation.type !== 'saveLink')
         .filter(({ status }) => status !== 'waiting');
     const count = failedOperations.length;
+    const hasProblems = (isOnline && count > 0) || isUnreadable;
+
+    // An automatic retry can succeed while the sheet is open.
+    if (sheet.props.isOpen && !hasProblems) sheet.close();
 
     function retryChanges(): void {
         sheet.close();
@@ -45,7 +49,7 @@ export function SyncProblemNotice(): ReactElement {
 
     return (
         <>
-            {((isOnline && count > 0) || isUnreadable) && (
+            {hasProblems && (
                 <Box paddingHorizontal="l" paddingBottom="s">
                     <Notice
                         tone="error"
