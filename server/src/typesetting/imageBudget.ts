@@ -1,7 +1,7 @@
 import { stat } from 'node:fs/promises';
 
 /** Downscaling takes the same time for any reduction, so few images are reduced, each by much. */
-export const DOWNSCALED_SHARE = 0.5;
+export const DOWNSCALED_SHARE = 0.4;
 
 /** Returns the size in bytes of each file; 0 for a missing one. */
 export function readFileSizes(paths: string[]): Promise<number[]> {

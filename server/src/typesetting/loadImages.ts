@@ -63,7 +63,7 @@ async function downscaleImage(image: LoadedImage, maxBytes: number): Promise<Loa
     let width = Math.floor(image.width * Math.sqrt(maxBytes / image.bytes.length));
     while (width >= MIN_DOWNSCALED_WIDTH_PIXELS) {
         const bytes = await sharp(image.bytes)
-            .resize(width)
+            .resize({ width, kernel: 'linear' })
             .flatten({ background: 'white' })
             // Optimised Huffman tables take half as long again, and save only 4% of the size.
             .jpeg({ quality: DOWNSCALED_JPEG_QUALITY, optimiseCoding: false })

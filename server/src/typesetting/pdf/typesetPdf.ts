@@ -10,8 +10,9 @@ import { compileIssue } from './compileIssue.js';
 import { prepareArticle, type ArticleRequest, type PreparedArticle } from './prepareArticle.js';
 import { shortenLongArticles } from './shortenLongArticles.js';
 
-/** Leaves room for text and fonts within the reMarkable's import limit of 100 MB. */
-const MAX_EMBEDDED_BYTES = 85_000_000;
+/** Leaves room for fonts within the reMarkable's import limit of 100 MB. */
+const MAX_CONTENT_BYTES = 97_000_000;
+const PDF_BYTES_PER_HTML_CHARACTER = 3.5;
 /** Uploaded PDFs cannot be downscaled. Those beyond this total are printed as reflowed text. */
 const MAX_ORIGINAL_PDF_BYTES = 65_000_000;
 /** One article is converted while the images of others are read and downscaled. */
@@ -37,7 +38,9 @@ async function createArticleRequests(content: IssueContent): Promise<ArticleRequ
     const articles = content.sections.flatMap((section) => section.articles);
     const originals = await selectOriginals(articles);
     const imageSizes = await readFileSizes(Object.values(imagePathsBySrc));
-    const maxImageBytes = findMaxImageBytes(imageSizes, MAX_EMBEDDED_BYTES - originals.totalBytes);
+    const htmlLength = articles.reduce((sum, { html }) => sum + html.length, 0);
+    const fixedBytes = originals.totalBytes + htmlLength * PDF_BYTES_PER_HTML_CHARACTER;
+    const maxImageBytes = findMaxImageBytes(imageSizes, MAX_CONTENT_BYTES - fixedBytes);
     return articles.map((article, index) => ({
         id: `article-${index}`,
         article,
