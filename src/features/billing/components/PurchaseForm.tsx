@@ -2,11 +2,11 @@ import Clock from 'lucide-react-native/icons/clock';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useIsOnline } from '@/api/connectivity';
 import type { BillingPeriod, Subscription } from '@/api/generated/schema';
 import { Box } from '@/components/Box';
 import { Button } from '@/components/Button';
 import { Notice } from '@/components/Notice';
+import { OnlineButton } from '@/components/OnlineButton';
 import { Text } from '@/components/Text';
 import { PlanPicker } from '@/features/billing/components/PlanPicker';
 import { ProductsFallback } from '@/features/billing/components/ProductsFallback';
@@ -22,8 +22,7 @@ interface PurchaseFormProps {
 }
 
 export function PurchaseForm({ subscription, purchase }: PurchaseFormProps): ReactElement {
-    const { t } = useTranslation(['billing', 'common']);
-    const isOnline = useIsOnline();
+    const { t } = useTranslation('billing');
     const productsQuery = useProductsQuery();
     const [billingPeriod, setBillingPeriod] = useState<BillingPeriod>('annual');
     const { store, isTrialEligible } = subscription;
@@ -62,18 +61,18 @@ export function PurchaseForm({ subscription, purchase }: PurchaseFormProps): Rea
                 onChange={setBillingPeriod}
             />
             <PurchaseNotice purchase={purchase} />
-            <Button
+            <OnlineButton
                 label={
                     trial
                         ? t(`paywall.startTrial.${trial.unit}`, { count: trial.count })
                         : t('paywall.subscribe')
                 }
                 isLoading={purchase.isPending && !isRestoring}
-                isDisabled={!isOnline || isRestoring}
+                isDisabled={isRestoring}
                 onPress={() => purchase.mutate({ type: 'purchase', plan: { ...plan, trial } })}
             />
             <Text variant="metadata" textAlign="center">
-                {isOnline ? terms : t('common:offline.needsConnection')}
+                {terms}
             </Text>
         </Box>
     );

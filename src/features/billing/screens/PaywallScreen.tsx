@@ -4,6 +4,7 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useIsOnline } from '@/api/connectivity';
 import { Box } from '@/components/Box';
 import { IconButton } from '@/components/IconButton';
 import { InlineAction } from '@/components/InlineAction';
@@ -24,12 +25,14 @@ import { useOnEntitled } from '@/features/billing/hooks/useOnEntitled';
 export function PaywallScreen(): ReactElement {
     const { t } = useTranslation(['billing', 'common']);
     const navigation = useNavigation();
+    const isOnline = useIsOnline();
     const { bottom } = useScreenInsets();
     // After a 402 response the cached account can still claim to be entitled.
     const accountQuery = useQuery({ ...accountQueryOptions, refetchOnMount: 'always' });
     const subscription = accountQuery.data?.subscription;
     const purchase = usePurchaseMutation();
-    const hasNotice = purchase.isError || (purchase.isSuccess && purchase.data !== 'entitled');
+    const hasPurchaseNotice =
+        purchase.isError || (purchase.isSuccess && purchase.data !== 'entitled');
 
     useOnEntitled(subscription, () => {
         const isTrial = subscription?.status === 'trial';
@@ -55,7 +58,7 @@ export function PaywallScreen(): ReactElement {
                     />
                 </Box>
                 <ScrollBody>
-                    <PaywallHeader hasNotice={hasNotice} />
+                    <PaywallHeader hasNotice={hasPurchaseNotice || !isOnline} />
                     <Box>
                         {subscription ? (
                             <PurchaseForm subscription={subscription} purchase={purchase} />

@@ -2,6 +2,7 @@ import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 
 import type { AssistantToken } from '@/api/generated/schema';
+import { createDeferredResponse } from '@test/deferredResponse';
 import { createErrorResponse, type FakeApi } from '@test/fakeApi';
 import {
     createAccount,
@@ -94,12 +95,8 @@ describe('creation', () => {
 
     it('reports a failure that arrives after the sheet has closed', async () => {
         const api = await renderConnections([]);
-        let sendResponse: (response: Response) => void;
-        api.setHandler(
-            'post',
-            '/assistant-tokens',
-            () => new Promise((resolve) => (sendResponse = resolve)),
-        );
+        const { response, sendResponse } = createDeferredResponse();
+        api.setHandler('post', '/assistant-tokens', () => response);
         await createToken('Laptop');
         await pressButton('Close');
         await waitFor(() => expect(screen.queryByLabelText('Name')).not.toBeOnTheScreen());
