@@ -76,6 +76,19 @@ test('returns a scrolled inbox to its first row when a link is added', async ({
     await expect(app.getButton(clocks.title)).toBeInViewport({ ratio: 1 });
 });
 
+test('keeps the scroll position while an article is open', async ({ app, account, page }) => {
+    for (const article of Object.values(ARTICLES)) await account.saveArticle(article);
+    await page.setViewportSize(SMALL_VIEWPORT);
+    await app.launchApp(account);
+    await app.tapButton(clocks.title);
+    await expect(app.reader.getByRole('heading', { level: 1 })).toBeVisible();
+
+    await app.tapButton('Back');
+
+    await app.getButton('Add').tap({ trial: true });
+    await expect(app.getButton(clocks.title)).toBeInViewport();
+});
+
 test('keeps Retry above the tab bar on a small phone', async ({ app, account, page }) => {
     await account.saveArticle(clocks, { queue: true });
     await page.setViewportSize(SMALL_VIEWPORT);

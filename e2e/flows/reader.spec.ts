@@ -5,6 +5,7 @@ import { swipeElement } from '../support/gestures';
 import { ARTICLES } from '../support/sampleArticles';
 
 const { clocks } = ARTICLES;
+const HOUR_MS = 3_600_000;
 
 test('reopens an article at the reading position after a restart', async ({ app, account }) => {
     const heading = app.reader.getByRole('heading', { name: 'The case for concrete' });
@@ -36,12 +37,16 @@ test('lists a highlighted passage on the Highlights screen', async ({ app, accou
     await expect(app.getText(/^The tower on Sallow Holm/)).toBeVisible();
 });
 
-test('ignores the second tap of a double tap on Highlight', async ({ app, account }) => {
+test('ignores the second tap of a double tap on Highlight', async ({ app, account, page }) => {
+    await page.clock.install();
     await account.saveArticle(clocks);
     await app.launchApp(account);
     await app.tapButton(clocks.title);
     await app.reader.getByText('The tower on Sallow Holm').selectText();
+    await app.getButton('Highlight').hover();
 
+    // With the clock paused, no time passes between the two taps.
+    await page.clock.pauseAt(Date.now() + HOUR_MS);
     // Queue replaces Highlight at the same position.
     await app.getButton('Highlight').dblclick();
 

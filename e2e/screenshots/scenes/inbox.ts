@@ -151,6 +151,12 @@ defineScenes('inbox', [
     { name: 'add-feed', steps: [tapButtons('Add'), selectOption('Feed')], text: 'Follow feed' },
     { name: 'search', steps: [tapButtons('Search')], text: 'Find anything you’ve saved' },
     { name: 'search-results', steps: searchLibrary('water'), text: 'water' },
+    {
+        name: 'search-long-text',
+        account: createAccountWithLongText,
+        steps: searchLibrary('winter'),
+        text: 'winter',
+    },
     { name: 'search-empty', steps: searchLibrary('zeppelin'), text: 'No matches' },
     ...createFallbackScenes('search', '/search', searchLibrary('zeppelin')),
 ]);
