@@ -9,7 +9,8 @@ import { hideToast } from '@/components/toast/showToast';
 import { endSession } from '@/features/auth/stores/sessionStore';
 
 setUpTests();
-configure({ asyncUtilTimeout: 15_000 });
+// With a cold cache, a wait includes transforming the modules that React Native requires lazily.
+configure({ asyncUtilTimeout: 60_000 });
 
 // The preset reports version 1000, for which React Navigation uses a deprecated API.
 const [major, minor] = reactNativeVersion.split('.').map(Number);
