@@ -2,7 +2,7 @@ import { unescape } from 'node:querystring';
 import { countCharacters, getText, replaceElement, selectAll } from './dom.js';
 
 const MARKER_PATTERN = /^[[(]?(?:(?:note )?\d{1,3}|[a-z]|[ivx]{1,5}|[*†‡§]{1,3})[\]).:]{0,2}$/i;
-const FOOTNOTE_NAME_PATTERN = /fn|ftn|edn|note/i;
+export const FOOTNOTE_NAME_PATTERN = /fn|ftn|edn|note/i;
 const BACK_LINK_PATTERN = /^(?:[^\p{L}]*|[a-z]|back|return|jump (?:up|back).*)$/iu;
 const NOTE_CONTAINER_SELECTOR = 'li, p, aside, dd, tr, div';
 const SIDENOTE_SELECTOR = 'span.sidenote, span.marginnote';

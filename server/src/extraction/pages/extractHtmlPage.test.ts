@@ -5,6 +5,9 @@ const MARKER = 'Slack water';
 const MARKED_PROSE = createProse(MARKER, 1);
 const OPENING = createProse('Opening', 12);
 const ENDING = createProse('Ending', 2);
+const IMAGE = '<img src="/harbour-dawn.jpg">';
+const PREVIEW_IMAGE = '<meta property="og:image" content="/harbour-dawn.jpg">';
+const TIME = '<time datetime="2026-05-04">4 May 2026</time>';
 
 function createJsonLd(articleBody: string): string {
     const graph = { '@graph': [{ '@type': 'NewsArticle', articleBody }] };
@@ -35,6 +38,10 @@ describe('text that resembles clutter', () => {
         [
             'internal links in a data table',
             `<table><tr><th>Port</th><td>Brest</td></tr><tr><th>Tides</th><td><div>${`<a href="/a">${MARKER}</a>`.repeat(3)}</div></td></tr></table>`,
+        ],
+        [
+            'a list of protocol-relative external links',
+            `<div><ul>${`<li><a href="//ports.example/a">${MARKER}</a></li>`.repeat(3)}</ul></div>`,
         ],
     ])('keeps %s', async (_title, content) => {
         const html = await extractHtml(`<article>${OPENING}${content}${ENDING}</article>`);
@@ -124,9 +131,21 @@ describe('content outside the wrapper with the headline', () => {
     });
 
     it('supplies the opening image', async () => {
+        const html = await extractHtml(`${PREVIEW_IMAGE}<div>${IMAGE}</div>${wrapper}`);
+
+        expect(html).toContain('harbour-dawn.jpg');
+    });
+
+    it('supplies the caption of the opening image', async () => {
         const html = await extractHtml(
-            `<meta property="og:image" content="/harbour-dawn.jpg"><div><img src="/harbour-dawn.jpg"></div>${wrapper}`,
+            `${PREVIEW_IMAGE}<div class="wp-caption">${IMAGE}<p class="wp-caption-text">${MARKER}</p></div>${wrapper}`,
         );
+
+        expect(html).toContain(`<figcaption>${MARKER}</figcaption>`);
+    });
+
+    it('supplies an opening image that follows it in the same <article>', async () => {
+        const html = await extractHtml(`${PREVIEW_IMAGE}<article>${wrapper}${IMAGE}</article>`);
 
         expect(html).toContain('harbour-dawn.jpg');
     });
@@ -135,6 +154,67 @@ describe('content outside the wrapper with the headline', () => {
         const continuation = createProse('Continuation', 8);
 
         expect(await extractHtml(`${wrapper}<div>${continuation}</div>`)).toContain(continuation);
+    });
+});
+
+describe('an article beside much longer text with a headline', () => {
+    const longText = `<h1>Other</h1>${createProse('Other', 200)}`;
+
+    it.each([
+        ['comments', `<section id="comments">${longText}</section>`],
+        ['a hidden dialog', `<div style="display:none">${longText}</div>`],
+    ])('is selected instead of %s', async (_title, sibling) => {
+        const html = await extractHtml(
+            `<title>Ebb</title><article><h1>Ebb</h1>${OPENING}</article>${sibling}`,
+        );
+
+        expect(html).toBe(OPENING);
+    });
+});
+
+describe('links that resemble a menu', () => {
+    it('supply the authors', async () => {
+        const byline =
+            '<a href="/a">Ana Ruiz</a>, <a href="/b">Ben Okafor</a>, <a href="/c">Chen Wei</a>';
+
+        const article = await extractArticle(
+            `<div class="byline">${byline}</div><div>${OPENING}</div>`,
+        );
+
+        expect(article.author).toBe('Ana Ruiz, Ben Okafor, Chen Wei');
+    });
+
+    it('supply the footnotes', async () => {
+        const numbers = [1, 2, 3];
+        const references = numbers.map((number) => `<a href="#fn${number}">${number}</a>`);
+        const notes = numbers.map(
+            (number) => `<li id="fn${number}"><a href="/a">${MARKER}</a></li>`,
+        );
+
+        const html = await extractHtml(
+            `<article>${OPENING}<p>Ebb.${references.join('')}</p></article><div><ol>${notes.join('')}</ol></div>`,
+        );
+
+        expect(html).toContain(MARKER);
+    });
+});
+
+describe('the publication date', () => {
+    it.each([
+        [
+            'in the footer',
+            `<article><div><h1>Ebb</h1>${OPENING}</div><footer>${TIME}</footer></article>`,
+        ],
+        [
+            'among category links',
+            `<article><div><a href="/a">${TIME}</a> <a href="/b">Ports</a> <a href="/c">Maps</a></div><div>${OPENING}</div></article>`,
+        ],
+        [
+            'in an empty element',
+            `<div itemprop="datePublished" content="2026-05-04"></div>${OPENING}`,
+        ],
+    ])('is read %s', async (_title, html) => {
+        expect((await extractArticle(html)).publishedAt).toEqual(new Date('2026-05-04'));
     });
 });
 

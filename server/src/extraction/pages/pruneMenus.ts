@@ -6,6 +6,8 @@ import {
     type HtmlElement,
     type HtmlNode,
 } from '../../articles/htmlNodes.js';
+import { FOOTNOTE_NAME_PATTERN } from '../html/detachFootnotes.js';
+import { hasBylineName } from './hasBylineName.js';
 
 const MIN_MENU_LINK_COUNT = 3;
 const MIN_MENU_LINK_SHARE = 0.7;
@@ -13,7 +15,8 @@ const MIN_MENU_LINK_SHARE = 0.7;
 const MAX_LABEL_LENGTH = 60;
 const WRAPPER_TAGS = new Set(['aside', 'div', 'footer', 'header', 'nav', 'section', 'ul']);
 const MEDIA_TAGS = new Set(['amp-img', 'embed', 'hr', 'iframe', 'img', 'video']);
-const ARTICLE_TAGS = new Set(['figcaption', 'h1', 'meta', 'pre', 'script']);
+const ARTICLE_TAGS = new Set(['figcaption', 'h1', 'meta', 'pre', 'script', 'time']);
+const HOSTNAME_PATTERN = /^(?:https?:)?\/\/([^/:?#]+)/;
 
 /** What a subtree contains once it is pruned. */
 interface Contents {
@@ -62,11 +65,12 @@ function pruneNode(node: HtmlNode, hostname: string, isAmongParagraphs: boolean)
     return NO_CONTENTS;
 }
 
-function pruneChildren({ tagName, childNodes }: HtmlElement, hostname: string): Contents {
+function pruneChildren(element: HtmlElement, hostname: string): Contents {
+    const { tagName, childNodes } = element;
     const total = {
         ...NO_CONTENTS,
         hasMedia: MEDIA_TAGS.has(tagName),
-        hasArticleContent: ARTICLE_TAGS.has(tagName),
+        hasArticleContent: isArticleContent(element),
     };
     const hasParagraphs = childNodes.some(({ nodeName }) => nodeName === 'p');
     for (const child of childNodes) {
@@ -87,6 +91,14 @@ function pruneChildren({ tagName, childNodes }: HtmlElement, hostname: string): 
     return total;
 }
 
+function isArticleContent(element: HtmlElement): boolean {
+    return (
+        ARTICLE_TAGS.has(element.tagName) ||
+        hasBylineName(element) ||
+        FOOTNOTE_NAME_PATTERN.test(getAttribute(element, 'id'))
+    );
+}
+
 function isDispensable(
     { tagName }: HtmlElement,
     contents: Contents,
@@ -105,5 +117,6 @@ function isDispensable(
 
 function isInternalLink(element: HtmlElement, hostname: string): boolean {
     const href = element.tagName === 'a' ? getAttribute(element, 'href') : '';
-    return href.startsWith('/') || href.includes(`//${hostname}`);
+    const linkHostname = HOSTNAME_PATTERN.exec(href)?.[1];
+    return linkHostname ? linkHostname === hostname : href.startsWith('/');
 }

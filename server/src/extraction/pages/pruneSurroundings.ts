@@ -7,7 +7,7 @@ import {
     type HtmlNode,
 } from '../../articles/htmlNodes.js';
 import { isMarkerText } from '../html/detachFootnotes.js';
-import { BYLINE_ATTRIBUTES, BYLINE_NAME_PATTERN } from './boilerplatePatterns.js';
+import { hasBylineName } from './hasBylineName.js';
 import { MIN_CONTAINER_SHARE } from './locateArticle.js';
 
 const HEADLINE_TAGS = new Set(['h1', 'main']);
@@ -19,15 +19,14 @@ const TEXT_WEIGHTS_BY_TAG = new Map([
     ['footer', 0.1],
     ['nav', 0.1],
 ]);
-const METADATA_TAGS = new Set(['base', 'h1', 'meta', 'script', 'title']);
+const METADATA_TAGS = new Set(['base', 'meta', 'script', 'time', 'title']);
 const IMAGE_TAGS = new Set(['amp-img', 'figure', 'img', 'picture']);
 
 interface Subtree {
     element: HtmlElement;
     textLength: number;
     hasHeadline: boolean;
-    /** The child with a headline and more than half of the text. */
-    articleChild: Subtree | undefined;
+    headlineChildren: Subtree[];
 }
 
 /**
@@ -52,16 +51,19 @@ function measureSubtree(element: HtmlElement): Subtree {
         element,
         textLength: textLength * (TEXT_WEIGHTS_BY_TAG.get(element.tagName) ?? 1),
         hasHeadline: HEADLINE_TAGS.has(element.tagName) || headlineChildren.length > 0,
-        articleChild: headlineChildren.find((child) => child.textLength > textLength / 2),
+        headlineChildren,
     };
 }
 
-function pruneSubtree({ element, textLength, articleChild }: Subtree): void {
-    if (!articleChild) return;
+function pruneSubtree({ element, textLength, headlineChildren }: Subtree): void {
+    const articleChild = headlineChildren.find((child) => child.textLength > textLength / 2);
+    if (!articleChild || element.tagName === 'article') return;
     if (articleChild.textLength >= textLength * MIN_CONTAINER_SHARE) {
         const articleIndex = element.childNodes.indexOf(articleChild.element);
+        // Any of these may be the article, because comments and dialogs can be much longer.
+        const candidates = new Set<HtmlNode>(headlineChildren.map((child) => child.element));
         element.childNodes = element.childNodes.filter(
-            (node, index) => index === articleIndex || reduceToMetadata(node, index < articleIndex),
+            (node, index) => candidates.has(node) || reduceToMetadata(node, index < articleIndex),
         );
     }
     pruneSubtree(articleChild);
@@ -70,19 +72,14 @@ function pruneSubtree({ element, textLength, articleChild }: Subtree): void {
 /** Returns whether anything remains of `node`. */
 function reduceToMetadata(node: HtmlNode, keepsImages: boolean): boolean {
     if (!isElement(node)) return false;
-    if (isMetadata(node) || (keepsImages && IMAGE_TAGS.has(node.tagName))) return true;
+    if (METADATA_TAGS.has(node.tagName) || hasBylineName(node)) return true;
+    if (keepsImages && isImageOrCaption(node)) return true;
     node.childNodes = node.childNodes.filter((child) => reduceToMetadata(child, keepsImages));
     return node.childNodes.length > 0;
 }
 
-function isMetadata({ tagName, attrs }: HtmlElement): boolean {
-    return (
-        METADATA_TAGS.has(tagName) ||
-        attrs.some(
-            ({ name, value }) =>
-                BYLINE_ATTRIBUTES.includes(name) && BYLINE_NAME_PATTERN.test(value),
-        )
-    );
+function isImageOrCaption(element: HtmlElement): boolean {
+    return IMAGE_TAGS.has(element.tagName) || getAttribute(element, 'class').includes('caption');
 }
 
 function isFootnoteLink(element: HtmlElement): boolean {
