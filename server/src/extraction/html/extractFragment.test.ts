@@ -79,6 +79,9 @@ describe('images', () => {
         '<img src="a.jpg" srcset="c.jpg 4000w,b.jpg 1400w,a.jpg 300w">',
         '<img srcset="a.jpg, b.jpg 2x">',
         '<picture><source srcset="a.jpg 500w, b.jpg 1000w"><img src="blank.gif"></picture>',
+        '<picture><source media="(max-width: 400px)" srcset="a.jpg"><img src="b.jpg"></picture>',
+        '<picture><source data-srcset="b.jpg 1000w"><img data-src="a.jpg"></picture>',
+        '<noscript><picture><source srcset="b.jpg 1000w"><img src="a.jpg"></picture></noscript>',
         '<img src="blank.gif"><noscript><img src="b.jpg"></noscript>',
         '<img src="b.jpg"><img src="open.gif" width="1" height="1">',
     ])('reads one image at a useful size from %s', async (html) => {
@@ -142,6 +145,20 @@ describe('code', () => {
         '<table><tr><td><pre>1\n2</pre></td><td><pre>if a:\n    # b</pre></td></tr></table>',
     ])('keeps the lines and indentation of %j', async (html) => {
         expect(await convertHtml(html)).toBe('<pre><code>if a:\n    # b</code></pre>');
+    });
+
+    it.each([
+        '<div><span>js</span></div><pre class="brush: js">a</pre>',
+        '<div class="language-js"><span>js</span><pre>a</pre></div>',
+        '<div>JS<button>Copy</button></div><div><pre><code class="language-js">a</code></pre></div>',
+    ])('omits the language label of %s', async (html) => {
+        expect(await convertHtml(html)).toBe('<pre><code>a</code></pre>');
+    });
+
+    it('keeps the file name above a block', async () => {
+        const html = await convertHtml('<div>main.js</div><pre class="language-js">a</pre>');
+
+        expect(html).toBe('<p>main.js</p><pre><code>a</code></pre>');
     });
 });
 

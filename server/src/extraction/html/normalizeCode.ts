@@ -1,4 +1,4 @@
-import { countCharacters, replaceElement, selectAll } from './dom.js';
+import { countCharacters, getText, listTextNodes, replaceElement, selectAll } from './dom.js';
 
 const LINE_NUMBER_SELECTOR = [
     '.gutter',
@@ -14,6 +14,8 @@ const LINE_NUMBER_SELECTOR = [
 /** Highlighters may end these lines with CSS alone. */
 const LINE_SPAN_SELECTOR = 'span.line, span[class$="-line"], span[style*="block"]';
 const LINE_TAGS = ['div', 'li', 'p', 'tr'];
+const LANGUAGE_CLASS_PATTERN = /(?:language-|lang-|brush: )(\S+)/;
+const MAX_HEADER_LENGTH = 30;
 
 /**
  * Reduces highlighted code to plain text, so that no later step mistakes a token's class, such as
@@ -25,6 +27,7 @@ export function normalizeCode(root: Element): void {
         if (isUnwrappedCodeBlock(code)) replaceElement(code, 'pre');
     }
     for (const pre of selectAll(root, 'pre')) {
+        removeLanguageLabel(pre);
         for (const element of selectAll(pre, `button, ${LINE_NUMBER_SELECTOR}`)) {
             if (element.localName === 'button' || isNumeric(element)) element.remove();
         }
@@ -41,6 +44,22 @@ function unwrapLineNumberTable(table: Element): void {
     if (!pre) return;
     const [gutter, ...otherCells] = selectAll(table, 'td');
     if (gutter && otherCells.length === 1 && isNumeric(gutter)) table.replaceWith(pre);
+}
+
+/** Removes the header above `pre` if its text is the language that a class of the block names. */
+function removeLanguageLabel(pre: Element): void {
+    const header = pre.previousElementSibling ?? pre.parentElement?.previousElementSibling;
+    if (!header?.matches('div, span')) return;
+    if (countCharacters(header, MAX_HEADER_LENGTH) > MAX_HEADER_LENGTH) return;
+    const label = listTextNodes(header)
+        .filter((node) => !node.parentElement?.closest('button'))
+        .map(getText)
+        .join('');
+    const classNames = [pre.parentElement, pre, pre.firstElementChild]
+        .map((element) => element?.getAttribute('class'))
+        .join(' ');
+    const language = LANGUAGE_CLASS_PATTERN.exec(classNames)?.[1];
+    if (label.toLowerCase() === language?.toLowerCase()) header.remove();
 }
 
 /** Returns whether `code` has several lines and stands alone, but lacks its `<pre>`. */

@@ -9,6 +9,8 @@ const MAX_ICON_WIDTH_PIXELS = 50;
 const MAX_SPACER_HEIGHT_PIXELS = 3;
 const MAX_SRCSET_LENGTH = 10_000;
 
+/** A source with a maximum viewport width is a smaller copy for phones. */
+const WIDE_SOURCE_SELECTOR = 'source:not([media*="max-width"])';
 const LAZY_SRCSET_PATTERN = /^data-.*srcset$/;
 const LAZY_SRC_PATTERN = /-src$|^data-(?:original|lazy|lazyload)$/;
 const SRCSET_CANDIDATE_PATTERN = /([^\s,]\S*?)(?:\s+([\d.]+)([wx])\s*(?:,|$)|\s*,\s|\s*$)/g;
@@ -31,7 +33,7 @@ function promoteNoscriptImage(noscript: Element): void {
         .map((sibling) => (sibling?.localName === 'img' ? sibling : sibling?.querySelector('img')))
         .find(Boolean);
     placeholder?.remove();
-    noscript.replaceWith(image);
+    noscript.replaceWith(noscript.querySelector('picture') ?? image);
 }
 
 function normalizeImage(image: Element, baseUrl: string | undefined): void {
@@ -53,18 +55,20 @@ function normalizeImage(image: Element, baseUrl: string | undefined): void {
 /** Returns candidate URLs, best first. The `src` of a lazy image is only a placeholder. */
 function listSources(image: Element): string[] {
     const picture = image.closest('picture');
-    const elements = [image, ...(picture ? selectAll(picture, 'source') : [])];
+    const elements = [image, ...(picture ? selectAll(picture, WIDE_SOURCE_SELECTOR) : [])];
     return [
-        ...elements.flatMap(listLazySources),
+        ...listLazySources(elements),
         ...elements.map((element) => selectSrcsetUrl(element.getAttribute('srcset') ?? '')),
         image.getAttribute('src') ?? '',
     ].filter((source) => source.trim() !== '' && !PLACEHOLDER_PATTERN.test(source));
 }
 
-function listLazySources(element: Element): string[] {
+function listLazySources(elements: Element[]): string[] {
+    const listValues = (namePattern: RegExp): string[] =>
+        elements.flatMap((element) => listAttributeValues(element, namePattern));
     return [
-        ...listAttributeValues(element, LAZY_SRCSET_PATTERN).map(selectSrcsetUrl),
-        ...listAttributeValues(element, LAZY_SRC_PATTERN),
+        ...listValues(LAZY_SRCSET_PATTERN).map(selectSrcsetUrl),
+        ...listValues(LAZY_SRC_PATTERN),
     ];
 }
 
@@ -96,7 +100,7 @@ function resolveSource(source: string, baseUrl: string | undefined): string | un
 function isIcon(image: Element): boolean {
     const width = getDeclaredPixels(image, 'width');
     // One pixel is then the size of the placeholder.
-    if (width <= 1 && listLazySources(image).length > 0) return false;
+    if (width <= 1 && listLazySources([image]).length > 0) return false;
     return (
         width <= MAX_ICON_WIDTH_PIXELS ||
         getDeclaredPixels(image, 'height') <= MAX_SPACER_HEIGHT_PIXELS
