@@ -5,6 +5,7 @@ const MARKER = 'Slack water';
 const MARKED_PROSE = createProse(MARKER, 1);
 const OPENING = createProse('Opening', 12);
 const ENDING = createProse('Ending', 2);
+const LONG_PROSE = createProse('Body', 25);
 const IMAGE = '<img src="/harbour-dawn.jpg">';
 const PREVIEW_IMAGE = '<meta property="og:image" content="/harbour-dawn.jpg">';
 const TIME = '<time datetime="2026-05-04">4 May 2026</time>';
@@ -170,6 +171,12 @@ describe('an article beside much longer text with a headline', () => {
 
         expect(html).toBe(OPENING);
     });
+
+    it('is selected without a headline of its own', async () => {
+        const html = await extractHtml(`<div>${OPENING}</div><div id="comments">${longText}</div>`);
+
+        expect(html).toBe(OPENING);
+    });
 });
 
 describe('links that resemble a menu', () => {
@@ -213,6 +220,10 @@ describe('the publication date', () => {
             'in an empty element',
             `<div itemprop="datePublished" content="2026-05-04"></div>${OPENING}`,
         ],
+        [
+            'in a header outside the <article>',
+            `<title>Ebb</title><header><h1>Ebb</h1>${TIME}</header><article>${OPENING}</article>`,
+        ],
     ])('is read %s', async (_title, html) => {
         expect((await extractArticle(html)).publishedAt).toEqual(new Date('2026-05-04'));
     });
@@ -228,6 +239,24 @@ describe('text in several wrappers', () => {
         const html = await extractHtml(`<main>${wrappers.join('')}</main>`);
 
         expect(html).toBe(sections.join(''));
+    });
+
+    it.each([
+        [
+            'a short last part',
+            `<div class="text"><h1>Ebb</h1>${LONG_PROSE}</div><div class="text">${MARKED_PROSE}</div>`,
+        ],
+        [
+            'an introduction before a section with an <h1>',
+            `<h1>Ebb</h1>${MARKED_PROSE}<section><h1>Flood</h1>${LONG_PROSE}</section>`,
+        ],
+        ['an introduction before <main>', `<h1>Ebb</h1>${MARKED_PROSE}<main>${LONG_PROSE}</main>`],
+        [
+            'unlinked footnotes',
+            `<div>${LONG_PROSE}</div><ol class="footnotes"><li>${MARKER}</li></ol>`,
+        ],
+    ])('keeps %s', async (_title, content) => {
+        expect(await extractHtml(`<article>${content}</article>`)).toContain(MARKER);
     });
 
     it('keeps a poem of short lines beside a paragraph of prose', async () => {

@@ -27,9 +27,16 @@ function findContainer(element: Element, getTextShare: GetTextShare): Element {
     const child = [...element.children].find(
         (candidate) => getTextShare(candidate) >= MIN_CONTAINER_SHARE,
     );
-    return child && !child.matches(TEXT_BLOCK_SELECTOR)
+    return child && !child.matches(TEXT_BLOCK_SELECTOR) && !isArticleSection(child)
         ? findContainer(child, getTextShare)
         : element;
+}
+
+/** Whether `element` is a `<main>` or has an `<h1>`, although its `<article>` has an earlier `<h1>`. */
+function isArticleSection(element: Element): boolean {
+    const headline = element.closest('article')?.querySelector('h1');
+    if (!headline || element.contains(headline)) return false;
+    return element.matches('main') || element.querySelector('h1') !== null;
 }
 
 /** Removes the widgets that follow the last of Readability's text. */
@@ -57,10 +64,11 @@ function isUnlinkedSentence(item: Element): boolean {
     return !item.querySelector('a') && endsSentence(getText(item));
 }
 
-/** Adds the parts of an article that is split among wrappers, up to the one with the headline. */
+/** Adds the parts of an article that is split among wrappers, up to the headline's `<article>`. */
 function addAdjacentProse(parts: Element[], wrapper: Element): Element[] {
     const parent = wrapper.parentElement;
-    if (!parent || wrapper.matches('body, main') || wrapper.querySelector('h1')) return parts;
+    if (!parent || wrapper.matches('body, main')) return parts;
+    if (wrapper.querySelector('h1') && !parent.closest('article')) return parts;
     const precedingParts = selectParts(wrapper, 'previousElementSibling', MIN_PRECEDING_SCORE);
     const followingParts = selectParts(wrapper, 'nextElementSibling', MIN_FOLLOWING_SCORE);
     // One of several sections is taken whole, so that it keeps its heading.
@@ -83,11 +91,21 @@ function selectParts(wrapper: Element, direction: Direction, minScore: number): 
         const boundarySelector = isSection ? 'h1' : 'h1, article';
         if (sibling.matches(boundarySelector) || sibling.querySelector(boundarySelector)) break;
         score += scoreProse(sibling);
-        if (score > best.score || isSection) {
+        if (score > best.score || isSection || isContinuation(sibling, wrapper)) {
             best = { score: Math.max(score, best.score), partCount: index + 1 };
         }
     }
     return siblings.slice(0, best.partCount);
+}
+
+/** Whether `sibling` holds the footnotes of `wrapper`, or has its class and holds more prose. */
+function isContinuation(sibling: Element, wrapper: Element): boolean {
+    if (sibling.matches('.footnotes, .endnotes')) return true;
+    return (
+        wrapper.className !== '' &&
+        sibling.className === wrapper.className &&
+        scoreProse(sibling) > 0
+    );
 }
 
 /** Returns the tag and first class of an element that starts with a subheading, else null. */

@@ -10,6 +10,7 @@ import { isMarkerText } from '../html/detachFootnotes.js';
 import { hasBylineName } from './hasBylineName.js';
 import { MIN_CONTAINER_SHARE } from './locateArticle.js';
 
+const MIN_ARTICLE_LENGTH = 700;
 const HEADLINE_TAGS = new Set(['h1', 'main']);
 /** Text in a landmark counts a little, because malformed markup can put the article there. */
 const TEXT_WEIGHTS_BY_TAG = new Map([
@@ -26,12 +27,14 @@ interface Subtree {
     element: HtmlElement;
     textLength: number;
     hasHeadline: boolean;
-    headlineChildren: Subtree[];
+    /** The children that may be the article, even beside much longer comments or dialogs. */
+    candidates: Subtree[];
 }
 
 /**
  * Removes the siblings of each wrapper that holds the headline and nearly all of the text, apart
- * from their metadata and opening images. `locateArticle` selects nothing outside such a wrapper.
+ * from their metadata and opening images. `locateArticle` selects nothing outside such a wrapper,
+ * unless it is inside an `<article>`, which stays whole.
  */
 export function pruneSurroundings(nodes: HtmlNode[]): void {
     const body = findElement(nodes, ({ tagName }) => tagName === 'body');
@@ -40,30 +43,36 @@ export function pruneSurroundings(nodes: HtmlNode[]): void {
 }
 
 function measureSubtree(element: HtmlElement): Subtree {
-    const headlineChildren: Subtree[] = [];
+    const candidates: Subtree[] = [];
     let textLength = 0;
     for (const node of element.childNodes) {
         const child = isElement(node) ? measureSubtree(node) : null;
         textLength += child ? child.textLength : getTextContent(node).trim().length;
-        if (child?.hasHeadline) headlineChildren.push(child);
+        if (child && isCandidate(child)) candidates.push(child);
     }
     return {
         element,
         textLength: textLength * (TEXT_WEIGHTS_BY_TAG.get(element.tagName) ?? 1),
-        hasHeadline: HEADLINE_TAGS.has(element.tagName) || headlineChildren.length > 0,
-        headlineChildren,
+        hasHeadline:
+            HEADLINE_TAGS.has(element.tagName) || candidates.some((child) => child.hasHeadline),
+        candidates,
     };
 }
 
-function pruneSubtree({ element, textLength, headlineChildren }: Subtree): void {
-    const articleChild = headlineChildren.find((child) => child.textLength > textLength / 2);
+function isCandidate({ hasHeadline, textLength }: Subtree): boolean {
+    return hasHeadline || textLength >= MIN_ARTICLE_LENGTH;
+}
+
+function pruneSubtree({ element, textLength, candidates }: Subtree): void {
+    const articleChild = candidates.find(
+        (child) => child.hasHeadline && child.textLength > textLength / 2,
+    );
     if (!articleChild || element.tagName === 'article') return;
     if (articleChild.textLength >= textLength * MIN_CONTAINER_SHARE) {
         const articleIndex = element.childNodes.indexOf(articleChild.element);
-        // Any of these may be the article, because comments and dialogs can be much longer.
-        const candidates = new Set<HtmlNode>(headlineChildren.map((child) => child.element));
+        const keptNodes = new Set<HtmlNode>(candidates.map((child) => child.element));
         element.childNodes = element.childNodes.filter(
-            (node, index) => candidates.has(node) || reduceToMetadata(node, index < articleIndex),
+            (node, index) => keptNodes.has(node) || reduceToMetadata(node, index < articleIndex),
         );
     }
     pruneSubtree(articleChild);

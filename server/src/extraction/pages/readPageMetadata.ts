@@ -21,12 +21,14 @@ export function readPageMetadata(
     const siteName = getFirstSegment(result?.siteName);
     const siteKeys = [siteName, pageUrl.hostname].map(getComparisonKey);
     const imageUrl = getValue(document, 'meta[property="og:image"], meta[name="twitter:image"]');
+    const title = selectTitle(document, getDeclaredTitle(document, result), siteKeys);
     const date =
         result?.publishedTime ??
-        getValue(document, '[itemprop="datePublished"], article time[datetime]');
+        getValue(document, '[itemprop="datePublished"], article time[datetime]') ??
+        getHeaderDate(document, title);
     const bylines = [result?.byline, getText(document.querySelector(AUTHOR_SELECTOR))];
     return {
-        title: selectTitle(document, getDeclaredTitle(document, result), siteKeys),
+        title,
         author: bylines.map(parseByline).find((name) => NAME_PATTERN.test(name)),
         siteName,
         language:
@@ -55,6 +57,11 @@ function selectTitle(document: Document, declaredTitle: string, siteKeys: string
         (heading) => isSiteName(title, siteKeys) || isHeadline(heading, title),
     );
     return headline ? getHeadingText(headline) : title;
+}
+
+function getHeaderDate(document: Document, title: string): string | null | undefined {
+    const headline = selectAll(document, 'h1').find((heading) => getHeadingText(heading) === title);
+    return headline?.closest('header')?.querySelector('time')?.getAttribute('datetime');
 }
 
 function getHeadingText(heading: Element): string {
