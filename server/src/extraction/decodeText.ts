@@ -5,7 +5,8 @@ const DETECTION_OPTIONS = {
     // What editors and spreadsheets write. Each rarer encoding would add misdetections.
     includeEncodings: [
         ...['utf-8', 'cp1250', 'cp1251', 'cp1252', 'cp1253', 'cp1254', 'cp1255', 'cp1256'],
-        ...['koi8-r', 'tis-620', 'shift_jis', 'euc-jp', 'euc-kr', 'gb18030', 'big5'],
+        ...['iso8859-2', 'iso8859-5', 'koi8-r', 'tis-620'],
+        ...['shift_jis', 'euc-jp', 'euc-kr', 'gb18030', 'big5'],
     ],
     maxBytes: 20 * 1024 * 1024,
 };

@@ -54,6 +54,8 @@ describe('extractText', () => {
     it.each([
         ['utf-8', `The café is open. ${PARAGRAPH}`],
         ['utf-8', 'é'],
+        ['iso-8859-2', 'Zażółć gęślą jaźń. Właśnie świeci słońce, a łodzie wracają z połowu.'],
+        ['iso-8859-5', 'Начальник порта записывает высоту воды на рассвете.'],
         ['utf-16', 'Привет Łódź 中文 🙂'],
         ['windows-1252', `“Café” for 5 €. ${PARAGRAPH}`],
         [
