@@ -12,6 +12,7 @@ describe('parseLink', () => {
             'https://example.org/wiki/Ink_(film)',
         ],
         ['Ink (https://example.org/wiki/Ink_(film))', 'https://example.org/wiki/Ink_(film)'],
+        ['see (a (https://example.org/a))', 'https://example.org/a'],
         ['[https://example.org/a](https://example.org/a)', 'https://example.org/a'],
         ['**https://example.org/a**', 'https://example.org/a'],
         ['Read https://example.org/a…', 'https://example.org/a'],

@@ -20,9 +20,12 @@ export function parseWebUrl(input: string, baseUrl?: string): string | null {
 
 /** A closing parenthesis is kept if the URL opens it, as in `/wiki/Ink_(film)`. */
 function stripSentencePunctuation(text: string): string {
-    const url = text.replace(TRAILING_PUNCTUATION_PATTERN, '');
-    const endsParenthetical = url.endsWith(')') && url.split(')').length > url.split('(').length;
-    return endsParenthetical ? url.slice(0, -1).replace(TRAILING_PUNCTUATION_PATTERN, '') : url;
+    let url = text.replace(TRAILING_PUNCTUATION_PATTERN, '');
+    const unbalancedCount = url.split(')').length - url.split('(').length;
+    for (let index = 0; index < unbalancedCount && url.endsWith(')'); index++) {
+        url = url.slice(0, -1).replace(TRAILING_PUNCTUATION_PATTERN, '');
+    }
+    return url;
 }
 
 /** Returns the link in text that a user typed, pasted or shared, or null if it holds none. */
