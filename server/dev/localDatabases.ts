@@ -1,5 +1,5 @@
 import { userInfo } from 'node:os';
-import { sql } from 'drizzle-orm';
+import { sql, type SQL } from 'drizzle-orm';
 import { ConfigurationError } from '../src/config/environment.js';
 import { connectToDatabase, type Database } from '../src/database/database.js';
 import { createLogger } from '../src/logger.js';
@@ -17,16 +17,17 @@ export async function runMaintenanceQueries(
 }
 
 /** Creates the database `name` unless it exists, and returns its URL. */
-export async function createLocalDatabase(name: string, encoding = 'UTF8'): Promise<string> {
+export async function createLocalDatabase(
+    name: string,
+    options: SQL = sql`encoding 'UTF8'`,
+): Promise<string> {
     await runMaintenanceQueries(async (database) => {
         const { rowCount } = await database.execute(
             sql`select from pg_database where datname = ${name}`,
         );
         if (rowCount) return;
         await database
-            .execute(
-                sql`create database ${sql.identifier(name)} template template0 encoding ${sql.identifier(encoding)}`,
-            )
+            .execute(sql`create database ${sql.identifier(name)} template template0 ${options}`)
             .catch((error: Error) => {
                 throw new ConfigurationError(
                     `Cannot create database ${name} (${String(error.cause)}). Give the role CREATEDB, or set DATABASE_URL to a role that has it`,
