@@ -1,14 +1,15 @@
 import { eq } from 'drizzle-orm';
 import { getArticleText } from '../articles/articleText.js';
+import { PLACEHOLDER_TITLE } from '../articles/placeholderTitle.js';
 import { calculateMinutes } from '../articles/readingTime.js';
 import { renderArticleHtml } from '../articles/renderArticleHtml.js';
 import type { ExtractedArticle } from '../extraction/extractionTasks.js';
 import { storeArticleImages } from '../images/storeArticleImages.js';
 import { indexItems } from '../search/searchIndex.js';
 import type { ServerContext } from '../serverContext.js';
-import { normalizeItemLabels, PLACEHOLDER_TITLE } from './insertItems.js';
+import { normalizeItemLabels } from './insertItems.js';
 import { matchProcessingItem } from './itemConditions.js';
-import { itemContents, items, type Item, type ItemFailureCause } from './itemTables.js';
+import { itemContents, items, type Item } from './itemTables.js';
 
 function mergeMetadata(item: Item, article: ExtractedArticle): Partial<Item> {
     // A feed's own title and name are more reliable than those extracted from the page.
@@ -59,15 +60,4 @@ export async function completeItem(
         await transaction.update(itemContents).set(content).where(eq(itemContents.itemId, item.id));
         await indexItems(transaction, [{ ...readyItem, text }]);
     });
-}
-
-export async function failItem(
-    { database }: ServerContext,
-    item: Item,
-    failureCause: ItemFailureCause,
-): Promise<void> {
-    await database
-        .update(items)
-        .set({ status: 'failed', failureCause })
-        .where(matchProcessingItem(item));
 }

@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto';
+import { PLACEHOLDER_TITLE } from '../articles/placeholderTitle.js';
 import type { Database } from '../database/database.js';
 import { toSingleLine, toStorableText } from '../database/storableText.js';
 import { indexItems } from '../search/searchIndex.js';
 import { itemContents, items, type Item } from './itemTables.js';
 import { registerItemUrls } from './itemUrls.js';
 
-export const PLACEHOLDER_TITLE = 'Untitled';
 const MAX_TITLE_LENGTH = 300;
 const MAX_NAME_LENGTH = 120;
 /** Keeps a statement below PostgreSQL's limit of 65,535 parameters. */

@@ -1,9 +1,10 @@
 import { and, eq } from 'drizzle-orm';
 import type { ServerContext } from '../serverContext.js';
 import { isResourceLimitError } from '../workers/processPool.js';
-import { completeItem, failItem } from './completeItem.js';
+import { completeItem } from './completeItem.js';
 import { deleteOrphanedFiles } from './deleteOrphanedFiles.js';
 import { registerFinalUrl } from './duplicates.js';
+import { failItem } from './failItem.js';
 import { itemContents, items, type Item } from './itemTables.js';
 import { loadArticle } from './loadArticle.js';
 

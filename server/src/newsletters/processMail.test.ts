@@ -278,7 +278,7 @@ describe('faults', () => {
 
     it('shows mail as a failed item once the extractor has thrown three times', async () => {
         const user = await server.createUser();
-        failExtractionTask(server, 'extractMail', new Error('Fault'));
+        vi.spyOn(server.context.extractionPool, 'runTask').mockRejectedValue(new Error('Fault'));
 
         await receiveNewsletter(user);
         await runJobsAfter(server, [10, 10]);

@@ -1,8 +1,9 @@
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { eq, inArray } from 'drizzle-orm';
-import { completeItem, failItem } from '../items/completeItem.js';
+import { completeItem } from '../items/completeItem.js';
 import { deleteOrphanedFiles } from '../items/deleteOrphanedFiles.js';
+import { failItem } from '../items/failItem.js';
 import { getRawMailPath } from '../items/itemFiles.js';
 import { items, type Item } from '../items/itemTables.js';
 import type { ServerContext } from '../serverContext.js';
@@ -16,6 +17,21 @@ import { getSpoolFilePath } from './storeMail.js';
 
 /** A shutdown also kills worker processes, so the first error does not implicate the mail. */
 const MAX_EXTRACTION_ATTEMPT_COUNT = 3;
+
+/** On the last attempt, a mail that cannot be split counts as one message. */
+async function splitMessages(
+    { extractionPool, logger }: ServerContext,
+    rawMail: Uint8Array,
+    attemptNumber: number,
+): Promise<Uint8Array[]> {
+    try {
+        return await extractionPool.runTask('splitMail', rawMail);
+    } catch (error) {
+        if (attemptNumber < MAX_EXTRACTION_ATTEMPT_COUNT) throw error;
+        logger.error({ error, attemptNumber }, 'Mail splitting failed');
+        return [rawMail];
+    }
+}
 
 async function runExtraction(
     { extractionPool, logger }: ServerContext,
@@ -37,7 +53,7 @@ async function parseMessages(
     attemptNumber: number,
 ): Promise<ParsedMessage[]> {
     const messages: ParsedMessage[] = [];
-    for (const rawMessage of await context.extractionPool.runTask('splitMail', rawMail)) {
+    for (const rawMessage of await splitMessages(context, rawMail, attemptNumber)) {
         messages.push({
             rawMessage,
             headers: await parseMailHeaders(rawMessage),
