@@ -94,15 +94,23 @@ describe('the production entry', () => {
     });
 
     it.each([
-        ['PORT', 'in use', String(server.smtpPort)],
-        ['INBOUND_SMTP_PORT', 'in use', String(server.smtpPort)],
-        ['DATA_DIRECTORY', 'a file', ENTRY_PATH],
-    ])('exits with a message that names %s when it is %s', async (name, _problem, value) => {
-        const serverProcess = startServerProcess({ [name]: value });
+        ['PORT', 'in use', String(server.smtpPort), 'Check HOST and PORT'],
+        [
+            'INBOUND_SMTP_PORT',
+            'in use',
+            String(server.smtpPort),
+            'Check HOST and INBOUND_SMTP_PORT',
+        ],
+        ['DATA_DIRECTORY', 'a file', ENTRY_PATH, 'DATA_DIRECTORY must be writable'],
+    ])(
+        'exits with a message that names %s when it is %s',
+        async (name, _problem, value, expectedMessage) => {
+            const serverProcess = startServerProcess({ [name]: value });
 
-        const exitCode = await serverProcess.exitCode;
+            const exitCode = await serverProcess.exitCode;
 
-        expect(exitCode).toBe(1);
-        expect(serverProcess.readOutput().trim().split('\n').at(-1)?.split(' ')).toContain(name);
-    });
+            expect(exitCode).toBe(1);
+            expect(serverProcess.readOutput()).toContain(expectedMessage);
+        },
+    );
 });

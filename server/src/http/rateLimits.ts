@@ -50,7 +50,7 @@ export async function consumeRateLimit(
     }
 }
 
-/** Takes back a use that an outage made fail, so that retrying does not lock `subject` out. */
+/** Decrements the counter of `subject`, so that a request that failed in an outage is not counted. */
 export async function refundRateLimit(
     context: ServerContext,
     limit: RateLimit,

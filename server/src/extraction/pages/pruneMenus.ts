@@ -76,12 +76,9 @@ function pruneChildren(element: HtmlElement, hostname: string): Contents {
     for (const child of childNodes) {
         const contents = pruneNode(child, hostname, hasParagraphs);
         // An item that starts with text of its own, such as a quantity, is not a menu entry.
-        total.hasArticleContent ||=
-            tagName === 'li' &&
-            child.nodeName !== 'ul' &&
-            contents.linkCount === 1 &&
-            total.linkCount === 0 &&
-            total.textLength > 0;
+        const isItemLink = tagName === 'li' && child.nodeName !== 'ul' && contents.linkCount === 1;
+        const followsUnlinkedText = total.linkCount === 0 && total.textLength > 0;
+        total.hasArticleContent ||= isItemLink && followsUnlinkedText;
         total.textLength += contents.textLength;
         total.linkedLength += contents.linkedLength;
         total.linkCount += contents.linkCount;

@@ -79,8 +79,10 @@ function removeOpeningLabels(blocks: Block[]): Block[] {
 
 /** The time of a liveblog's first entry differs from those of the others only in its digits. */
 function isEntryTime(label: Block, blocks: Block[]): boolean {
-    const getForm = (block: Block): string => getLabel(block).replace(/\d+/g, '0');
-    return blocks.filter((block) => getForm(block) === getForm(label)).length >= MIN_ENTRY_COUNT;
+    const maskDigits = (block: Block): string => getLabel(block).replace(/\d+/g, '0');
+    return (
+        blocks.filter((block) => maskDigits(block) === maskDigits(label)).length >= MIN_ENTRY_COUNT
+    );
 }
 
 /** Removes a heading or lead-in at the end, whose content other rules have removed. */
