@@ -28,7 +28,7 @@ export const itemTools: ToolRegistration[] = [
             resultSchema: searchMatchesSchema,
         },
         async ({ context, userId }, { q }) => {
-            const matches = await searchItems(context.database, userId, q);
+            const { items: matches } = await searchItems(context.database, userId, q);
             return {
                 items: matches.map((match) => ({
                     ...match,

@@ -109,6 +109,20 @@ describe('GET /search results', () => {
         expect(results).toMatchObject([{ snippet }]);
     });
 
+    it.each([
+        [30, false],
+        [31, true],
+    ])('reports %i matches as isTruncated=%s', async (matchCount, expected) => {
+        const user = await server.createUser();
+        for (let index = 0; index < matchCount; index += 1) {
+            await insertReadyItem(server, user, { title: 'Lighthouses' });
+        }
+
+        const { body } = await user.api.get('/search').query({ q: 'lighthouse' });
+
+        expect(body.isTruncated).toBe(expected);
+    });
+
     it('indexes a text with more distinct words than a tsvector holds', async () => {
         const user = await server.createUser();
         const words = Array.from({ length: 150_000 }, (_, index) => `слово${index}`);

@@ -10,6 +10,11 @@ const MAX_RESULT_COUNT = 30;
 /** Bounds the text that a search loads and scans. A later match gets the opening as its snippet. */
 const MAX_SNIPPET_OFFSET = 100_000;
 
+interface SearchResults {
+    items: (Item & { snippet: SnippetSegment[] })[];
+    isTruncated: boolean;
+}
+
 function listNewestMatches(
     database: Database,
     userId: string,
@@ -48,11 +53,12 @@ export async function searchItems(
     database: Database,
     userId: string,
     query: string,
-): Promise<(Item & { snippet: SnippetSegment[] })[]> {
+): Promise<SearchResults> {
     const queryTerms = listSearchTerms(query);
-    if (queryTerms.length === 0) return [];
+    if (queryTerms.length === 0) return { items: [], isTruncated: false };
 
-    const rankedIds = (await listNewestMatches(database, userId, queryTerms))
+    const matches = await listNewestMatches(database, userId, queryTerms);
+    const rankedIds = matches
         .map(({ id, title }) => ({ id, score: countTitleMatches(title, queryTerms) }))
         .sort((left, right) => right.score - left.score)
         .slice(0, MAX_RESULT_COUNT)
@@ -65,7 +71,8 @@ export async function searchItems(
         .from(items)
         .innerJoin(itemContents, eq(itemContents.itemId, items.id))
         .where(inArray(items.id, rankedIds));
-    return rows
+    const rankedItems = rows
         .sort((left, right) => rankedIds.indexOf(left.id) - rankedIds.indexOf(right.id))
         .map(({ text, ...item }) => ({ ...item, snippet: createSnippet(text, queryTerms) }));
+    return { items: rankedItems, isTruncated: matches.length > MAX_RESULT_COUNT };
 }

@@ -14,8 +14,6 @@ export const searchRoutes: Route[] = [
             query: searchQuerySchema,
             response: searchResultsSchema,
         },
-        async ({ context, userId, query }) => ({
-            items: await searchItems(context.database, userId, query.q),
-        }),
+        ({ context, userId, query }) => searchItems(context.database, userId, query.q),
     ),
 ];

@@ -9,4 +9,9 @@ const searchResultSchema = itemSchema
     .extend({ snippet: z.array(z.object({ text: z.string(), isMatch: z.boolean() })) })
     .meta({ id: 'SearchResult' });
 
-export const searchResultsSchema = z.object({ items: z.array(searchResultSchema) });
+export const searchResultsSchema = z
+    .object({
+        items: z.array(searchResultSchema),
+        isTruncated: z.boolean().describe('More items match; add a word to narrow the search'),
+    })
+    .meta({ id: 'SearchResponse' });

@@ -6,7 +6,7 @@ import { QueryState } from '@/components/states/QueryState';
 import { ItemListSkeleton } from '@/features/inbox/components/ItemListSkeleton';
 import { OfflineSearchResults } from '@/features/inbox/components/OfflineSearchResults';
 import { SearchResultList } from '@/features/inbox/components/SearchResultList';
-import { MAX_RESULT_COUNT, useSearchQuery } from '@/features/items/hooks/searchQueries';
+import { useSearchQuery } from '@/features/items/hooks/searchQueries';
 
 interface SearchResultsProps {
     searchText: string;
@@ -19,14 +19,16 @@ export function SearchResults({ searchText }: SearchResultsProps): ReactElement 
 
     if (!isOnline && !searchQuery.data) return <OfflineSearchResults searchText={searchText} />;
 
-    const count = searchQuery.data?.length ?? 0;
-    const limitMessage =
-        count >= MAX_RESULT_COUNT ? t('search.limitMessage', { count }) : undefined;
-
     return (
         <QueryState query={searchQuery} skeleton={<ItemListSkeleton />}>
-            {(results) => (
-                <SearchResultList key={searchText} results={results} limitMessage={limitMessage} />
+            {({ items, isTruncated }) => (
+                <SearchResultList
+                    key={searchText}
+                    results={items}
+                    limitMessage={
+                        isTruncated ? t('search.limitMessage', { count: items.length }) : undefined
+                    }
+                />
             )}
         </QueryState>
     );

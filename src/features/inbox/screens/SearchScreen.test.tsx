@@ -1,15 +1,14 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
 import type { SearchResult } from '@/api/generated/schema';
-import { MAX_RESULT_COUNT } from '@/features/items/hooks/searchQueries';
 import { createItem } from '@test/fixtures/item';
 import { createItemApi, createItems, type ItemApi } from '@test/fixtures/itemApi';
 import { findRow } from '@test/itemRows';
 import { renderApp } from '@test/renderApp';
 
-async function renderSearch(results: SearchResult[]): Promise<ItemApi> {
+async function renderSearch(results: SearchResult[], isTruncated = false): Promise<ItemApi> {
     const api = createItemApi([createItem({ title: 'Tides' })]);
-    api.setHandler('get', '/search', () => ({ items: results }));
+    api.setHandler('get', '/search', () => ({ items: results, isTruncated }));
     await renderApp({ api, route: { name: 'Search' } });
     await screen.findByText('Tides', { includeHiddenElements: true });
     return api;
@@ -32,8 +31,11 @@ describe('SearchScreen', () => {
         expect(await screen.findByText('the spring tide')).toBeOnTheScreen();
     });
 
-    it('reports that the results end at MAX_RESULT_COUNT', async () => {
-        await renderSearch(createItems(MAX_RESULT_COUNT).map((item) => ({ ...item, snippet: [] })));
+    it('reports truncated results', async () => {
+        await renderSearch(
+            createItems(30).map((item) => ({ ...item, snippet: [] })),
+            true,
+        );
 
         await typeSearchText('article');
 

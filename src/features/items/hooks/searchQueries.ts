@@ -1,24 +1,27 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 
 import { getApi, unwrapResponse } from '@/api/client';
-import type { SearchResult } from '@/api/generated/schema';
+import type { SearchResponse } from '@/api/generated/schema';
 import { queryKeys } from '@/api/queryKeys';
 import {
     useOptimisticQuery,
     type OptimisticQuery,
 } from '@/features/items/hooks/useOptimisticQuery';
 import { applyOperations } from '@/features/items/pendingChanges';
+import type { Operation } from '@/features/offline/operations';
 
-/** The server returns at most this many results. */
-export const MAX_RESULT_COUNT = 30;
 const GC_TIME_MS = 60_000;
 
-export function useSearchQuery(searchText: string): OptimisticQuery<SearchResult[]> {
+function applyToResults(response: SearchResponse, operations: Operation[]): SearchResponse {
+    return { ...response, items: applyOperations(response.items, operations) };
+}
+
+export function useSearchQuery(searchText: string): OptimisticQuery<SearchResponse> {
     const query = useQuery({
         queryKey: [...queryKeys.items.searches, searchText],
-        queryFn: async ({ signal }): Promise<SearchResult[]> => {
+        queryFn: ({ signal }): Promise<SearchResponse> => {
             const params = { query: { q: searchText } };
-            return (await unwrapResponse(getApi().GET('/search', { params, signal }))).items;
+            return unwrapResponse(getApi().GET('/search', { params, signal }));
         },
         placeholderData: keepPreviousData,
         // A paused request would leave the previous results on screen for the new text.
@@ -29,5 +32,5 @@ export function useSearchQuery(searchText: string): OptimisticQuery<SearchResult
         meta: { isPersisted: false },
     });
 
-    return useOptimisticQuery(query, applyOperations<SearchResult>);
+    return useOptimisticQuery(query, applyToResults);
 }
