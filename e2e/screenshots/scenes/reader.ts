@@ -90,7 +90,7 @@ defineScenes('reader', [
         name: 'summary',
         account,
         network: editItem({ isSummary: true, html: SUMMARY_HTML }),
-        steps: [openArticle()],
+        steps: [openArticle(), (app) => app.reader.getByText('This is only a summary').waitFor()],
     },
     {
         name: 'link',

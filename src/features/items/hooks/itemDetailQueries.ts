@@ -42,7 +42,12 @@ export function useItemQuery(itemId: string): OptimisticQuery<ItemDetail> {
             const cachedItem =
                 !client.getQueryData(queryKey) && (await readCachedItem(fileCache, itemId));
             if (cachedItem) {
-                client.setQueryData(queryKey, { ...cachedItem, ...findListedItem(client, itemId) });
+                // `isSummary` describes the cached text, which the server may since have replaced.
+                client.setQueryData(queryKey, {
+                    ...cachedItem,
+                    ...findListedItem(client, itemId),
+                    isSummary: cachedItem.isSummary,
+                });
             }
             return downloadItem(fileCache, itemId, signal);
         },

@@ -1,8 +1,10 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
+import { waitUntilAborted } from '@test/fakeApi';
 import { createItem } from '@test/fixtures/item';
 import { createItemApi, type ItemApi } from '@test/fixtures/itemApi';
 import { createTestPage, renderReader, type TestPage } from '@test/fixtures/readerPage';
+import { findRow } from '@test/itemRows';
 import { renderApp } from '@test/renderApp';
 import { pressButton } from '@test/userActions';
 
@@ -50,6 +52,22 @@ it('labels a summary', async () => {
     const { page } = await renderReader(createItem({ isSummary: true }));
 
     expect(page.getHtml()).toContain('This is only a summary');
+});
+
+it('labels a cached summary although the list reports the full text', async () => {
+    const item = createItem({ isSummary: true });
+    const route = { name: 'Reader', params: { itemId: item.id } } as const;
+    const { services } = await renderApp({ api: createItemApi([item]), route });
+    await screen.findByRole('button', { name: 'Archive' });
+    screen.unmount();
+    const api = createItemApi([{ ...item, isSummary: false }]);
+    api.setHandler('get', '/items/{id}', waitUntilAborted);
+    const page = createTestPage();
+    await renderApp({ api, services: { fileCache: services.fileCache, HtmlView: page.HtmlView } });
+
+    await userEvent.press(await findRow(item.title));
+
+    await waitFor(() => expect(page.getHtml()).toContain('This is only a summary'));
 });
 
 it('reports a deleted item', async () => {
