@@ -55,6 +55,16 @@ export async function createAccountWithArticle(
     return account;
 }
 
+export async function createAccountWithArchivedArticle(): Promise<TestAccount> {
+    const account = await createAccount();
+    const id = await account.saveArticle(ARTICLES.clocks);
+    await account.api.PATCH('/items/{id}', {
+        params: { path: { id } },
+        body: { state: 'archived' },
+    });
+    return account;
+}
+
 export async function createAccountWithFailedItem(): Promise<TestAccount> {
     const account = await createAccountWithArticle();
     await account.saveArticle({ url: `${SAMPLE_SITE_URL}/missing` }, { queue: true });

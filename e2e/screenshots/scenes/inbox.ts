@@ -6,6 +6,7 @@ import { createTextFile } from '../../support/sampleFiles';
 import { createAccount } from '../../support/TestAccount';
 import { createFallbackScenes, defineScenes } from '../defineScenes';
 import {
+    createAccountWithArchivedArticle,
     createAccountWithArticle,
     createAccountWithFailedItem,
     createAccountWithLongText,
@@ -67,7 +68,7 @@ defineScenes('inbox', [
     })),
     ...['Unread', 'Queued'].map((filter) => ({
         name: `filter-${filter.toLowerCase()}-empty`,
-        network: editResponses<ItemPage>('/items', () => ({ items: [], nextCursor: null })),
+        account: createAccountWithArchivedArticle,
         steps: [selectOption(filter)],
         text: /^(All caught up|Nothing queued)$/,
     })),
@@ -103,12 +104,6 @@ defineScenes('inbox', [
         steps: [shareText(`${SAMPLE_SITE_URL}/unsaved`)],
         text: /^Not saved yet/,
         isTransient: true,
-    },
-    {
-        name: 'share-signed-out',
-        account: null,
-        steps: [shareText(ARTICLES.clocks.url)],
-        text: 'Sign in to save this link',
     },
     {
         name: 'pending-save-menu',

@@ -54,6 +54,7 @@ defineScenes('library', [
     },
     {
         name: 'import-uploading',
+        account: createAccount,
         network: stallRequests('/imports'),
         steps: importFeeds,
         text: /^Uploading/,
