@@ -1,15 +1,12 @@
 import { useEffect, useRef, type ReactElement } from 'react';
-import { ScrollView } from 'react-native';
+import { ScrollView, useWindowDimensions } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { Box } from '@/components/Box';
 import { RadioOption } from '@/components/RadioOption';
 import type { SelectionProps } from '@/components/selectionProps';
 
-/** The selected pill scrolls to this distance from the edge, so that its neighbours show. */
-const SELECTED_PILL_INSET = 140;
-
-/** A horizontally scrolling row of filters. It includes the screen margin. */
+/** A horizontally scrolling row of filters, which centres the selected one. It includes the screen margin. */
 export function FilterPills<Value extends string>({
     accessibilityLabel,
     options,
@@ -17,16 +14,17 @@ export function FilterPills<Value extends string>({
     onChange,
 }: SelectionProps<Value>): ReactElement {
     const scrollViewRef = useRef<ScrollView>(null);
-    const offsetsByValue = useRef(new Map<Value, number>());
+    const centersByValue = useRef(new Map<Value, number>());
     const isMotionReduced = useReducedMotion();
+    const { width } = useWindowDimensions();
 
     useEffect(() => {
-        const offset = offsetsByValue.current.get(value) ?? 0;
+        const center = centersByValue.current.get(value) ?? 0;
         scrollViewRef.current?.scrollTo({
-            x: Math.max(0, offset - SELECTED_PILL_INSET),
+            x: Math.max(0, center - width / 2),
             animated: !isMotionReduced,
         });
-    }, [value, isMotionReduced]);
+    }, [value, width, isMotionReduced]);
 
     return (
         <Box paddingBottom="xs">
@@ -50,8 +48,11 @@ export function FilterPills<Value extends string>({
                             shape="pill"
                             isSelected={option.value === value}
                             onSelect={() => onChange(option.value)}
-                            onLayout={({ nativeEvent }) =>
-                                offsetsByValue.current.set(option.value, nativeEvent.layout.x)
+                            onLayout={({ nativeEvent: { layout } }) =>
+                                centersByValue.current.set(
+                                    option.value,
+                                    layout.x + layout.width / 2,
+                                )
                             }
                         />
                     ))}

@@ -20,8 +20,9 @@ export function ScrollBody({ onRefresh, children }: ScrollBodyProps): ReactEleme
     const { divider, updateDivider } = useScrollDivider();
     const scrollViewRef = useRef<ScrollView>(null);
     const contentRef = useRef<View>(null);
+    const offsetRef = useRef(0);
     const [height, setHeight] = useState(Infinity);
-    const viewport = useMemo(() => ({ scrollViewRef, contentRef, height }), [height]);
+    const viewport = useMemo(() => ({ scrollViewRef, contentRef, offsetRef, height }), [height]);
 
     return (
         <ScrollViewportContext value={viewport}>
@@ -29,7 +30,10 @@ export function ScrollBody({ onRefresh, children }: ScrollBodyProps): ReactEleme
             <ScrollView
                 ref={scrollViewRef}
                 onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
-                onScroll={updateDivider}
+                onScroll={(event) => {
+                    offsetRef.current = event.nativeEvent.contentOffset.y;
+                    updateDivider(event);
+                }}
                 refreshControl={refreshControl}
                 keyboardShouldPersistTaps="handled"
                 contentContainerStyle={{ flexGrow: 1, paddingBottom }}

@@ -7,6 +7,7 @@ const BOTTOM_MARGIN = 16;
 interface ScrollViewport {
     scrollViewRef: RefObject<ScrollView | null>;
     contentRef: RefObject<View | null>;
+    offsetRef: RefObject<number>;
     height: number;
 }
 
@@ -14,7 +15,7 @@ export const ScrollViewportContext = createContext<ScrollViewport | null>(null);
 
 /**
  * Returns the ref of a field. While the field is focused or has an error, the enclosing `ScrollBody`
- * scrolls to it whenever the keyboard resizes the viewport or the error changes.
+ * keeps it in view whenever the keyboard resizes the viewport or the error changes.
  */
 export function useScrollIntoView(
     isFocused: boolean,
@@ -28,8 +29,10 @@ export function useScrollIntoView(
         if (!content || !(isFocused || errorMessage)) return;
 
         fieldRef.current?.measureLayout(content, (_left, top, _width, height) => {
-            const offset = Math.min(top, top + height + BOTTOM_MARGIN - viewport.height);
-            if (offset <= 0) return;
+            const currentOffset = viewport.offsetRef.current;
+            const minOffset = top + height + BOTTOM_MARGIN - viewport.height;
+            const offset = Math.min(top, Math.max(minOffset, currentOffset));
+            if (offset === currentOffset) return;
             viewport.scrollViewRef.current?.scrollTo({ y: offset, animated: false });
         });
     }, [viewport, isFocused, errorMessage]);

@@ -11,6 +11,7 @@ import type { SheetProps } from '@/components/sheets/useSheet';
 export interface SheetAction extends LabeledAction {
     icon: LucideIcon;
     description?: string;
+    isDescriptionAddress?: boolean;
     isDestructive?: boolean;
     isDisabled?: boolean;
 }
@@ -44,6 +45,7 @@ export function ActionSheet({ actions, ...sheetProps }: ActionSheetProps): React
                             key={action.label}
                             title={action.label}
                             subtitle={action.description}
+                            isSubtitleAddress={action.isDescriptionAddress}
                             tile={action.icon}
                             isDestructive={action.isDestructive}
                             isDisabled={action.isDisabled}

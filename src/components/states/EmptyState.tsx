@@ -39,7 +39,7 @@ export function EmptyState({
             justifyContent="center"
             gap="s"
             paddingHorizontal="l"
-            paddingVertical={isCompact ? 's' : 'xxl'}
+            paddingVertical={isCompact ? 'xl' : 'xxl'}
         >
             <Tile content={icon} tone={tone} size={isCompact ? 40 : 56} />
             <Text

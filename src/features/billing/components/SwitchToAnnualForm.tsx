@@ -51,7 +51,6 @@ export function SwitchToAnnualForm({ isTrial, onClose }: SwitchToAnnualFormProps
                 <OnlineButton
                     label={t('switchToAnnual.confirm', { price })}
                     isLoading={purchase.isPending}
-
                     onPress={() =>
                         purchase.mutate({ type: 'switchToAnnual' }, { onSuccess: handleOutcome })
                     }

@@ -54,6 +54,7 @@ export function DeviceMenuSheet({ device, ...sheetProps }: DeviceMenuSheetProps)
             senderAddress !== undefined && {
                 label: t('deviceMenu.copySender'),
                 description: senderAddress,
+                isDescriptionAddress: true,
                 icon: Copy,
                 onPress: () => copyText(senderAddress),
             },

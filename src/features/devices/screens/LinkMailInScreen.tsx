@@ -5,6 +5,8 @@ import { ApprovalStep } from '@/features/devices/components/ApprovalStep';
 import { ConfirmationStep } from '@/features/devices/components/ConfirmationStep';
 import type { RootScreenProps, RootStackParamList } from '@/navigation/routes';
 
+const STEP_NUMBERS = { approval: 2, confirmation: 3 };
+
 /** Each step is a screen on the stack, so that going back returns to the previous step. */
 export function LinkMailInScreen({
     navigation,
@@ -20,18 +22,19 @@ export function LinkMailInScreen({
     }
 
     const { stepName, device } = route.params;
+    const popAllSteps = (): void => navigation.pop(STEP_NUMBERS[stepName]);
     return stepName === 'approval' ? (
         <ApprovalStep
             device={device}
             onChangeAddress={navigation.goBack}
             onTestPageSent={() => pushStep({ stepName: 'confirmation', device })}
-            onSkip={() => navigation.pop(2)}
+            onSkip={popAllSteps}
         />
     ) : (
         <ConfirmationStep
             device={device}
             onRepeatApproval={navigation.goBack}
-            onDone={() => navigation.pop(3)}
+            onDone={popAllSteps}
         />
     );
 }

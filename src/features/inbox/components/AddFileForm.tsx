@@ -41,11 +41,7 @@ export function AddFileForm({ upload }: AddFileFormProps): ReactElement {
                     onCancel={upload.cancelUpload}
                 />
             ) : (
-                <OnlineButton
-                    label={t('add.file.choose')}
-
-                    onPress={upload.pickFile}
-                />
+                <OnlineButton label={t('add.file.choose')} onPress={upload.pickFile} />
             )}
         </>
     );

@@ -7,6 +7,7 @@ import { Box } from '@/components/Box';
 import { Divider } from '@/components/Divider';
 import { playHaptic } from '@/components/haptics';
 import { IconButton } from '@/components/IconButton';
+import { SourceLine } from '@/components/SourceLine';
 import { StatusChip } from '@/components/StatusChip';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
@@ -72,12 +73,7 @@ export function RowLayout({
                 {...touchableProps}
             >
                 <Box flex={1} gap="xs">
-                    <Box flexDirection="row">
-                        <Text variant="metadata" flexShrink={1} numberOfLines={1}>
-                            {source}
-                        </Text>
-                        <Text variant="metadata" flexShrink={0}>{` · ${savedTime}`}</Text>
-                    </Box>
+                    <SourceLine source={source} suffix={savedTime} />
                     <Text
                         variant="itemTitle"
                         color={isDimmed ? 'onSurfaceVariant' : 'onSurface'}

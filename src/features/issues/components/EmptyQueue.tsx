@@ -9,6 +9,7 @@ import { useIssuePreviewQuery } from '@/features/issues/hooks/issuePreviewQuerie
 import { useScheduleQuery } from '@/features/schedule/hooks/scheduleQueries';
 import { useIsSchedulePaused } from '@/features/schedule/hooks/useIsSchedulePaused';
 import { hasSelectedFolder } from '@/features/schedule/scheduleDraft';
+import { LIMITED_FONT_SCALE } from '@/theme/theme';
 
 const COVER_CONSTRAINTS = { reservedHeight: 470, minWidth: 64, maxWidth: 176 };
 const MAX_MESSAGE_WIDTH = 288;
@@ -25,7 +26,13 @@ export function EmptyQueue(): ReactElement {
     return (
         <Box flexGrow={1} alignItems="center" justifyContent="center" gap="xs">
             {preview && <PreviewCover preview={preview} width={coverWidth} />}
-            <Text role="heading" variant="sheetTitle" textAlign="center" marginTop="m">
+            <Text
+                role="heading"
+                variant="sheetTitle"
+                textAlign="center"
+                marginTop="m"
+                maxFontSizeMultiplier={LIMITED_FONT_SCALE}
+            >
                 {t('queue.emptyTitle')}
             </Text>
             <Text color="onSurfaceVariant" textAlign="center" maxWidth={MAX_MESSAGE_WIDTH}>

@@ -9,6 +9,7 @@ import type { Item } from '@/api/generated/schema';
 import { Box } from '@/components/Box';
 import { Icon } from '@/components/Icon';
 import type { LabeledAction } from '@/components/labeledAction';
+import { SourceLine } from '@/components/SourceLine';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { SwipeableRow } from '@/features/inbox/components/SwipeableRow';
@@ -58,15 +59,10 @@ export function QueueRow({ item, actions, onPress }: QueueRowProps): ReactElemen
                             {item.title}
                         </Text>
                         {status === 'ready' ? (
-                            <Box flexDirection="row">
-                                <Text variant="metadata" flexShrink={1} numberOfLines={1}>
-                                    {getSourceLabel(item)}
-                                </Text>
-                                <Text
-                                    variant="metadata"
-                                    flexShrink={0}
-                                >{` · ${formatMinutes(item.minutes)}`}</Text>
-                            </Box>
+                            <SourceLine
+                                source={getSourceLabel(item)}
+                                suffix={formatMinutes(item.minutes)}
+                            />
                         ) : (
                             <Text
                                 variant="metadata"

@@ -74,7 +74,6 @@ export function TargetForm({
                     label={t(isAppOnly ? 'targets.build' : 'targets.send')}
                     icon={isAppOnly ? undefined : Send}
                     isLoading={isSubmitting}
-
                     onPress={() => onSubmit(isAppOnly ? ['app'] : selectedKinds)}
                 />
                 {devices.length > 0 && (

@@ -90,6 +90,7 @@ it('shows a refusal that arrives after a dismissal as a toast', async () => {
     await pressButton('Build & send');
     await pressButton('Send issue');
     await pressButton('Close');
+    await waitFor(() => expect(screen.queryByText('Where should it go?')).not.toBeOnTheScreen());
 
     sendResponse(createErrorResponse(429, 'daily_issue_limit_reached'));
 

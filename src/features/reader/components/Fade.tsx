@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import type { ViewStyle } from 'react-native';
+import { StyleSheet, type ViewStyle } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
 import { CONTROLS_ANIMATION } from '@/features/reader/controlSizes';
@@ -19,9 +19,14 @@ export function Fade({ isVisible, style, children }: FadeProps): ReactElement {
     return (
         <Animated.View
             aria-hidden={!isVisible}
-            style={[style, fadeStyle, { pointerEvents: isVisible ? 'auto' : 'none' }]}
+            style={[style, fadeStyle, isVisible ? styles.visible : styles.hidden]}
         >
             {children}
         </Animated.View>
     );
 }
+
+const styles = StyleSheet.create({
+    visible: { pointerEvents: 'box-none' },
+    hidden: { pointerEvents: 'none' },
+});

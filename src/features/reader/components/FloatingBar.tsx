@@ -28,8 +28,8 @@ export function FloatingBar({ isVisible, children }: FloatingBarProps): ReactEle
         >
             <LinearGradient
                 colors={[colors.transparentBackground, colors.background]}
-                locations={[0, 0.4]}
-                style={[StyleSheet.absoluteFill, { top: -spacing.xl, pointerEvents: 'none' }]}
+                locations={[0, 0.28]}
+                style={[StyleSheet.absoluteFill, { top: -spacing.xxl, pointerEvents: 'none' }]}
             />
             {/* The bar is dark in both themes: a light one would be too bright over a dark page. */}
             <ThemeProvider theme={lightTheme}>

@@ -46,7 +46,6 @@ export function FollowFeedForm({ onFollowed }: FollowFeedFormProps): ReactElemen
             <OnlineButton
                 label={t('follow.submit')}
                 isLoading={followMutation.isPending}
-
                 onPress={submitAddress}
             />
         </>

@@ -1,4 +1,4 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { SourcesScreen } from '@/features/sources/screens/SourcesScreen';
 import { createDeferredResponse } from '@test/deferredResponse';
@@ -45,6 +45,7 @@ it('shows an error that arrives after a dismissal as a toast', async () => {
     api.setHandler('post', '/folders', () => response);
     await pressButton('Create folder');
     await pressButton('Close');
+    await waitFor(() => expect(screen.queryByLabelText('Folder name')).not.toBeOnTheScreen());
 
     sendResponse(createErrorResponse(409, 'folder_name_taken'));
 
