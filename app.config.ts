@@ -41,7 +41,7 @@ const config: ExpoConfig = {
     name: 'Inkfold',
     slug: 'inkfold',
     scheme: 'inkfold',
-    version: '1.0.0',
+    version: '1.1.0',
     platforms: ['ios', 'android'],
     orientation: 'portrait',
     userInterfaceStyle: 'automatic',

@@ -17,7 +17,7 @@ const singleMessageSchema = z.looseObject({});
 
 function createMcpServer(caller: ToolCaller): McpServer {
     const server = new McpServer(
-        { name: 'inkfold', title: 'Inkfold', version: '1.0.0' },
+        { name: 'inkfold', title: 'Inkfold', version: '1.1.0' },
         { instructions: INSTRUCTIONS, capabilities: { tools: { listChanged: false } } },
     );
     for (const registerTool of [...itemTools, ...issueTools]) registerTool(server, caller);

@@ -74,7 +74,7 @@ export function createOpenApiDocument(routes: Route[]): ReturnType<typeof create
     }
     return createDocument({
         openapi: '3.1.0',
-        info: { title: 'Inkfold API', version: '1.0.0' },
+        info: { title: 'Inkfold API', version: '1.1.0' },
         paths,
         components: {
             securitySchemes: {
