@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { Text } from '@/components/Text';
 import { useAccountQuery } from '@/features/account/hooks/accountQueries';
 import { endSession, startSession } from '@/features/auth/stores/sessionStore';
-import type { FakeApi } from '@test/fakeApi';
+import { createFakeApi, type FakeApi } from '@test/fakeApi';
 import { createAccount, TEST_SESSION } from '@test/fixtures/account';
 import { renderScreen } from '@test/renderScreen';
 
@@ -26,6 +26,19 @@ async function persistAccountAndDisconnect(): Promise<FakeApi> {
 it('shows persisted data after a restart with an unreachable server', async () => {
     const api = await persistAccountAndDisconnect();
     screen.unmount();
+
+    await renderScreen(<AccountEmail />, { api });
+
+    expect(await screen.findByText(email)).toBeOnTheScreen();
+});
+
+it('restores a cache that version 1.0.0 of the app wrote', async () => {
+    const state = { data: createAccount(), dataUpdatedAt: 1, status: 'success' };
+    const queries = [{ queryKey: ['account'], queryHash: '["account"]', state }];
+    const cache = { buster: '1.0.0', timestamp: 1, clientState: { mutations: [], queries } };
+    await AsyncStorage.setItem(STORAGE_KEY, JSON.stringify(cache));
+    const api = createFakeApi();
+    api.setReachable(false);
 
     await renderScreen(<AccountEmail />, { api });
 

@@ -1,10 +1,12 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import type { PersistQueryClientProviderProps } from '@tanstack/react-query-persist-client';
-import Constants from 'expo-constants';
 
 import { serializeQueryCache } from '@/api/serializeQueryCache';
 import { getSession } from '@/features/auth/stores/sessionStore';
+
+/** A cache with another value is discarded, so this does not follow the app's version. */
+const CACHE_FORMAT_VERSION = '1.0.0';
 
 type PersistOptions = PersistQueryClientProviderProps['persistOptions'];
 
@@ -26,8 +28,7 @@ export function createPersistOptions(userId: string | undefined): PersistOptions
             serialize: serializeQueryCache,
         }),
         maxAge: Infinity,
-        // Another version of the app may expect other response fields.
-        buster: Constants.expoConfig?.version,
+        buster: CACHE_FORMAT_VERSION,
         dehydrateOptions: {
             // The default would drop the data of a query whose last refetch failed.
             shouldDehydrateQuery: ({ state, meta }) =>
