@@ -20,7 +20,7 @@ interface AppProvidersProps {
 
 export function AppProviders({ services, children }: AppProvidersProps): ReactElement | null {
     const isReady = useAppStartup(services);
-    const userId = useSession()?.userId;
+    const session = useSession();
 
     if (!isReady) return null;
 
@@ -31,11 +31,11 @@ export function AppProviders({ services, children }: AppProvidersProps): ReactEl
                     <I18nextProvider i18n={i18n}>
                         <AppThemeProvider>
                             {/* The key discards every query and screen when the account changes. */}
-                            <AccountQueryProvider key={userId} userId={userId}>
+                            <AccountQueryProvider key={session?.token} session={session}>
                                 <NavigationProvider>{children}</NavigationProvider>
                             </AccountQueryProvider>
                             {/* At the bottom, a toast would cover the sign-in buttons. */}
-                            <ToastHost position={userId ? 'bottom' : 'top'} />
+                            <ToastHost position={session ? 'bottom' : 'top'} />
                         </AppThemeProvider>
                     </I18nextProvider>
                 </ServicesProvider>

@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import type { ReactElement } from 'react';
 
+import { createPersistOptions } from '@/api/queryPersistence';
 import { Text } from '@/components/Text';
 import { useAccountQuery } from '@/features/account/hooks/accountQueries';
 import { endSession, startSession } from '@/features/auth/stores/sessionStore';
@@ -57,6 +58,19 @@ it('deletes persisted data at sign-out', async () => {
     await persistAccountAndDisconnect();
 
     await act(async () => endSession());
+
+    expect(await AsyncStorage.getItem(STORAGE_KEY)).toBeNull();
+});
+
+it('ignores a delayed write of an earlier session of the same account', async () => {
+    const { persister } = createPersistOptions(TEST_SESSION);
+    startSession({ ...TEST_SESSION, token: 'next-token' });
+
+    await persister.persistClient({
+        buster: '',
+        timestamp: 1,
+        clientState: { mutations: [], queries: [] },
+    });
 
     expect(await AsyncStorage.getItem(STORAGE_KEY)).toBeNull();
 });

@@ -3,7 +3,7 @@ import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persi
 import type { PersistQueryClientProviderProps } from '@tanstack/react-query-persist-client';
 
 import { serializeQueryCache } from '@/api/serializeQueryCache';
-import { getSession } from '@/features/auth/stores/sessionStore';
+import { getSession, type Session } from '@/features/auth/stores/sessionStore';
 
 /** A cache with another value is discarded, so this does not follow the app's version. */
 const CACHE_FORMAT_VERSION = '1.0.0';
@@ -14,16 +14,16 @@ function getStorageKey(userId: string | undefined): string {
     return `queries.${userId}`;
 }
 
-/** Persists the queries of `userId`. Nothing is written while `userId` is undefined. */
-export function createPersistOptions(userId: string | undefined): PersistOptions {
+/** Persists the queries of the account of `session`, for as long as that session lasts. */
+export function createPersistOptions(session: Session | null): PersistOptions {
     // Writes are throttled, so one can run after sign-out has deleted the stored value.
     async function writeIfSignedIn(key: string, value: string): Promise<void> {
-        if (userId && getSession()?.userId === userId) await AsyncStorage.setItem(key, value);
+        if (session && getSession() === session) await AsyncStorage.setItem(key, value);
     }
 
     return {
         persister: createAsyncStoragePersister({
-            key: getStorageKey(userId),
+            key: getStorageKey(session?.userId),
             storage: { ...AsyncStorage, setItem: writeIfSignedIn },
             serialize: serializeQueryCache,
         }),
