@@ -1,4 +1,4 @@
-import { describe, expect, it, onTestFinished } from 'vitest';
+import { beforeEach, describe, expect, it, onTestFinished, vi } from 'vitest';
 import type { TypesettingTasks } from '../typesetting/typesettingTasks.js';
 import { createProcessPool, isResourceLimitError, type ProcessPool } from './processPool.js';
 
@@ -17,6 +17,11 @@ function createShortLivedPool(taskTimeoutMs = 60_000): ProcessPool<TypesettingTa
 function countChildProcesses(): number {
     return process.getActiveResourcesInfo().filter((type) => type === 'ProcessWrap').length;
 }
+
+// `close` returns before its processes exit, and the count includes those of earlier tests.
+beforeEach(async () => {
+    await vi.waitUntil(() => countChildProcesses() === 0, { timeout: 60_000 });
+});
 
 describe('createProcessPool', () => {
     it('rejects a task that exceeds taskTimeoutMs with a resource limit error', async () => {
